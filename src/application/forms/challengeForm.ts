@@ -1,0 +1,133 @@
+import type { Bundle } from '../bundles';
+import { countsUp, type Category } from '../catalogue';
+import { collectProblems, rowField, type Problems } from '../problems';
+import { GOAL_POINT_RANGE, LONGEST, MAX_MARK_RANGE } from '../ranges';
+import type { Subject } from '../records';
+import { fail, ok, type Result } from '../result';
+import { relockedRewards } from '../rules/effects';
+import { readWhole } from '../rules/numbers';
+import { settle } from '../rules/settle';
+import { latestEntries, standingOf, type Standing } from '../rules/standing';
+import { subjectKey } from '../rules/subjectNames';
+import { readText } from '../rules/text';
+import { readRewards, rewardRowsOf, type RewardRow } from './rewardsForm';
+
+export interface SubjectRow {
+  id: string;
+  name: string;
+  maxMark: string;
+}
+
+/** The editor's contents, as typed. */
+export interface ChallengeForm {
+  id: string;
+  childId: string;
+  title: string;
+  category: Category;
+  goalPoint: string;
+  subjects: SubjectRow[];
+  rewards: RewardRow[];
+}
+
+const USUAL_MAX_MARK = '100';
+const USUAL_TARGET = '10';
+
+export const newSubjectRow = (id: string, name: string, category: Category): SubjectRow => ({
+  id,
+  name,
+  maxMark: countsUp(category) ? USUAL_TARGET : USUAL_MAX_MARK,
+});
+
+export const blankForm = (id: string, childId: string): ChallengeForm => ({
+  id,
+  childId,
+  title: '',
+  category: 'term_test',
+  goalPoint: '',
+  subjects: [],
+  rewards: [],
+});
+
+export const formOf = ({ challenge, subjects, rewards }: Bundle): ChallengeForm => ({
+  id: challenge.id,
+  childId: challenge.childId,
+  title: challenge.title,
+  category: challenge.category,
+  goalPoint: String(challenge.goalPoint),
+  subjects: subjects.map(({ id, name, maxMark }) => ({ id, name, maxMark: String(maxMark) })),
+  rewards: rewardRowsOf(rewards),
+});
+
+/** The same challenge over again, under new ids and so without its marks. */
+export function repeatFormOf(bundle: Bundle, newId: () => string): ChallengeForm {
+  const form = formOf(bundle);
+  const renewed = <Row extends { id: string }>(row: Row) => ({ ...row, id: newId() });
+  return {
+    ...renewed(form),
+    subjects: form.subjects.map(renewed),
+    rewards: form.rewards.map(renewed),
+  };
+}
+
+export const isChildFixed = (bundle: Bundle | undefined) => Boolean(bundle?.markEntries.length);
+
+function readSubjects(
+  form: ChallengeForm,
+  before: Bundle | undefined,
+  { problems, take }: ReturnType<typeof collectProblems>,
+): Subject[] {
+  if (form.subjects.length === 0) problems.set('subjects', { code: 'noSubjects' });
+  const latest = latestEntries(before?.markEntries ?? []);
+  const seen = new Set<string>();
+
+  return form.subjects.map((row, order) => {
+    const [nameField, maxField] = [rowField('name', row.id), rowField('maxMark', row.id)];
+    const name = take(nameField, readText(row.name, LONGEST.subjectName), '');
+    const key = subjectKey(name);
+    if (name && seen.has(key)) problems.set(nameField, { code: 'duplicateSubject' });
+    seen.add(key);
+
+    const maxMark = take(maxField, readWhole(row.maxMark, MAX_MARK_RANGE), MAX_MARK_RANGE.max);
+    const mark = latest.get(row.id)?.mark ?? 0;
+    if (mark > maxMark) problems.set(maxField, { code: 'belowMark', min: mark });
+    return { id: row.id, challengeId: form.id, name, maxMark, order };
+  });
+}
+
+/** The running challenge that the form describes, before it is settled. */
+export function readChallengeForm(
+  form: ChallengeForm,
+  before: Bundle | undefined,
+  now: Date,
+): Result<Bundle, Problems> {
+  const collector = collectProblems();
+  const { problems, take } = collector;
+  const sameChild = form.childId === before?.challenge.childId;
+  if (isChildFixed(before) && !sameChild) problems.set('child', { code: 'childFixed' });
+
+  const title = take('title', readText(form.title, LONGEST.title), '');
+  const subjects = readSubjects(form, before, collector);
+  const goalPoint = take('goalPoint', readWhole(form.goalPoint, GOAL_POINT_RANGE), 0);
+  const rewards = readRewards(form.rewards, form.id, before?.rewards ?? [], collector);
+  if (problems.size > 0) return fail(problems);
+
+  const { id, childId, category } = form;
+  const kept = before?.challenge ?? { createdAt: now.toISOString(), confettiShown: false };
+  return ok({
+    challenge: { ...kept, id, childId, title, category, goalPoint, status: 'active' },
+    subjects,
+    rewards,
+    markEntries: before?.markEntries ?? [],
+  });
+}
+
+/** How many rewards saving the form would lock again. */
+export function relocksOnSave(
+  form: ChallengeForm,
+  before: Standing | undefined,
+  now: Date,
+): number {
+  const read = readChallengeForm(form, before, now);
+  if (!before || !read.ok) return 0;
+  return relockedRewards(before, standingOf(settle(read.value, now.toISOString())));
+}

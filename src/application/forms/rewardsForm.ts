@@ -1,0 +1,34 @@
+import { DEFAULT_REWARD_ICON } from '../catalogue';
+import { rowField, type collectProblems } from '../problems';
+import { LONGEST } from '../ranges';
+import type { Reward } from '../records';
+import { readText } from '../rules/text';
+
+export type RewardRow = Pick<Reward, 'id' | 'title' | 'icon'>;
+
+export const blankRewardRow = (id: string): RewardRow => ({
+  id,
+  title: '',
+  icon: DEFAULT_REWARD_ICON,
+});
+
+export const rewardRowsOf = (rewards: Reward[]): RewardRow[] =>
+  rewards.map(({ id, title, icon }) => ({ id, title, icon }));
+
+/** Reads typed rewards. Those that were there before keep their unlock time. */
+export function readRewards(
+  rows: RewardRow[],
+  challengeId: string,
+  before: Reward[],
+  { take }: ReturnType<typeof collectProblems>,
+): Reward[] {
+  const unlockTimes = new Map(before.map((reward) => [reward.id, reward.unlockedAt]));
+  return rows.map(({ id, title, icon }, order) => ({
+    id,
+    challengeId,
+    title: take(rowField('reward', id), readText(title, LONGEST.title), ''),
+    icon,
+    order,
+    unlockedAt: unlockTimes.get(id),
+  }));
+}

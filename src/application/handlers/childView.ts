@@ -1,0 +1,34 @@
+import type { Handler } from '../actions';
+import { bundlesOf } from '../bundles';
+import { fail } from '../result';
+import { GATE_LOCK_MS, GATE_TRIES, judgeAnswer, lockTimeLeft } from '../rules/gate';
+import { commitBundles, commitSettings } from './commit';
+
+const GATE_AT_REST = { childViewMisses: 0, childViewLockUntil: undefined };
+
+export const openChildView: Handler<'childView/open'> = (state, { id }) =>
+  state.records.children.some((child) => child.id === id)
+    ? commitSettings(state, { childViewChildId: id })
+    : fail({ kind: 'missing' });
+
+export const celebrate: Handler<'childView/celebrate'> = (state, { challengeIds }, { now }) => {
+  const celebrated = challengeIds
+    .flatMap((id) => bundlesOf(state.records).get(id) ?? [])
+    .map((bundle) => ({ ...bundle, challenge: { ...bundle.challenge, confettiShown: true } }));
+  return commitBundles(state, celebrated, now);
+};
+
+export const answerGate: Handler<'childView/answer'> = (state, { question, answer }, { now }) => {
+  if (lockTimeLeft(state.settings, now.getTime()) > 0) return fail({ kind: 'locked' });
+  const right = judgeAnswer(question, answer);
+  if (!right.ok) return fail({ kind: 'invalid', problems: new Map([['answer', right.error]]) });
+  if (right.value) return commitSettings(state, { ...GATE_AT_REST, childViewChildId: undefined });
+
+  const misses = state.settings.childViewMisses + 1;
+  if (misses < GATE_TRIES) return commitSettings(state, { childViewMisses: misses });
+  const lockUntil = new Date(now.getTime() + GATE_LOCK_MS).toISOString();
+  return commitSettings(state, { ...GATE_AT_REST, childViewLockUntil: lockUntil });
+};
+
+export const unlockGate: Handler<'childView/unlock'> = (state) =>
+  commitSettings(state, { childViewLockUntil: undefined });

@@ -1,0 +1,40 @@
+import type { Handler } from '../actions';
+import { bundlesOf, recordsFrom } from '../bundles';
+import { LONGEST } from '../ranges';
+import { fail, ok } from '../result';
+import { familyUsage, hasRoom, planAt } from '../rules/plan';
+import { readText } from '../rules/text';
+
+export const saveChild: Handler<'child/save'> = (state, { id, name, avatarId }, { now }) => {
+  const read = readText(name, LONGEST.childName);
+  if (!read.ok) return fail({ kind: 'invalid', problems: new Map([['name', read.error]]) });
+
+  const { records, settings } = state;
+  const before = records.children.find((child) => child.id === id);
+  if (
+    !before &&
+    !hasRoom(planAt(settings, now.getTime()), 'children', familyUsage(records).children)
+  ) {
+    return fail({ kind: 'limit', limit: 'children' });
+  }
+
+  const saved = {
+    id,
+    name: read.value,
+    avatarId,
+    createdAt: before?.createdAt ?? now.toISOString(),
+  };
+  const children = before
+    ? records.children.map((child) => (child === before ? saved : child))
+    : [...records.children, saved];
+  return ok({ settings, records: recordsFrom(children, bundlesOf(records).values()) });
+};
+
+export const deleteChild: Handler<'child/delete'> = ({ records, settings }, { id }) =>
+  ok({
+    settings,
+    records: recordsFrom(
+      records.children.filter((child) => child.id !== id),
+      [...bundlesOf(records).values()].filter(({ challenge }) => challenge.childId !== id),
+    ),
+  });

@@ -1,0 +1,14 @@
+import type { Handler } from '../actions';
+import { ok } from '../result';
+import { commitSettings } from './commit';
+
+export const recordPlan: Handler<'plan/record'> = (state, { active, checkedAt }, { now }) => {
+  if (!active && !state.settings.isPremium) return ok(state);
+  // A store's clock may run ahead of the phone's, and a check time in the future is not trusted.
+  const reported = new Date(checkedAt ?? now);
+  const time = reported < now ? reported : now;
+  return commitSettings(state, { isPremium: active, premiumCheckedAt: time.toISOString() });
+};
+
+export const chooseLanguage: Handler<'language/choose'> = (state, { language }) =>
+  commitSettings(state, { language });

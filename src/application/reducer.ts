@@ -1,0 +1,49 @@
+import type { Action, Context, Outcome } from './actions';
+import {
+  deleteChallenge,
+  finishChallenge,
+  reopenChallenge,
+  saveChallenge,
+  saveMarks,
+  saveRewards,
+} from './handlers/challenges';
+import { deleteChild, saveChild } from './handlers/children';
+import { answerGate, celebrate, openChildView, unlockGate } from './handlers/childView';
+import { replaceRecords } from './handlers/restore';
+import { chooseLanguage, recordPlan } from './handlers/settings';
+import type { State } from './records';
+
+export function reduce(state: State, action: Action, context: Context): Outcome {
+  switch (action.type) {
+    case 'child/save':
+      return saveChild(state, action, context);
+    case 'child/delete':
+      return deleteChild(state, action, context);
+    case 'challenge/save':
+      return saveChallenge(state, action, context);
+    case 'challenge/finish':
+      return finishChallenge(state, action, context);
+    case 'challenge/reopen':
+      return reopenChallenge(state, action, context);
+    case 'challenge/delete':
+      return deleteChallenge(state, action, context);
+    case 'marks/save':
+      return saveMarks(state, action, context);
+    case 'rewards/save':
+      return saveRewards(state, action, context);
+    case 'childView/open':
+      return openChildView(state, action, context);
+    case 'childView/celebrate':
+      return celebrate(state, action, context);
+    case 'childView/answer':
+      return answerGate(state, action, context);
+    case 'childView/unlock':
+      return unlockGate(state, action, context);
+    case 'plan/record':
+      return recordPlan(state, action, context);
+    case 'language/choose':
+      return chooseLanguage(state, action, context);
+    case 'records/replace':
+      return replaceRecords(state, action, context);
+  }
+}

@@ -1,0 +1,30 @@
+import { countsUp } from '../catalogue';
+import type { Subject } from '../records';
+import { POINTS_A_SUBJECT, smallestMarkFor } from './points';
+import type { Standing } from './standing';
+
+/** What it still takes to reach the goal. */
+export type Need =
+  | { kind: 'reached' }
+  | { kind: 'outOfReach'; open: number; bestTotal: number }
+  | { kind: 'lastSubject'; subject: Subject; mark: number }
+  | { kind: 'spread'; open: number; each: number }
+  | { kind: 'keepCounting' };
+
+export function needOf({ challenge, lines, total, toGo, reached }: Standing): Need {
+  if (reached) return { kind: 'reached' };
+
+  // A mark is final once its paper is back, while a tally can grow until it meets its target.
+  const tallied = countsUp(challenge.category);
+  const open = lines.filter((line) => (tallied ? line.points < POINTS_A_SUBJECT : !line.entry));
+  const room = open.reduce((sum, line) => sum + POINTS_A_SUBJECT - line.points, 0);
+  if (room < toGo) return { kind: 'outOfReach', open: open.length, bestTotal: total + room };
+
+  const [last] = open;
+  if (last && open.length === 1) {
+    const mark = smallestMarkFor(last.points + toGo, last.subject.maxMark);
+    return { kind: 'lastSubject', subject: last.subject, mark: tallied ? Math.ceil(mark) : mark };
+  }
+  if (tallied) return { kind: 'keepCounting' };
+  return { kind: 'spread', open: open.length, each: Math.ceil(toGo / open.length) };
+}

@@ -1,0 +1,109 @@
+import { CATEGORIES, type Category } from '../catalogue';
+import type { Child } from '../records';
+import { rank, type Ranked } from '../rules/ranking';
+import { isRunning, type Standing, type SubjectLine } from '../rules/standing';
+import { subjectKey } from '../rules/subjectNames';
+import type { Profile } from './family';
+
+export type BoardFilter = Category | 'all';
+
+/** A child's number on a board, and the challenge that it comes from. */
+export interface Placing {
+  child: Child;
+  value: number;
+  standing: Standing;
+}
+
+export type Improvement = Placing & { previous: Standing };
+export type SubjectPlacing = Placing & { line: SubjectLine };
+
+export interface Board<Row> {
+  rows: Ranked<Row>[];
+  /** The children who have no number for this board. */
+  unplaced: Child[];
+}
+
+/** The child's challenges that count on a board, newest first. */
+const contenders = ({ challenges }: Profile, filter: BoardFilter) =>
+  challenges.filter(
+    ({ challenge, marked }) =>
+      marked > 0 &&
+      challenge.status !== 'draft' &&
+      (filter === 'all' || challenge.category === filter),
+  );
+
+function bestOf(child: Child, standings: Standing[]): Placing | undefined {
+  const [standing] = [...standings].sort((a, b) => b.score - a.score);
+  return standing && { child, value: standing.score, standing };
+}
+
+function improvementOf(profile: Profile, filter: BoardFilter): Improvement | undefined {
+  const [standing, previous] = contenders(profile, filter).filter(
+    ({ challenge }) => challenge.status === 'finished',
+  );
+  if (!standing || !previous) return undefined;
+  return { child: profile.child, value: standing.score - previous.score, standing, previous };
+}
+
+function boardOf<Row extends Placing>(
+  family: Profile[],
+  place: (profile: Profile) => Row | undefined,
+): Board<Row> {
+  const rows = family.flatMap((profile) => place(profile) ?? []);
+  const placed = new Set(rows.map((row) => row.child));
+  const children = family.map((profile) => profile.child);
+  return { rows: rank(rows), unplaced: children.filter((child) => !placed.has(child)) };
+}
+
+/** The categories that have anything to show. */
+export function selectBoardCategories(family: Profile[]): Category[] {
+  const standings = family.flatMap((profile) => contenders(profile, 'all'));
+  const used = new Set(standings.map(({ challenge }) => challenge.category));
+  return CATEGORIES.filter((category) => used.has(category));
+}
+
+/** Each child against their own record. */
+export const selectPersonalBests = (family: Profile[], filter: BoardFilter) =>
+  family.map((profile) => ({
+    child: profile.child,
+    best: bestOf(profile.child, contenders(profile, filter)),
+    improvement: improvementOf(profile, filter),
+  }));
+
+export const selectTopScorers = (family: Profile[], filter: BoardFilter) =>
+  boardOf(family, (profile) =>
+    bestOf(
+      profile.child,
+      contenders(profile, filter).filter(({ challenge }) => isRunning(challenge)),
+    ),
+  );
+
+export const selectMostImproved = (family: Profile[], filter: BoardFilter) =>
+  boardOf(family, (profile) => improvementOf(profile, filter));
+
+/** One board for each subject, with every child's best; the most contested come first. */
+export function selectSubjectBoards(family: Profile[], filter: BoardFilter) {
+  const keys = new Map<string, string>();
+  const boards = new Map<string, { name: string; bests: Map<Child, SubjectPlacing> }>();
+
+  const consider = (child: Child, standing: Standing, line: SubjectLine) => {
+    const { name } = line.subject;
+    const key = keys.get(name) ?? subjectKey(name);
+    keys.set(name, key);
+    const board = boards.get(key) ?? { name, bests: new Map<Child, SubjectPlacing>() };
+    boards.set(key, board);
+    const best = board.bests.get(child);
+    if (!best || line.points > best.value) {
+      board.bests.set(child, { child, value: line.points, standing, line });
+    }
+  };
+
+  for (const profile of family) {
+    for (const standing of contenders(profile, filter)) {
+      for (const line of standing.lines) if (line.entry) consider(profile.child, standing, line);
+    }
+  }
+  return [...boards]
+    .map(([key, { name, bests }]) => ({ key, name, rows: rank([...bests.values()]) }))
+    .sort((a, b) => b.rows.length - a.rows.length);
+}
