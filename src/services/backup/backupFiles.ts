@@ -1,0 +1,8 @@
+import type { PickedFile } from '../../application/formats/backup';
+
+export interface BackupFiles {
+  /** Hands the file to the parent. Whether they kept it is not known. */
+  offer: (name: string, text: string) => Promise<void>;
+  /** Gives undefined if the picker was closed. */
+  pick: () => Promise<PickedFile | undefined>;
+}

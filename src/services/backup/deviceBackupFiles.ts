@@ -1,0 +1,25 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import type { BackupFiles } from './backupFiles';
+
+export const deviceBackupFiles: BackupFiles = {
+  async offer(name, text) {
+    const file = new File(Paths.cache, name);
+    await file.write(text);
+    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  },
+
+  async pick() {
+    // Android often mislabels JSON, and Expo Go there cannot read the picker's cached copy.
+    const picked = await getDocumentAsync({
+      type: '*/*',
+      copyToCacheDirectory: Platform.OS !== 'android',
+    });
+    const asset = picked.assets?.[0];
+    if (!asset) return undefined;
+    const file = new File(asset.uri);
+    return { size: asset.size ?? file.size, bytes: () => file.bytes() };
+  },
+};

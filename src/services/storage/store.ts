@@ -1,0 +1,93 @@
+import type { Action, Refusal } from '../../application/actions';
+import { readDocument, writeDocument } from '../../application/formats/document';
+import { isLargerThan } from '../../application/formats/envelope';
+import type { Flaw } from '../../application/formats/flaws';
+import { LARGEST_FILE_BYTES } from '../../application/ranges';
+import { EMPTY_STATE, type State } from '../../application/records';
+import { reduce } from '../../application/reducer';
+import { fail, ok, type Result } from '../../application/result';
+import type { KeyValueStore } from './keyValueStore';
+
+export const DOCUMENT_KEY = 'study-rewards';
+
+export interface Snapshot extends State {
+  loaded: boolean;
+  /** Set while the stored value cannot be used; the records are empty then. */
+  flaw?: Flaw;
+}
+
+export type SaveFailure = Refusal | { kind: 'unreadable' | 'tooLarge' | 'writeFailed' };
+export type SaveResult = Result<State, SaveFailure>;
+
+/** Holds the state, and shows a change only once storage has taken it. */
+export function createStore(storage: KeyValueStore, newId: () => string) {
+  let snapshot: Snapshot = { ...EMPTY_STATE, loaded: false };
+  /** The stored text behind the snapshot. */
+  let storedText: string | null = null;
+  let queue: Promise<unknown> = Promise.resolve();
+  const listeners = new Set<() => void>();
+
+  function publish({ records, settings }: State, flaw?: Flaw) {
+    snapshot = { records, settings, loaded: true, flaw };
+    listeners.forEach((listener) => listener());
+  }
+
+  function inTurn<Value>(task: () => Promise<Value>): Promise<Value> {
+    const result = queue.then(task);
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  async function read() {
+    const text = await storage.get(DOCUMENT_KEY).catch(() => undefined);
+    // On iOS the read after a failed one gives null, which is no fresh install.
+    if (text === undefined || (text === null && snapshot.flaw?.cause === 'unreadable')) {
+      return publish(EMPTY_STATE, { cause: 'unreadable' });
+    }
+    if (text === storedText && snapshot.loaded && !snapshot.flaw) return;
+    storedText = text;
+    const document = text === null ? ok(EMPTY_STATE) : readDocument(text);
+    return document.ok ? publish(document.value) : publish(EMPTY_STATE, document.error);
+  }
+
+  async function save(action: Action, overwriteUnreadable: boolean): Promise<SaveResult> {
+    // Where another tab can write, the action must build on what that tab stored.
+    if (!snapshot.loaded || storage.watch) await read();
+    if (snapshot.flaw && !overwriteUnreadable) return fail({ kind: 'unreadable' });
+
+    const outcome = reduce(snapshot, action, { now: new Date(), newId });
+    if (!outcome.ok || outcome.value === snapshot) return outcome;
+    const text = writeDocument(outcome.value);
+    if (isLargerThan(text, LARGEST_FILE_BYTES)) return fail({ kind: 'tooLarge' });
+
+    try {
+      if (snapshot.flaw && storedText !== null) {
+        await storage.set(`${DOCUMENT_KEY}-unreadable-${Date.now()}`, storedText);
+      }
+      await storage.set(DOCUMENT_KEY, text);
+    } catch {
+      return fail({ kind: 'writeFailed' });
+    }
+    storedText = text;
+    publish(outcome.value);
+    return outcome;
+  }
+
+  const load = () => inTurn(read);
+  storage.watch?.(load);
+
+  return {
+    load,
+    getSnapshot: () => snapshot,
+    subscribe(listener: () => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    dispatch: (action: Action) => inTurn(() => save(action, false)),
+    /** For a restore or a fresh start that the parent confirmed: the one write over an unreadable value. */
+    replaceRecords: (records: State['records']) =>
+      inTurn(() => save({ type: 'records/replace', records }, true)),
+  };
+}
+
+export type Store = ReturnType<typeof createStore>;
