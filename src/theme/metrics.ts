@@ -1,0 +1,24 @@
+export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 40 } as const;
+
+export const radius = {
+  control: 12,
+  card: 18,
+  hero: 22,
+  sheet: 24,
+  tabBar: 28,
+  pill: 999,
+} as const;
+
+/** The smallest side of anything that can be tapped. */
+export const TARGET = 44;
+export const CONTROL_HEIGHT = 48;
+
+/** Wider screens centre a column of this width. */
+export const WIDEST_COLUMN = 560;
+
+export const motion = { pressScale: 0.96, pressMs: 150, slideMs: 200, fillMs: 350 } as const;
+
+export const shadow = {
+  raised: '0 6px 16px rgba(67, 38, 23, 0.3)',
+  tabBar: '0 -6px 20px rgba(30, 19, 14, 0.1)',
+} as const;

@@ -1,0 +1,41 @@
+import { StyleSheet, type TextStyle } from 'react-native';
+import type { Language } from '../application/catalogue';
+import type { Weight } from './fontFiles';
+import { familyOf, TEXT_ZOOM } from './fonts';
+
+/** Sinhala and Tamil clip under a line height of about 1.4, and a name may be in either. */
+const LINE_HEIGHT = 1.45;
+
+/** Large type is legible already, and grows less with the text size setting. */
+export const MOST_ZOOM = { display: 1.25, title: 1.4, tab: 1 } as const;
+
+function stylesFor(language: Language) {
+  const style = (size: number, weight: Weight, mostZoom = Infinity): TextStyle => {
+    const fontSize = size * Math.min(TEXT_ZOOM, mostZoom);
+    return {
+      fontFamily: familyOf(weight, language),
+      fontSize,
+      lineHeight: Math.ceil(fontSize * LINE_HEIGHT),
+    };
+  };
+  // Tamil and Sinhala words run long, and a heading's word must fit on a line.
+  const titleSize = language === 'en' ? 22 : 19;
+  return StyleSheet.create({
+    display: style(32, 700, MOST_ZOOM.display),
+    title: style(titleSize, 600, MOST_ZOOM.title),
+    body: style(16, 400),
+    label: style(15, 600),
+    caption: style(13, 500),
+    tag: style(13, 600),
+    section: {
+      ...style(13, 600),
+      textTransform: 'uppercase',
+      letterSpacing: language === 'en' ? 0.6 : 0,
+    },
+    tab: style(language === 'ta' ? 10 : 11, 500, MOST_ZOOM.tab),
+  });
+}
+
+export const typeStyles = { en: stylesFor('en'), si: stylesFor('si'), ta: stylesFor('ta') };
+
+export type Variant = keyof ReturnType<typeof stylesFor>;
