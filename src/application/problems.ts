@@ -27,6 +27,8 @@ export type Problems = ReadonlyMap<string, Problem>;
 
 export const NO_PROBLEMS: Problems = new Map();
 
+export const problemsOf = (read: Result<unknown, Problems>) => (read.ok ? NO_PROBLEMS : read.error);
+
 /** The key of a field that a form repeats for each of its rows. */
 export const rowField = (field: 'name' | 'maxMark' | 'mark' | 'reward', rowId: string) =>
   `${field}:${rowId}`;

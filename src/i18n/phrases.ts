@@ -20,11 +20,11 @@ export const wordingFor = (category: Category) => (countsUp(category) ? 'tallied
 /** Month names come from the locale files, as `Intl` may give Sinhala's lunar months. */
 export function sayDate(t: TFunction, time: number | string): string {
   const date = new Date(time);
-  const month = t('common.months').split(',')[date.getMonth()];
+  const month = t('common.months').split(',')[date.getMonth()] ?? '';
   return t('common.date', { day: date.getDate(), month, year: date.getFullYear() });
 }
 
-export const sayProblem = (t: TFunction, { code, min, max }: Problem) =>
+export const sayProblem = (t: TFunction, { code, min = 0, max = 0 }: Problem) =>
   t(`problem.${code}`, { min, max });
 
 export const sayFlaw = (t: TFunction, flaw: Flaw) =>
@@ -60,3 +60,5 @@ export function sayNeed(t: TFunction, standing: Standing): string {
       });
   }
 }
+
+export const sayPercent = (t: TFunction, value: number | string) => t('common.percent', { value });

@@ -1,4 +1,4 @@
-import { createInstance } from 'i18next';
+import { createInstance, type i18n } from 'i18next';
 import type { Language } from '../application/catalogue';
 import { en } from './locales/en';
 import { si } from './locales/si';
@@ -14,12 +14,15 @@ const plainTextFormat = {
     message.replace(/\{\{(\w+)\}\}/g, (_, name: string) => String(values[name])),
 } as const;
 
-export function createTranslator(language: Language) {
-  const i18n = createInstance().use(plainTextFormat);
-  void i18n.init({
-    lng: language,
-    resources: { en: { translation: en }, si: { translation: si }, ta: { translation: ta } },
-    initAsync: false,
-  });
-  return i18n;
+const MESSAGES = { en, si, ta };
+const translators = new Map<Language, i18n>();
+
+export function translatorFor(language: Language): i18n {
+  const known = translators.get(language);
+  if (known) return known;
+  const translator = createInstance().use(plainTextFormat);
+  const resources = { [language]: { translation: MESSAGES[language] } };
+  void translator.init({ lng: language, resources, initAsync: false });
+  translators.set(language, translator);
+  return translator;
 }

@@ -3,13 +3,16 @@ import type { Language } from '../application/catalogue';
 import type { Weight } from './fontFiles';
 import { familyOf, TEXT_ZOOM } from './fonts';
 
+export type Variant =
+  'display' | 'title' | 'body' | 'label' | 'caption' | 'tag' | 'section' | 'tab';
+
 /** Sinhala and Tamil clip under a line height of about 1.4, and a name may be in either. */
 const LINE_HEIGHT = 1.45;
 
 /** Large type is legible already, and grows less with the text size setting. */
-export const MOST_ZOOM = { display: 1.25, title: 1.4, tab: 1 } as const;
+export const MOST_ZOOM: Partial<Record<Variant, number>> = { display: 1.25, title: 1.4, tab: 1 };
 
-function stylesFor(language: Language) {
+function stylesFor(language: Language): Record<Variant, TextStyle> {
   const style = (size: number, weight: Weight, mostZoom = Infinity): TextStyle => {
     const fontSize = size * Math.min(TEXT_ZOOM, mostZoom);
     return {
@@ -37,5 +40,3 @@ function stylesFor(language: Language) {
 }
 
 export const typeStyles = { en: stylesFor('en'), si: stylesFor('si'), ta: stylesFor('ta') };
-
-export type Variant = keyof ReturnType<typeof stylesFor>;

@@ -1,7 +1,9 @@
+import type { Bundle } from '../bundles';
 import { DEFAULT_REWARD_ICON } from '../catalogue';
-import { rowField, type collectProblems } from '../problems';
+import { collectProblems, rowField, type Problems } from '../problems';
 import { LONGEST } from '../ranges';
 import type { Reward } from '../records';
+import { fail, ok, type Result } from '../result';
 import { readText } from '../rules/text';
 
 export type RewardRow = Pick<Reward, 'id' | 'title' | 'icon'>;
@@ -31,4 +33,11 @@ export function readRewards(
     order,
     unlockedAt: unlockTimes.get(id),
   }));
+}
+
+/** The challenge with these rewards in place of its own, before it is settled. */
+export function readRewardsForm(rows: RewardRow[], before: Bundle): Result<Bundle, Problems> {
+  const collector = collectProblems();
+  const rewards = readRewards(rows, before.challenge.id, before.rewards, collector);
+  return collector.problems.size > 0 ? fail(collector.problems) : ok({ ...before, rewards });
 }

@@ -2,8 +2,7 @@ import type { Handler, Outcome } from '../actions';
 import { bundlesOf, recordsFrom, type Bundle } from '../bundles';
 import { readChallengeForm } from '../forms/challengeForm';
 import { applyMarks } from '../forms/marksForm';
-import { readRewards } from '../forms/rewardsForm';
-import { collectProblems } from '../problems';
+import { readRewardsForm } from '../forms/rewardsForm';
 import type { State } from '../records';
 import { fail, ok } from '../result';
 import { addsPastLimit, familyUsage, hasRoom, planAt, type Limit } from '../rules/plan';
@@ -54,10 +53,9 @@ export const saveMarks: Handler<'marks/save'> = (state, { id, edits }, { now, ne
 
 export const saveRewards: Handler<'rewards/save'> = (state, action, { now }) =>
   whileRunning(state, action.id, (before) => {
-    const collector = collectProblems();
-    const rewards = readRewards(action.rewards, action.id, before.rewards, collector);
-    if (collector.problems.size > 0) return fail({ kind: 'invalid', problems: collector.problems });
-    return commitWithinPlan(state, { ...before, rewards }, now);
+    const read = readRewardsForm(action.rewards, before);
+    if (!read.ok) return fail({ kind: 'invalid', problems: read.error });
+    return commitWithinPlan(state, read.value, now);
   });
 
 export const finishChallenge: Handler<'challenge/finish'> = (state, { id }, { now }) =>

@@ -1,13 +1,12 @@
 import type { Handler } from '../actions';
 import { bundlesOf, recordsFrom } from '../bundles';
-import { LONGEST } from '../ranges';
+import { readChildName } from '../forms/childForm';
 import { fail, ok } from '../result';
 import { familyUsage, hasRoom, planAt } from '../rules/plan';
-import { readText } from '../rules/text';
 
 export const saveChild: Handler<'child/save'> = (state, { id, name, avatarId }, { now }) => {
-  const read = readText(name, LONGEST.childName);
-  if (!read.ok) return fail({ kind: 'invalid', problems: new Map([['name', read.error]]) });
+  const read = readChildName(name);
+  if (!read.ok) return fail({ kind: 'invalid', problems: read.error });
 
   const { records, settings } = state;
   const before = records.children.find((child) => child.id === id);

@@ -1,6 +1,6 @@
 import type { Problem } from '../problems';
 import type { Settings } from '../records';
-import { ok, type Result } from '../result';
+import { fail, ok, type Result } from '../result';
 import { readWhole } from './numbers';
 
 const FACTORS = { min: 6, max: 19 };
@@ -27,7 +27,7 @@ export function drawQuestion(random: () => number, previous?: Question): Questio
 export function judgeAnswer({ a, b }: Question, typed: string): Result<boolean, Problem> {
   const read = readWhole(typed, ANY_ANSWER);
   if (read.ok) return ok(read.value === a * b);
-  return read.error.code === 'required' ? read : { ok: false, error: { code: 'notANumber' } };
+  return read.error.code === 'required' ? read : fail({ code: 'notANumber' });
 }
 
 /** Milliseconds until the question unlocks: never more than a full lock, whatever the clock says. */

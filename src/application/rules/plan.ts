@@ -42,3 +42,6 @@ export function addsPastLimit(
 
 export const showsAds = (plan: Plan, settings: Settings) =>
   plan === 'free' && settings.childViewChildId === undefined;
+
+/** Whether the boards that rank children against each other are open. */
+export const hasRankedBoards = (plan: Plan) => plan === 'premium';

@@ -55,8 +55,11 @@ export function selectFamily(records: Records): Profile[] {
 export const selectProfile = (records: Records, childId: string | undefined) =>
   selectFamily(records).find(({ child }) => child.id === childId);
 
-export function selectChallenge(records: Records, challengeId: string): Owned | undefined {
-  const bundle = bundlesOf(records).get(challengeId);
+export function selectChallenge(
+  records: Records,
+  challengeId: string | undefined,
+): Owned | undefined {
+  const bundle = challengeId === undefined ? undefined : bundlesOf(records).get(challengeId);
   const profile = selectProfile(records, bundle?.challenge.childId);
   return bundle && profile && { profile, standing: standingOf(bundle) };
 }

@@ -1,5 +1,6 @@
 export const en = {
   common: {
+    appName: 'Study Rewards',
     save: 'Save',
     cancel: 'Cancel',
     back: 'Back',
@@ -134,7 +135,6 @@ export const en = {
     active: 'Active',
     past: 'Past',
     new: 'New challenge',
-    slots: '{{used}} of {{limit}} active',
     marked: '{{marked}} of {{subjects}} marked',
     noChildTitle: 'Add a child first',
     noChildBody: 'Every challenge belongs to a child.',
@@ -209,6 +209,7 @@ export const en = {
     saved: 'Rewards saved',
   },
   need: {
+    afterMarked: '{{marked}}. {{need}}',
     reached: 'Goal reached. Well done!',
     spread: '{{toGo}} to go: about {{each}} in each of the other {{open}}',
     spreadAll: '{{toGo}} to go: about {{each}} in each subject',

@@ -3,6 +3,7 @@ import type { Messages } from './en';
 /** This translation is model-written and has not been checked by a native speaker. */
 export const si: Messages = {
   common: {
+    appName: 'Study Rewards',
     save: 'සුරකින්න',
     cancel: 'එපා',
     back: 'ආපසු',
@@ -135,7 +136,6 @@ export const si: Messages = {
     active: 'සක්‍රිය',
     past: 'පසුගිය',
     new: 'අලුත් අභියෝගයක්',
-    slots: '{{limit}}න් {{used}}ක් සක්‍රියයි',
     marked: '{{subjects}}න් {{marked}}කට ලකුණු දැම්මා',
     noChildTitle: 'මුලින්ම දරුවෙක් එක් කරන්න',
     noChildBody: 'හැම අභියෝගයක්ම හදන්නේ දරුවෙක් වෙනුවෙන්.',
@@ -208,6 +208,7 @@ export const si: Messages = {
     saved: 'තෑගි සුරැකුණා',
   },
   need: {
+    afterMarked: '{{marked}}. {{need}}',
     reached: 'ඉලක්කය ජයගත්තා. නියමයි!',
     spread: 'තව පොයින්ට් {{toGo}}යි: ඉතිරි විෂයයන් {{open}}න් {{each}} බැගින් පමණ',
     spreadAll: 'තව පොයින්ට් {{toGo}}යි: හැම විෂයයකින්ම {{each}} බැගින් පමණ',

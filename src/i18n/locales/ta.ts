@@ -3,6 +3,7 @@ import type { Messages } from './en';
 /** This translation is model-written and has not been checked by a native speaker. */
 export const ta: Messages = {
   common: {
+    appName: 'Study Rewards',
     save: 'சேமி',
     cancel: 'ரத்து',
     back: 'பின்செல்',
@@ -138,7 +139,6 @@ export const ta: Messages = {
     active: 'நடப்பில்',
     past: 'முடிந்தவை',
     new: 'புதிய சவால்',
-    slots: 'நடப்பில் {{used}} / {{limit}}',
     marked: 'பதிந்தவை {{marked}} / {{subjects}}',
     noChildTitle: 'முதலில் பிள்ளையைச் சேருங்கள்',
     noChildBody: 'ஒவ்வொரு சவாலும் ஒரு பிள்ளைக்கு உரியது.',
@@ -211,6 +211,7 @@ export const ta: Messages = {
     saved: 'பரிசுகள் சேமிக்கப்பட்டன',
   },
   need: {
+    afterMarked: '{{marked}}. {{need}}',
     reached: 'இலக்கை அடைந்தாயிற்று. வாழ்த்துகள்!',
     spread: 'இன்னும் {{toGo}} தேவை: மீதி {{open}} பாடங்களில் தலா சுமார் {{each}}',
     spreadAll: 'இன்னும் {{toGo}} தேவை: ஒவ்வொரு பாடத்திலும் சுமார் {{each}}',

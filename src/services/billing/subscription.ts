@@ -48,8 +48,9 @@ export function createSubscription(billing: Billing, store: Store) {
         // A slow check must not undo a purchase that was made while it ran.
         return answersStored === answersBefore ? record(active, checkedAt) : ok(undefined);
       }),
-    openManage: () => attempt(() => billing.openManage().then(() => ok(undefined))),
-    cancel: cancel && (() => attempt(() => cancel.call(billing).then(() => record(false)))),
+    openManage: () => attempt<undefined>(() => billing.openManage().then(() => ok(undefined))),
+    cancel:
+      cancel && (() => attempt<undefined>(() => cancel.call(billing).then(() => record(false)))),
   };
 }
 

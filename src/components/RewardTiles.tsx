@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Reward } from '../application/records';
+import { useRoom } from '../hooks/useRoom';
+import { colors } from '../theme/colors';
+import { motion, space } from '../theme/metrics';
+import { Card } from './common/Card';
+import { EasedView, useEased } from './common/eased';
+import { Emoji, Icon } from './common/Glyph';
+import { Note } from './common/Note';
+import { Row } from './common/Stacks';
+import { Text } from './common/Text';
+
+const LOCKED_SCALE = 0.85;
+
+/** Lays rewards out in rows of as many tiles as fit. */
+export function useRewardRows(rewards: Reward[]) {
+  const { narrow, cramped } = useRoom();
+  const columns = cramped ? 1 : narrow ? 2 : 3;
+  const rows = Array.from({ length: Math.ceil(rewards.length / columns) }, (_, row) =>
+    rewards.slice(row * columns, (row + 1) * columns),
+  );
+  return { rows, columns };
+}
+
+function RewardTile({ reward, veiled }: { reward: Reward; veiled?: boolean }) {
+  const { t } = useTranslation();
+  const unlocked = reward.unlockedAt !== undefined;
+  const inColour = unlocked && !veiled;
+  const grow = useEased('scale', inColour ? 1 : LOCKED_SCALE, motion.fillMs);
+  const ink = unlocked ? 'reached' : 'quiet';
+  return (
+    <Card accessible style={[styles.tile, inColour && styles.earned]}>
+      <EasedView style={[grow, !inColour && styles.grey]}>
+        <Emoji symbol={reward.icon} size={38} />
+      </EasedView>
+      <Text variant="tag" center>
+        {reward.title}
+      </Text>
+      <Row gap="xs" style={styles.state}>
+        <Icon name={unlocked ? 'lock-open' : 'lock-closed'} size={13} color={ink} />
+        <Note color={ink}>{t(unlocked ? 'common.unlocked' : 'common.locked')}</Note>
+      </Row>
+    </Card>
+  );
+}
+
+interface Props {
+  rewards: Reward[];
+  columns: number;
+  /** Holds unlocked rewards grey, for the moment before they turn to colour. */
+  veiled?: boolean;
+}
+
+export const RewardTiles = ({ rewards, columns, veiled }: Props) => (
+  <View style={styles.row}>
+    {rewards.map((reward) => (
+      <View key={reward.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
+        <RewardTile reward={reward} veiled={veiled} />
+      </View>
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', marginHorizontal: -space.xs },
+  cell: { paddingHorizontal: space.xs },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 6,
+    paddingVertical: 12,
+    borderWidth: 1,
+    borderColor: colors.card,
+  },
+  earned: { backgroundColor: colors.paleGold, borderColor: colors.gold },
+  // iOS draws no greyscale filter, so the fading must tell on its own.
+  grey: { opacity: 0.45, filter: 'grayscale(1)' },
+  state: { marginTop: 'auto', maxWidth: '100%' },
+});

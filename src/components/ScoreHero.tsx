@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Standing } from '../application/rules/standing';
+import { sayPercent, sayPoints, spoken } from '../i18n/phrases';
+import { space } from '../theme/metrics';
+import { Bar } from './common/Bar';
+import { HeroCard } from './common/Card';
+import { Row } from './common/Stacks';
+import { Text } from './common/Text';
+
+interface Props {
+  standing: Standing;
+  /** Where the bar stands, if it is about to move to the standing's progress. */
+  barPercent?: number;
+  compact?: boolean;
+  top?: ReactNode;
+  children: ReactNode;
+}
+
+/** A challenge's total, percentage and bar. */
+export function ScoreHero({ standing, barPercent, compact, top, children }: Props) {
+  const { t } = useTranslation();
+  const percent = sayPercent(t, standing.progress);
+  return (
+    <HeroCard style={compact && styles.compact}>
+      {top}
+      <Row style={styles.figures}>
+        <Text variant="label" color="onBrown" grow>
+          <Text variant={compact ? 'title' : 'display'} color="onBrown">
+            {standing.total}
+          </Text>{' '}
+          {t('common.ofGoal', { goal: standing.challenge.goalPoint })}
+        </Text>
+        <Text variant="title" color="onBrown" style={styles.percent}>
+          {percent}
+        </Text>
+      </Row>
+      <Bar
+        percent={barPercent ?? standing.progress}
+        speech={{ label: t('common.progress'), value: spoken(sayPoints(t, standing), percent) }}
+        height={12}
+        onBrown
+      />
+      {children}
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  compact: { paddingVertical: 10, paddingHorizontal: space.md, gap: space.xs },
+  figures: { alignItems: 'baseline' },
+  percent: { flexShrink: 0 },
+});

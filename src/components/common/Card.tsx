@@ -1,0 +1,33 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { colors, gradients } from '../../theme/colors';
+import { radius, space } from '../../theme/metrics';
+import { Tap, type TapProps } from './Tap';
+
+export const Card = ({ style, ...rest }: ViewProps) => (
+  <View {...rest} style={[styles.card, style]} />
+);
+
+export const CardButton = ({ style, ...rest }: TapProps) => (
+  <Tap {...rest} style={[styles.card, style]} />
+);
+
+export const HeroCard = ({ style, ...rest }: ViewProps) => (
+  <LinearGradient
+    {...rest}
+    colors={gradients.hero}
+    start={{ x: 0, y: 0 }}
+    end={{ x: 1, y: 1 }}
+    style={[styles.hero, style]}
+  />
+);
+
+const styles = StyleSheet.create({
+  card: {
+    backgroundColor: colors.card,
+    borderRadius: radius.card,
+    padding: space.md,
+    gap: space.sm,
+  },
+  hero: { backgroundColor: colors.brown, borderRadius: radius.hero, padding: 20, gap: space.sm },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors } from '../../theme/colors';
+import { radius, space } from '../../theme/metrics';
+import { Tap, type TapProps } from './Tap';
+import { Text } from './Text';
+
+interface Props extends Pick<TapProps, 'label' | 'role' | 'selected' | 'onPress'> {
+  /** The visible text, where it is shorter than the name. */
+  text?: string;
+  leading?: ReactNode;
+}
+
+export const Chip = ({ text, leading, ...tap }: Props) => (
+  <Tap {...tap} style={[styles.chip, tap.selected && styles.selected]}>
+    {leading}
+    <Text variant="tag" color={tap.selected ? 'onBrown' : 'brown'}>
+      {text ?? tap.label}
+    </Text>
+  </Tap>
+);
+
+const styles = StyleSheet.create({
+  chip: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: space.xs,
+    borderRadius: radius.hero,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+  },
+  selected: { backgroundColor: colors.brown, borderColor: colors.brown },
+});

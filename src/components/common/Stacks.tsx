@@ -1,0 +1,41 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { space } from '../../theme/metrics';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof space | 'none';
+  /** Takes the free width of a row. */
+  grow?: boolean;
+}
+
+const gapOf = (gap: Required<Props>['gap']) => ({ gap: gap === 'none' ? 0 : space[gap] });
+
+export const Column = ({ gap = 'sm', grow, style, ...rest }: Props) => (
+  <View {...rest} style={[gapOf(gap), grow && styles.grow, style]} />
+);
+
+interface RowProps extends Props {
+  wrap?: boolean;
+  /** Pushes the ends apart, and wraps if they do not fit. */
+  spread?: boolean;
+}
+
+export const Row = ({ gap = 'sm', grow, wrap, spread, style, ...rest }: RowProps) => (
+  <View
+    {...rest}
+    style={[
+      styles.row,
+      gapOf(gap),
+      grow && styles.grow,
+      wrap && styles.wrap,
+      spread && styles.spread,
+      style,
+    ]}
+  />
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  grow: { flex: 1 },
+  wrap: { flexWrap: 'wrap' },
+  spread: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
+});

@@ -1,0 +1,19 @@
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import type { EasedProperty } from './eased';
+
+export { Pressable as EasedPressable, View as EasedView } from 'react-native';
+
+/** A CSS transition, since in a browser `Animated` renders every frame through React. */
+export function useEased(property: EasedProperty, value: number, milliseconds: number) {
+  const transforms = {
+    scale: `scale(${value})`,
+    shift: `translateX(${value}%)`,
+    rise: `translateY(${value}px)`,
+  };
+  return {
+    transform: transforms[property],
+    transitionProperty: 'transform',
+    transitionTimingFunction: 'ease-out',
+    transitionDuration: `${useReducedMotion() ? 0 : milliseconds}ms`,
+  };
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { showsAds } from '../../application/rules/plan';
+import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
+import { usePlan } from '../../hooks/usePlan';
+import { useServices } from '../../hooks/useServices';
+import { useStored } from '../../hooks/useStored';
+import { colors } from '../../theme/colors';
+import { radius, space } from '../../theme/metrics';
+import { Note } from '../common/Note';
+
+export function useAdShown(): boolean {
+  const plan = usePlan();
+  const keyboardOpen = useKeyboardOpen();
+  return useStored(({ settings }) => showsAds(plan, settings)) && !keyboardOpen;
+}
+
+export function AdBanner() {
+  const { t } = useTranslation();
+  const { Creative } = useServices().ads;
+  return (
+    <View style={styles.banner}>
+      <Note>{t('common.ad')}</Note>
+      <View style={StyleSheet.absoluteFill}>
+        <Creative />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    width: '100%',
+    maxWidth: 320,
+    minHeight: 50,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control - space.xs,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.fieldBorder,
+  },
+});

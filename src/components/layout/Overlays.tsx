@@ -1,0 +1,29 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { NotifyContext, PromptContext, type Prompt } from '../../hooks/useOverlays';
+import { PromptSheet } from './PromptSheet';
+import { Toast, type ToastMessage } from './Toast';
+
+const TOAST_MS = { news: 2500, error: 6000 };
+
+/** Hosts the one prompt and the one toast. A prompt that leads to another reuses its sheet. */
+export function Overlays({ children }: { children: ReactNode }) {
+  const [prompt, setPrompt] = useState<Prompt>();
+  const [toast, setToast] = useState<ToastMessage>();
+  const [notify] = useState(() => (text: string, tone?: 'error') => setToast({ text, tone }));
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(undefined), TOAST_MS[toast.tone ?? 'news']);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <PromptContext value={setPrompt}>
+      <NotifyContext value={notify}>
+        {children}
+        {prompt && <PromptSheet prompt={prompt} onClose={() => setPrompt(undefined)} />}
+        {toast && <Toast {...toast} />}
+      </NotifyContext>
+    </PromptContext>
+  );
+}

@@ -1,0 +1,84 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
+import { colors } from '../../theme/colors';
+import { CONTROL_HEIGHT, space } from '../../theme/metrics';
+import { AdBanner, useAdShown } from './AdBanner';
+import { column } from './column';
+import { Header, type HeaderProps } from './Header';
+
+export type ScrollProps = Pick<
+  ScrollViewProps,
+  'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'tabIndex'
+>;
+
+interface Props extends HeaderProps {
+  /** Stays in view above the content. */
+  pinned?: ReactNode;
+  /** Stays in view below the content, and above the keyboard. */
+  footer?: ReactNode;
+  floating?: ReactNode;
+  adFree?: boolean;
+  /** The content, or a function that makes a list to scroll in its place. */
+  children: ReactNode | ((scroll: ScrollProps) => ReactNode);
+}
+
+/** A parent screen. It owns the insets, the scrolling, the keyboard and the ad banner. */
+export function Screen({ pinned, footer, floating, adFree, children, ...header }: Props) {
+  const insets = useSafeAreaInsets();
+  const keyboardOpen = useKeyboardOpen();
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const adShown = useAdShown() && !adFree;
+
+  const bottom = keyboardOpen ? 0 : (tabBarHeight ?? insets.bottom);
+  const docked = adShown || Boolean(footer);
+  const underContent = (docked ? 0 : bottom) + space.md;
+  const underFloating = floating ? CONTROL_HEIGHT + space.lg : 0;
+  const scroll: ScrollProps = {
+    keyboardShouldPersistTaps: 'handled',
+    tabIndex: 0,
+    contentContainerStyle: [
+      column,
+      styles.content,
+      { paddingBottom: underContent + underFloating },
+    ],
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
+      <Header {...header} />
+      {pinned && <View style={[column, styles.pinned]}>{pinned}</View>}
+      <View style={styles.body}>
+        {typeof children === 'function' ? (
+          children(scroll)
+        ) : (
+          <ScrollView {...scroll}>{children}</ScrollView>
+        )}
+        {floating && <View style={[styles.floating, { bottom: underContent }]}>{floating}</View>}
+      </View>
+      {docked && (
+        <View style={[column, styles.dock, { paddingBottom: bottom + space.sm }]}>
+          {footer}
+          {adShown && <AdBanner />}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  pinned: { paddingTop: space.sm, paddingBottom: space.xs },
+  body: { flex: 1 },
+  content: { paddingTop: space.md, gap: space.md },
+  floating: { position: 'absolute', right: space.lg, maxWidth: '85%' },
+  dock: { paddingTop: space.sm, gap: space.sm },
+});

@@ -1,0 +1,29 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePrompt } from './useOverlays';
+import { useStack } from './useStack';
+
+/** Asks before a changed form is left. The returned function leaves without asking. */
+export function useLeaveGuard(changed: boolean) {
+  const { t } = useTranslation();
+  const navigation = useStack();
+  const prompt = usePrompt();
+  const released = useRef(false);
+
+  usePreventRemove(changed, ({ data }) => {
+    const leave = () => navigation.dispatch(data.action);
+    if (released.current) return leave();
+    prompt({
+      title: t('leave.title'),
+      lines: [t('leave.body')],
+      choices: [{ label: t('leave.discard'), kind: 'danger', onPress: leave }],
+      dismissLabel: t('leave.keep'),
+    });
+  });
+
+  return (leave: () => void) => {
+    released.current = true;
+    leave();
+  };
+}

@@ -1,0 +1,20 @@
+import { useWindowDimensions } from 'react-native';
+import { TEXT_ZOOM } from '../theme/fonts';
+import { WIDEST_COLUMN } from '../theme/metrics';
+import { useLanguage } from './useLanguage';
+
+/** The screen's size in units of text, so that large text lays out as a small screen does. */
+export function useRoom() {
+  const { width, height, fontScale } = useWindowDimensions();
+  const zoom = fontScale * TEXT_ZOOM;
+  const wordLength = useLanguage() === 'en' ? 1 : 1.2;
+  const textWidth = Math.min(width, WIDEST_COLUMN) / zoom / wordLength;
+  return {
+    zoom,
+    textHeight: height / zoom,
+    /** Room for two tiles across, but not three. */
+    narrow: textWidth < 350,
+    /** No room for things side by side. */
+    cramped: textWidth < 260,
+  };
+}
