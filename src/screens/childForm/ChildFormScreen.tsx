@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AVATAR_IDS } from '../../application/catalogue';
+import { readChildName } from '../../application/forms/childForm';
+import { problemsOf } from '../../application/problems';
+import type { Profile } from '../../application/selectors/family';
+import { selectUnusedAvatar } from '../../application/selectors/suggestions';
+import { Button } from '../../components/common/Button';
+import { Field } from '../../components/common/Field';
+import { Column } from '../../components/common/Stacks';
+import { Text } from '../../components/common/Text';
+import { SaveFooter } from '../../components/layout/SaveFooter';
+import { Screen } from '../../components/layout/Screen';
+import { PictureChoices } from '../../components/PictureChoices';
+import { Portrait } from '../../components/Portrait';
+import { useForm } from '../../hooks/useForm';
+import { usePrompt } from '../../hooks/useOverlays';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../hooks/useStack';
+import { useFamily } from '../../hooks/useStored';
+
+export function ChildFormScreen({ navigation, route }: ScreenProps<'ChildForm'>) {
+  const { t } = useTranslation();
+  const { newId } = useServices();
+  const prompt = usePrompt();
+  const family = useFamily();
+  const profile = family.find(({ child }) => child.id === route.params.id);
+  const [start] = useState(
+    () => profile?.child ?? { id: newId(), name: '', avatarId: selectUnusedAvatar(family) },
+  );
+  const [name, setName] = useState(start.name);
+  const [avatarId, setAvatarId] = useState(start.avatarId);
+  const form = useForm({
+    changed: name !== start.name || avatarId !== start.avatarId,
+    problems: problemsOf(readChildName(name)),
+  });
+
+  const save = () =>
+    form.submit({ type: 'child/save', id: start.id, name, avatarId }, navigation.goBack);
+
+  const askToDelete = ({ child, challenges }: Profile) =>
+    prompt({
+      title: t('child.deleteTitle', { name: child.name }),
+      lines: [
+        challenges.length > 0
+          ? t('child.deleteBody', { count: challenges.length })
+          : t('child.deleteAlone'),
+      ],
+      choices: [
+        {
+          label: t('common.delete'),
+          kind: 'danger',
+          onPress: () => form.submit({ type: 'child/delete', id: child.id }, navigation.goBack),
+        },
+      ],
+    });
+
+  return (
+    <Screen
+      title={t(route.params.id ? 'child.editTitle' : 'family.addChild')}
+      footer={<SaveFooter error={form.error} onSave={save} />}
+    >
+      <Field
+        {...form.field('name')}
+        label={t('child.name')}
+        value={name}
+        onChangeText={setName}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus={!profile}
+      />
+      <Column gap="xs">
+        <Text variant="label">{t('child.avatar')}</Text>
+        <PictureChoices
+          label={t('child.avatar')}
+          options={AVATAR_IDS}
+          value={avatarId}
+          nameOf={(_, index) => t('child.avatarNumber', { number: index + 1 })}
+          draw={(option) => <Portrait avatarId={option} size={56} />}
+          onChange={setAvatarId}
+        />
+      </Column>
+      {profile && (
+        <Button kind="danger" label={t('common.delete')} onPress={() => askToDelete(profile)} />
+      )}
+    </Screen>
+  );
+}

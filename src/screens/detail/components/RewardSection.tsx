@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import type { Reward } from '../../../application/records';
+import { Button } from '../../../components/common/Button';
+import { Note } from '../../../components/common/Note';
+import { SectionHeading } from '../../../components/common/SectionHeading';
+import { Column } from '../../../components/common/Stacks';
+import { RewardTiles, useRewardRows } from '../../../components/RewardTiles';
+
+interface Props {
+  rewards: Reward[];
+  veiled: boolean;
+  onEdit?: () => void;
+}
+
+export function RewardSection({ rewards, veiled, onEdit }: Props) {
+  const { t } = useTranslation();
+  const { rows, columns } = useRewardRows(rewards);
+  if (rewards.length === 0 && !onEdit) return null;
+  return (
+    <Column>
+      <SectionHeading title={t('rewards.list')}>
+        {onEdit && <Button kind="link" label={t('rewards.edit')} onPress={onEdit} />}
+      </SectionHeading>
+      {rewards.length === 0 && <Note>{t('rewards.none')}</Note>}
+      {rows.map((row, index) => (
+        <RewardTiles key={index} rewards={row} columns={columns} veiled={veiled} />
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { unmarkedSubjects } from '../../../application/rules/standing';
+import type { Owned } from '../../../application/selectors/family';
+import { useDispatch } from '../../../hooks/useDispatch';
+import { usePrompt } from '../../../hooks/useOverlays';
+import { useStack } from '../../../hooks/useStack';
+import { useNewChallenge } from '../../../hooks/useStarters';
+import { spoken } from '../../../i18n/phrases';
+
+export function useChallengeActions({ profile: { child }, standing }: Owned) {
+  const { t } = useTranslation();
+  const navigation = useStack();
+  const prompt = usePrompt();
+  const dispatch = useDispatch();
+  const newChallenge = useNewChallenge();
+  const { id, title } = standing.challenge;
+
+  function finish() {
+    const names = unmarkedSubjects(standing).map((subject) => subject.name);
+    const unmarked =
+      names.length > 0 ? [t('detail.finishUnmarked', { names: spoken(...names) })] : [];
+    prompt({
+      title: t('detail.finishTitle'),
+      lines: [...unmarked, t('detail.finishBody')],
+      choices: [
+        {
+          label: t('detail.finishConfirm'),
+          kind: 'primary',
+          onPress: () => dispatch({ type: 'challenge/finish', id }),
+        },
+      ],
+    });
+  }
+
+  const remove = () =>
+    prompt({
+      title: t('detail.deleteTitle', { title }),
+      lines: [t('detail.deleteBody', { name: child.name, xp: standing.total })],
+      choices: [
+        {
+          label: t('common.delete'),
+          kind: 'danger',
+          onPress: () => dispatch({ type: 'challenge/delete', id }),
+        },
+      ],
+    });
+
+  return {
+    enterMarks: () => navigation.navigate('EnterMarks', { id }),
+    editRewards: () => navigation.navigate('EditRewards', { id }),
+    edit: () => navigation.navigate('ChallengeEditor', { id }),
+    changeGoal: () => navigation.navigate('ChallengeEditor', { id, focus: 'goalPoint' }),
+    showToChild: () => dispatch({ type: 'childView/open', id: child.id }),
+    repeat: () => newChallenge({ repeatId: id }),
+    reopen: () => dispatch({ type: 'challenge/reopen', id }),
+    finish,
+    remove,
+  };
+}

@@ -1,0 +1,46 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Effects } from '../../../application/rules/effects';
+import type { Standing } from '../../../application/rules/standing';
+import { Text } from '../../../components/common/Text';
+import { NeedLine } from '../../../components/NeedLine';
+
+function sayEffects(t: TFunction, effects: Effects, name: string): string {
+  const { reachesGoal, unlocks, relocks, removesMarks, level, levelChange } = effects;
+  return [
+    reachesGoal && (unlocks > 0 ? t('marks.unlocks', { count: unlocks }) : t('marks.reachesGoal')),
+    relocks > 0 && t('marks.relocks', { count: relocks }),
+    removesMarks > 0 && t('marks.removes', { count: removesMarks }),
+    levelChange !== 0 && t(levelChange > 0 ? 'marks.levelUp' : 'marks.levelDown', { name, level }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** What is still needed after these marks, and what saving them will do. */
+export function Outlook({
+  after,
+  effects,
+  name,
+}: {
+  after: Standing;
+  effects: Effects;
+  name: string;
+}) {
+  const { t } = useTranslation();
+  const outcome = sayEffects(t, effects, name);
+  return (
+    <View aria-live="polite" style={styles.outlook}>
+      {!effects.reachesGoal && <NeedLine standing={after} />}
+      {outcome !== '' && (
+        <Text variant="tag" color="gold">
+          {outcome}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+// Two lines are kept free, so that the fields below do not jump as the words change.
+const styles = StyleSheet.create({ outlook: { minHeight: 38 } });

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { LANGUAGES } from '../../../application/catalogue';
+import { Icon } from '../../../components/common/Glyph';
+import { ListRow } from '../../../components/common/ListRow';
+import { useDispatch } from '../../../hooks/useDispatch';
+import { usePrompt } from '../../../hooks/useOverlays';
+import { useStored } from '../../../hooks/useStored';
+import { LANGUAGE_NAMES } from '../../../i18n/languages';
+
+export function LanguageRow() {
+  const { t } = useTranslation();
+  const prompt = usePrompt();
+  const dispatch = useDispatch();
+  const chosen = useStored(({ settings }) => settings.language);
+  const names = { system: t('settings.systemLanguage'), ...LANGUAGE_NAMES };
+
+  const choose = () =>
+    prompt({
+      title: t('settings.language'),
+      choices: (['system', ...LANGUAGES] as const).map((language) => ({
+        label: names[language],
+        selected: language === chosen,
+        onPress: () => dispatch({ type: 'language/choose', language }),
+      })),
+    });
+
+  return (
+    <ListRow
+      leading={<Icon name="language-outline" />}
+      title={t('settings.language')}
+      detail={names[chosen]}
+      onPress={choose}
+    />
+  );
+}
