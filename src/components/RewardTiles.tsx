@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   },
   earned: { backgroundColor: colors.paleGold, borderColor: colors.gold },
   // iOS draws no greyscale filter, so the fading must tell on its own.
-  grey: { opacity: 0.45, filter: 'grayscale(1)' },
+  grey: { opacity: 0.6, filter: 'grayscale(1)' },
   state: { marginTop: 'auto', maxWidth: '100%' },
 });

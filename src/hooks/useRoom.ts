@@ -11,9 +11,13 @@ export function useRoom() {
   const textWidth = Math.min(width, WIDEST_COLUMN) / zoom / wordLength;
   return {
     zoom,
+    /** How much wider than English at its usual size a word is. */
+    wordZoom: zoom * wordLength,
     textHeight: height / zoom,
     /** Room for two tiles across, but not three. */
     narrow: textWidth < 350,
+    /** No room for three columns of words. */
+    tight: textWidth < 290,
     /** No room for things side by side. */
     cramped: textWidth < 260,
   };

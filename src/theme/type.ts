@@ -10,7 +10,7 @@ export type Variant =
 const LINE_HEIGHT = 1.45;
 
 /** Large type is legible already, and grows less with the text size setting. */
-export const MOST_ZOOM: Partial<Record<Variant, number>> = { display: 1.25, title: 1.4, tab: 1 };
+export const MOST_ZOOM: Partial<Record<Variant, number>> = { display: 1.25, title: 1.6, tab: 1 };
 
 function stylesFor(language: Language): Record<Variant, TextStyle> {
   const style = (size: number, weight: Weight, mostZoom = Infinity): TextStyle => {

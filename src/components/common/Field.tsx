@@ -6,6 +6,7 @@ import { colors } from '../../theme/colors';
 import { CONTROL_HEIGHT, radius, space } from '../../theme/metrics';
 import { typeStyles } from '../../theme/type';
 import { Icon } from './Glyph';
+import { reveal } from './reveal';
 import { Column, Row } from './Stacks';
 import { Text } from './Text';
 
@@ -24,7 +25,7 @@ export function Input({ label, error, focusSignal, ref, style, ...rest }: Props)
 
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
   useEffect(() => {
-    if (focusSignal) input.current?.focus();
+    if (focusSignal && input.current) reveal(input.current);
   }, [focusSignal]);
 
   return (

@@ -40,7 +40,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: '100%' },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   center: { textAlign: 'center' },
   grow: { flex: 1 },
 });

@@ -22,7 +22,7 @@ import { Outlook } from './components/Outlook';
 
 /** Below these heights, in units of text, the preview shrinks and then pins only its figures. */
 const ROOMY_HEIGHT = 700;
-const TIGHT_HEIGHT = 480;
+const LOW_HEIGHT = 480;
 
 function MarksForm({ profile, standing }: Owned) {
   const { t } = useTranslation();
@@ -45,15 +45,15 @@ function MarksForm({ profile, standing }: Owned) {
   }
   const save = () => form.submit({ type: 'marks/save', id, edits }, showSaved, effects.relocks);
 
-  const tight = textHeight < TIGHT_HEIGHT;
+  const low = textHeight < LOW_HEIGHT;
   const outlook = <Outlook after={after} effects={effects} name={name} />;
   const preview = (
     <ScoreHero
       standing={after}
       compact={keyboardOpen || textHeight < ROOMY_HEIGHT}
-      top={!tight && !keyboardOpen && <Note color="onBrown">{dotted(name, title)}</Note>}
+      top={!low && !keyboardOpen && <Note color="onBrown">{dotted(name, title)}</Note>}
     >
-      {!tight && outlook}
+      {!low && outlook}
     </ScoreHero>
   );
 
@@ -63,7 +63,7 @@ function MarksForm({ profile, standing }: Owned) {
       pinned={preview}
       footer={<SaveFooter error={form.error} onSave={save} />}
     >
-      {tight && <HeroCard>{outlook}</HeroCard>}
+      {low && <HeroCard>{outlook}</HeroCard>}
       <MarkRows
         standing={standing}
         after={after}

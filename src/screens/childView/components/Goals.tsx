@@ -12,6 +12,8 @@ import { Text } from '../../../components/common/Text';
 import { sayPoints, spoken } from '../../../i18n/phrases';
 import { colors } from '../../../theme/colors';
 
+const MOST_NAMED = 5;
+
 interface Props {
   running: Standing[];
   celebrated: Challenge[];
@@ -20,6 +22,8 @@ interface Props {
 /** The still message for newly reached goals, and a bar for each running challenge. */
 export function Goals({ running, celebrated }: Props) {
   const { t } = useTranslation();
+  const named = celebrated.slice(0, MOST_NAMED).map((goal) => goal.title);
+  const titles = spoken(...named, celebrated.length > MOST_NAMED && '…');
   return (
     <>
       {celebrated.length > 0 && (
@@ -29,7 +33,7 @@ export function Goals({ running, celebrated }: Props) {
               <Text variant="title">{t('childView.didIt')}</Text>
               <Text>
                 {t('childView.celebrate', {
-                  titles: spoken(...celebrated.map((goal) => goal.title)),
+                  titles,
                 })}
               </Text>
             </Column>

@@ -29,14 +29,14 @@ interface Props extends FieldState {
 export const MarkRow = memo(function MarkRow(props: Props) {
   const { subject, category, text, points, index, last, error, register, onEdit, onNext } = props;
   const { t } = useTranslation();
-  const { cramped, zoom } = useRoom();
+  const { tight, zoom, wordZoom } = useRoom();
   const { id, name, maxMark } = subject;
   const words = wordingFor(category);
   const tallied = countsUp(category);
   const step = (by: 1 | -1) => onEdit(id, stepTally(text, by, maxMark));
 
   const naming = (
-    <Column gap="none" grow={!cramped && !tallied}>
+    <Column gap="none" grow={!tight && !tallied}>
       <Text variant="label">{name}</Text>
       <Note>{t(`${words}.outOf`, { max: maxMark })}</Note>
     </Column>
@@ -44,9 +44,9 @@ export const MarkRow = memo(function MarkRow(props: Props) {
 
   return (
     <Column gap="xs">
-      {(cramped || tallied) && naming}
-      <Row wrap={cramped}>
-        {!cramped && !tallied && naming}
+      {(tight || tallied) && naming}
+      <Row wrap={tight}>
+        {!tight && !tallied && naming}
         {tallied && (
           <IconButton icon="remove" label={t('marks.oneLess', { name })} onPress={() => step(-1)} />
         )}
@@ -72,8 +72,8 @@ export const MarkRow = memo(function MarkRow(props: Props) {
         <Text
           variant="tag"
           color="brown"
-          grow={tallied && !cramped}
-          style={[styles.points, !tallied && !cramped && { width: 70 * zoom }]}
+          grow={tallied && !tight}
+          style={[styles.points, !tallied && !tight && { width: 70 * wordZoom }]}
         >
           {points === undefined || error ? '–' : t('common.points', { count: points })}
         </Text>

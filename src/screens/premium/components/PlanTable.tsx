@@ -11,7 +11,7 @@ const LIMITED = ['children', 'challenges', 'subjects', 'rewards'] as const;
 
 export function PlanTable() {
   const { t } = useTranslation();
-  const { cramped } = useRoom();
+  const { tight } = useRoom();
   const rows = [
     ...LIMITED.map((limit) => ({
       feature: t(`premium.feature.${limit}`),
@@ -23,8 +23,8 @@ export function PlanTable() {
   ];
 
   const line = ({ feature, free, premium }: Record<'feature' | 'free' | 'premium', string>) => (
-    <Row wrap={cramped} gap="xs">
-      <Text variant="tag" style={cramped ? styles.wholeLine : styles.feature}>
+    <Row wrap={tight} gap="xs">
+      <Text variant="tag" style={tight ? styles.wholeLine : styles.feature}>
         {feature}
       </Text>
       <Note style={styles.free}>{free}</Note>
@@ -48,7 +48,7 @@ export function PlanTable() {
 
 const styles = StyleSheet.create({
   wholeLine: { width: '100%' },
-  feature: { flex: 9 },
+  feature: { flex: 9, paddingRight: 6 },
   free: { flex: 4 },
   premium: { flex: 6 },
 });
