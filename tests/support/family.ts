@@ -1,0 +1,140 @@
+import { blankForm } from '../../src/application/forms/challengeForm';
+import { EMPTY_STATE } from '../../src/application/records';
+import { reduce } from '../../src/application/reducer';
+import { selectChallenge, selectProfile } from '../../src/application/selectors/family';
+
+export const DAY = 24 * 60 * 60 * 1000;
+
+/**
+ * A family driven through the real reducer, on a clock that a test can move. A child's id is their
+ * name, a challenge's is its title, and a subject's or reward's is `title/name`.
+ */
+export class Family {
+  state = EMPTY_STATE;
+  now = Date.parse('2026-03-02T09:00:00Z');
+  ids = 0;
+
+  try(action) {
+    const outcome = reduce(this.state, action, {
+      now: new Date(this.now),
+      newId: () => `id-${++this.ids}`,
+    });
+    if (outcome.ok) this.state = outcome.value;
+    return outcome;
+  }
+
+  do(action) {
+    this.now += 1000;
+    const outcome = this.try(action);
+    if (!outcome.ok) throw new Error(`${action.type} was refused: ${outcome.error.kind}`);
+    return this;
+  }
+
+  premium(active = true) {
+    return this.do({ type: 'plan/record', active });
+  }
+
+  later(days) {
+    this.now += days * DAY;
+    return this.state.settings.isPremium ? this.premium() : this;
+  }
+
+  child(name, avatarId = `avatar-0${(this.state.records.children.length % 9) + 1}`) {
+    return this.do({ type: 'child/save', id: name, name, avatarId });
+  }
+
+  form(
+    title,
+    { child, goal = 100, subjects = { Maths: 100 }, rewards = [], category = 'term_test' } = {},
+  ) {
+    return {
+      ...blankForm(title, child ?? this.state.records.children.at(-1).id),
+      title,
+      category,
+      goalPoint: String(goal),
+      subjects: Object.entries(subjects).map(([name, max]) => ({
+        id: `${title}/${name}`,
+        name,
+        maxMark: String(max),
+      })),
+      rewards: rewards.map((name, index) => ({
+        id: `${title}/${name}`,
+        title: name,
+        icon: ['🚲', '🍦', '🏖️'][index % 3],
+      })),
+    };
+  }
+
+  challenge(title, options) {
+    return this.do({ type: 'challenge/save', form: this.form(title, options) });
+  }
+
+  edits(title, marks) {
+    return new Map(Object.entries(marks).map(([name, mark]) => [`${title}/${name}`, String(mark)]));
+  }
+
+  marks(title, marks) {
+    return this.do({ type: 'marks/save', id: title, edits: this.edits(title, marks) });
+  }
+
+  finish(title) {
+    return this.do({ type: 'challenge/finish', id: title });
+  }
+
+  /** A finished one-subject challenge with this score. */
+  result(title, score, options = {}) {
+    return this.challenge(title, options).marks(title, { Maths: score }).finish(title);
+  }
+
+  standing(title) {
+    return selectChallenge(this.state.records, title).standing;
+  }
+
+  profile(name) {
+    return selectProfile(this.state.records, name);
+  }
+}
+
+export const subjectsNamed = (count, max = 100) =>
+  Object.fromEntries(Array.from({ length: count }, (_, index) => [`Paper ${index + 1}`, max]));
+
+/** Two children, some terms behind them, and three challenges under way. */
+export function showcase() {
+  const term = { Maths: 50, English: 100, Science: 40, Sinhala: 100, History: 50 };
+  const family = new Family().child('Nimal');
+  for (const [title, share] of [
+    ['Term 3 test', 0.55],
+    ['Term 1 test', 0.6],
+    ['Term 2 test', 0.75],
+  ]) {
+    const marks = Object.fromEntries(
+      Object.entries(term).map(([name, max]) => [name, Math.round(max * share * 10) / 10]),
+    );
+    family
+      .challenge(title, { goal: 300, subjects: term, rewards: ['Story book'] })
+      .marks(title, marks)
+      .finish(title)
+      .later(75);
+  }
+  return family
+    .challenge('Year-end test', {
+      goal: 375,
+      subjects: term,
+      rewards: ['New bicycle', 'Ice cream', 'Beach day'],
+    })
+    .marks('Year-end test', { Maths: 40, English: 68, Science: 23, Sinhala: 83 })
+    .child('Sanduni')
+    .challenge('Scholarship mock', {
+      goal: 150,
+      category: 'scholarship',
+      subjects: { Maths: 100, Sinhala: 100 },
+      rewards: ['Paint set'],
+    })
+    .marks('Scholarship mock', { Maths: 80, Sinhala: 75 })
+    .challenge('Home jobs', {
+      goal: 150,
+      category: 'chores',
+      subjects: { Dishes: 10, Sweeping: 5 },
+    })
+    .marks('Home jobs', { Dishes: 3 });
+}

@@ -1,0 +1,124 @@
+import { describe, expect, it } from 'vitest';
+import { formOf, repeatFormOf } from '../../src/application/forms/challengeForm';
+import { planAt, showsAds } from '../../src/application/rules/plan';
+import { selectListed } from '../../src/application/selectors/family';
+import { DAY, Family, subjectsNamed } from '../support/family';
+import { countingIds } from '../support/memoryStorage';
+
+const save = (family, form) => family.try({ type: 'challenge/save', form }).error?.limit ?? 'saved';
+const threeRunning = () =>
+  new Family()
+    .child('Nimal')
+    .result('Old', 50)
+    .challenge('A')
+    .challenge('B')
+    .marks('B', { Maths: 100 })
+    .child('Sanduni')
+    .challenge('C');
+
+describe('the free plan', () => {
+  it('has two children', () => {
+    const outcome = threeRunning().try({
+      type: 'child/save',
+      id: 'Kavi',
+      name: 'Kavi',
+      avatarId: 'avatar-01',
+    });
+    expect(outcome.error).toEqual({ kind: 'limit', limit: 'children' });
+  });
+
+  it('has three running challenges for the whole family, on every path', () => {
+    const family = threeRunning();
+    expect(save(family, family.form('D'))).toBe('challenges');
+    expect(save(family, repeatFormOf(family.standing('Old'), countingIds))).toBe('challenges');
+    expect(family.try({ type: 'challenge/reopen', id: 'Old' }).error.limit).toBe('challenges');
+    expect(family.finish('A').try({ type: 'challenge/reopen', id: 'Old' }).ok).toBe(true);
+  });
+
+  it('has eight subjects and three rewards', () => {
+    const family = new Family().child('Nimal');
+    expect(save(family, family.form('A', { subjects: subjectsNamed(9) }))).toBe('subjects');
+    expect(
+      save(family, family.form('A', { subjects: subjectsNamed(8), rewards: ['1', '2', '3'] })),
+    ).toBe('saved');
+    const { rewards } = family.form('A', { rewards: ['1', '2', '3', '4'] });
+    expect(family.try({ type: 'rewards/save', id: 'A', rewards }).error.limit).toBe('rewards');
+  });
+
+  it('lists a restored draft under Active, where it takes a slot only once it is saved', () => {
+    const family = threeRunning();
+    const { records } = family.state;
+    const challenges = records.challenges.map((row) =>
+      row.id === 'Old' ? { ...row, status: 'draft' } : row,
+    );
+    family.do({ type: 'records/replace', records: { ...records, challenges } });
+    expect(selectListed(family.profile('Nimal'), 'active')).toHaveLength(3);
+    expect(save(family, formOf(family.standing('Old')))).toBe('challenges');
+    expect(save(family.finish('A'), formOf(family.standing('Old')))).toBe('saved');
+    expect(family.standing('Old').challenge.status).toBe('active');
+  });
+});
+
+it('after a lapse everything can be edited, and only additions are blocked', () => {
+  const family = new Family()
+    .premium()
+    .child('Nimal')
+    .child('Sanduni')
+    .child('Kavi')
+    .challenge('O/L', { subjects: subjectsNamed(9) })
+    .premium(false);
+  family
+    .marks('O/L', { 'Paper 9': 70 })
+    .do({ type: 'child/save', id: 'Kavi', name: 'Kavindu', avatarId: 'avatar-02' })
+    .challenge('More');
+  const form = formOf(family.standing('O/L'));
+  const swapped = [...form.subjects.slice(1), { id: 'art', name: 'Art', maxMark: '100' }];
+  expect(save(family, { ...form, title: 'Renamed' })).toBe('saved');
+  expect(save(family, { ...form, subjects: swapped })).toBe('subjects');
+  expect(save(family, repeatFormOf(family.standing('O/L'), countingIds))).toBe('subjects');
+});
+
+describe('the last known state', () => {
+  const { state, now } = new Family().premium();
+
+  it.each([
+    [0, 'premium'],
+    [7 * DAY, 'premium'],
+    [7 * DAY + 1, 'free'],
+    [-1, 'free'],
+  ])('%d ms after its check is %s', (age, plan) =>
+    expect(planAt(state.settings, now + age)).toBe(plan),
+  );
+
+  it('is trusted again after a check, with the clock moved either way', () => {
+    for (const shift of [30 * DAY, -30 * DAY]) {
+      const family = new Family().premium();
+      family.now += shift;
+      expect([planAt(family.state.settings, family.now), family.state.settings.isPremium]).toEqual([
+        'free',
+        true,
+      ]);
+      expect(planAt(family.premium().state.settings, family.now)).toBe('premium');
+    }
+  });
+
+  it('counts a check from a store whose clock is ahead', () => {
+    const family = new Family().do({
+      type: 'plan/record',
+      active: true,
+      checkedAt: '2030-01-01T00:00:00Z',
+    });
+    expect(planAt(family.state.settings, family.now)).toBe('premium');
+  });
+});
+
+it('ads show only to a parent on the free plan', () => {
+  const parent = new Family().child('Nimal');
+  const { settings } = parent.state;
+  const childs = parent.do({ type: 'childView/open', id: 'Nimal' }).state.settings;
+  expect([
+    showsAds('free', settings),
+    showsAds('premium', settings),
+    showsAds('free', childs),
+  ]).toEqual([true, false, false]);
+});
