@@ -20,13 +20,11 @@ const problems = (outcome) =>
   Object.fromEntries([...outcome.error.problems].map(([field, { code }]) => [field, code]));
 
 beforeEach(() => {
-  family = new Family()
-    .child('Nimal')
-    .challenge('Term', {
-      goal: 150,
-      subjects: { Maths: 50, English: 100 },
-      rewards: ['Bike', 'Cake'],
-    });
+  family = new Family().child('Nimal').challenge('Term', {
+    goal: 150,
+    subjects: { Maths: 50, English: 100 },
+    rewards: ['Bike', 'Cake'],
+  });
 });
 
 describe('marks', () => {

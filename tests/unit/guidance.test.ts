@@ -46,7 +46,12 @@ describe('what is still needed', () => {
   const need = (options, marks) =>
     sayNeed(
       translatorFor('en').t,
-      new Family().premium().child('Nimal').challenge('Term', options).marks('Term', marks).standing('Term'),
+      new Family()
+        .premium()
+        .child('Nimal')
+        .challenge('Term', options)
+        .marks('Term', marks)
+        .standing('Term'),
     );
   const two = { Maths: 100, History: 50 };
   const chores = { category: 'chores', goal: 150, subjects: { Dishes: 10, Beds: 5 } };

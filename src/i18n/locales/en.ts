@@ -281,7 +281,7 @@ export const en = {
     family: 'Family board',
     familyShort: 'Family',
     subjects: 'Subject boards',
-    subjectsShort: 'Subjects',
+    subjectsShort: 'Subject',
     all: 'All',
     topScorer: 'Top scorer',
     mostImproved: 'Most improved',

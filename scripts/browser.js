@@ -1,0 +1,16 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+const { chromium } = require('@playwright/test');
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+
+/** The Chromium to test with: CHROME_PATH, Playwright's own, or one on the PATH. */
+function findBrowser() {
+  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
+  return [process.env.CHROME_PATH, chromium.executablePath(), ...onPath].find(
+    (file) => file && existsSync(file),
+  );
+}
+
+module.exports = { findBrowser };
