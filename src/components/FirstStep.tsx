@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { useAddChild } from '../hooks/useStarters';
+import { useWords } from '../hooks/useWords';
 import { Button } from './common/Button';
 import { Invitation } from './common/Invitation';
 
 /** What a tab shows until there is a child. */
 export function FirstStep() {
-  const { t } = useTranslation();
+  const t = useWords();
   const addChild = useAddChild();
   return (
     <Invitation

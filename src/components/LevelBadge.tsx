@@ -1,29 +1,24 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Level } from '../application/rules/points';
-import { colors, gradients } from '../theme/colors';
+import { useWords } from '../hooks/useWords';
+import { colors } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
 import { Bar } from './common/Bar';
 import { Icon } from './common/Glyph';
+import { Gradient } from './common/Gradient';
 import { Text } from './common/Text';
 
 /** The level, over the bar of XP towards the next one. */
 export function LevelBadge({ level, onBrown }: { level: Level; onBrown?: boolean }) {
-  const { t } = useTranslation();
+  const t = useWords();
   const label = t('common.level', { level: level.number });
   const toNext = t('childView.toNext', { xp: level.toNext, level: level.number + 1 });
   return (
     <>
-      <LinearGradient
-        colors={gradients.gold}
-        start={{ x: 0, y: 1 }}
-        end={{ x: 1, y: 0 }}
-        style={styles.badge}
-      >
+      <Gradient tone="gold" style={styles.badge}>
         <Icon name="star" size={14} color="text" />
         <Text variant="tag">{label}</Text>
-      </LinearGradient>
+      </Gradient>
       <Bar
         percent={level.progress}
         speech={{ label, value: toNext }}

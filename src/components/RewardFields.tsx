@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { REWARD_ICONS } from '../application/catalogue';
 import { blankRewardRow, type RewardRow } from '../application/forms/rewardsForm';
@@ -8,6 +7,7 @@ import type { FieldLookup } from '../hooks/useForm';
 import { useWithinLimit } from '../hooks/usePremiumOffer';
 import { useServices } from '../hooks/useServices';
 import { useUsage } from '../hooks/useUsage';
+import { useWords } from '../hooks/useWords';
 import { dotted } from '../i18n/phrases';
 import { colors } from '../theme/colors';
 import { CONTROL_HEIGHT, radius } from '../theme/metrics';
@@ -29,7 +29,7 @@ interface Props {
 
 /** The editable list of a challenge's rewards. */
 export function RewardFields({ rows, onChange, field }: Props) {
-  const { t } = useTranslation();
+  const t = useWords();
   const { newId } = useServices();
   const usage = useUsage('rewards', rows.length);
   const withinLimit = useWithinLimit('rewards', rows.length);

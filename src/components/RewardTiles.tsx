@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Reward } from '../application/records';
 import { useRoom } from '../hooks/useRoom';
+import { useWords } from '../hooks/useWords';
 import { colors } from '../theme/colors';
 import { motion, space } from '../theme/metrics';
 import { Card } from './common/Card';
@@ -24,7 +24,7 @@ export function useRewardRows(rewards: Reward[]) {
 }
 
 function RewardTile({ reward, veiled }: { reward: Reward; veiled?: boolean }) {
-  const { t } = useTranslation();
+  const t = useWords();
   const unlocked = reward.unlockedAt !== undefined;
   const inColour = unlocked && !veiled;
   const grow = useEased('scale', inColour ? 1 : LOCKED_SCALE, motion.fillMs);

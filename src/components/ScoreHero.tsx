@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Standing } from '../application/rules/standing';
+import { useWords } from '../hooks/useWords';
 import { sayPercent, sayPoints, spoken } from '../i18n/phrases';
 import { space } from '../theme/metrics';
 import { Bar } from './common/Bar';
@@ -20,7 +20,7 @@ interface Props {
 
 /** A challenge's total, percentage and bar. */
 export function ScoreHero({ standing, barPercent, compact, top, children }: Props) {
-  const { t } = useTranslation();
+  const t = useWords();
   const percent = sayPercent(t, standing.progress);
   return (
     <HeroCard style={compact && styles.compact}>

@@ -1,14 +1,14 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { readBackup, writeBackup, type Backup } from '../application/formats/backup';
 import type { Records } from '../application/records';
 import { sayDate, sayFlaw } from '../i18n/phrases';
 import { sayFailure } from './useDispatch';
 import { useNotify, usePrompt } from './useOverlays';
 import { useServices } from './useServices';
+import { useWords } from './useWords';
 
 export function useBackup() {
-  const { t } = useTranslation();
+  const t = useWords();
   const { store, backupFiles } = useServices();
   const prompt = usePrompt();
   const notify = useNotify();

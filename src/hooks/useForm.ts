@@ -1,5 +1,5 @@
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Action } from '../application/actions';
 import type { Problems } from '../application/problems';
 import { sayProblem } from '../i18n/phrases';
@@ -7,6 +7,7 @@ import type { SaveFailure } from '../services/storage/store';
 import { sayFailure, useDispatch } from './useDispatch';
 import { useLeaveGuard } from './useLeaveGuard';
 import { usePrompt } from './useOverlays';
+import { useWords } from './useWords';
 
 export interface FieldState {
   error?: string;
@@ -15,6 +16,19 @@ export interface FieldState {
 }
 
 export type FieldLookup = (key: string) => FieldState;
+
+const ALL_CLEAR: FieldLookup = () => ({});
+
+function lookUp(t: TFunction, problems: Problems, failure: SaveFailure | undefined): FieldLookup {
+  return (key) => {
+    const problem = problems.get(key);
+    const [firstRefused] = failure?.kind === 'invalid' ? failure.problems.keys() : [];
+    return {
+      error: problem && sayProblem(t, problem),
+      focusSignal: key === firstRefused ? failure : undefined,
+    };
+  };
+}
 
 interface Options {
   changed: boolean;
@@ -25,22 +39,15 @@ interface Options {
 
 /** What every form shares: its errors, saving once, and asking before work or rewards are lost. */
 export function useForm({ changed, problems, eager }: Options) {
-  const { t } = useTranslation();
+  const t = useWords();
   const [failure, setFailure] = useState<SaveFailure>();
   const dispatch = useDispatch(setFailure);
   const leave = useLeaveGuard(changed);
   const prompt = usePrompt();
 
   const refused = failure?.kind === 'invalid';
-  const [firstRefused] = refused ? failure.problems.keys() : [];
 
-  const field: FieldLookup = (key) => {
-    const problem = refused || eager ? problems.get(key) : undefined;
-    return {
-      error: problem && sayProblem(t, problem),
-      focusSignal: key === firstRefused ? failure : undefined,
-    };
-  };
+  const field = (refused || eager) && problems.size > 0 ? lookUp(t, problems, failure) : ALL_CLEAR;
 
   function submit(action: Action, goOn: () => void, relocks = 0) {
     const save = () => dispatch(action, () => leave(goOn));

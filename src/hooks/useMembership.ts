@@ -1,16 +1,16 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { BillingResult } from '../services/billing/subscription';
 import { useNotify, usePrompt } from './useOverlays';
 import { usePlan } from './usePlan';
 import { useServices } from './useServices';
 import { useStored } from './useStored';
+import { useWords } from './useWords';
 
 type Call = 'subscribe' | 'restore' | 'manage';
 
 /** The subscription's actions, one at a time, with the state that a screen shows for them. */
 export function useMembership() {
-  const { t } = useTranslation();
+  const t = useWords();
   const { subscription } = useServices();
   const prompt = usePrompt();
   const notify = useNotify();

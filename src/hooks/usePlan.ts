@@ -6,6 +6,8 @@ import { useServices } from './useServices';
 /** Timers do not follow a changed clock, so the plan is looked at again at least this often. */
 const LONGEST_WAIT_MS = 60_000;
 
+const AFTER_LAUNCH_MS = 1000;
+
 export const PlanContext = createContext<Plan>('free');
 
 export const usePlan = () => use(PlanContext);
@@ -35,7 +37,9 @@ export function useLivePlan(): Plan {
     }
 
     review();
-    const launchCheck = setTimeout(check);
+    // A member's check rewrites the whole document, so it waits unless their plan hangs on it.
+    const trusted = planAt(store.getSnapshot().settings, Date.now()) === 'premium';
+    const launchCheck = setTimeout(check, trusted ? AFTER_LAUNCH_MS : 0);
     const unsubscribe = store.subscribe(review);
     const foreground = AppState.addEventListener('change', (state) => {
       if (state !== 'active') return;

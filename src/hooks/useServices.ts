@@ -1,10 +1,7 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 import type { Services } from '../services/services';
+import { useProvided } from './useProvided';
 
 export const ServicesContext = createContext<Services | undefined>(undefined);
 
-export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (!services) throw new Error('useServices needs a ServicesContext above it');
-  return services;
-}
+export const useServices = () => useProvided(ServicesContext);

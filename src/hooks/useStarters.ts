@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { EMPTY_STATE } from '../application/records';
 import { familyUsage } from '../application/rules/plan';
 import { sayFailure } from './useDispatch';
@@ -7,10 +6,11 @@ import { useWithinLimit } from './usePremiumOffer';
 import { useServices } from './useServices';
 import { useStack } from './useStack';
 import { useRecords, useStored } from './useStored';
+import { useWords } from './useWords';
 
 /** Opens the child form, by way of any question that must come first. */
 export function useAddChild() {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useStack();
   const { store } = useServices();
   const prompt = usePrompt();

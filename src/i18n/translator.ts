@@ -14,14 +14,15 @@ const plainTextFormat = {
     message.replace(/\{\{(\w+)\}\}/g, (_, name: string) => String(values[name])),
 } as const;
 
-const MESSAGES = { en, si, ta };
+/** Functions, so that only the language in use is evaluated. */
+const MESSAGES = { en: () => en, si: () => si, ta: () => ta };
 const translators = new Map<Language, i18n>();
 
 export function translatorFor(language: Language): i18n {
   const known = translators.get(language);
   if (known) return known;
   const translator = createInstance().use(plainTextFormat);
-  const resources = { [language]: { translation: MESSAGES[language] } };
+  const resources = { [language]: { translation: MESSAGES[language]() } };
   void translator.init({ lng: language, resources, initAsync: false });
   translators.set(language, translator);
   return translator;

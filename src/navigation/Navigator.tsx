@@ -1,9 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useTranslation } from 'react-i18next';
 import { selectViewingChild } from '../application/selectors/childView';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useStored } from '../hooks/useStored';
+import { useWords } from '../hooks/useWords';
 import { colors } from '../theme/colors';
 import { later } from './later';
 import type { StackRoutes } from './routes';
@@ -23,7 +23,7 @@ const premium = later('PremiumScreen');
 const childView = later('ChildViewScreen');
 
 export function Navigator() {
-  const { t } = useTranslation();
+  const t = useWords();
   const reducedMotion = useReducedMotion();
   const childIsViewing = useStored((state) => selectViewingChild(state) !== undefined);
 

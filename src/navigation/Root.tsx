@@ -1,4 +1,3 @@
-import { useLocales } from 'expo-localization';
 import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
@@ -12,7 +11,7 @@ import { PlanContext, useLivePlan } from '../hooks/usePlan';
 import { ReducedMotionContext, useSystemReducedMotion } from '../hooks/useReducedMotion';
 import { ServicesContext } from '../hooks/useServices';
 import { useStored } from '../hooks/useStored';
-import { declareLanguage } from '../i18n/declareLanguage';
+import { declareLanguage, useDeviceLanguages } from '../i18n/deviceLanguage';
 import { languageFor } from '../i18n/languages';
 import { translatorFor } from '../i18n/translator';
 import { CrashScreen } from '../screens/crash/CrashScreen';
@@ -26,10 +25,7 @@ function Loaded() {
   const plan = useLivePlan();
   const reducedMotion = useSystemReducedMotion();
   const choice = useStored(({ settings }) => settings.language);
-  const language = languageFor(
-    choice,
-    useLocales().map((locale) => locale.languageCode),
-  );
+  const language = languageFor(choice, useDeviceLanguages());
 
   useEffect(() => {
     void hideAsync();

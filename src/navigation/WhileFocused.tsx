@@ -1,12 +1,9 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Activity, type ReactNode } from 'react';
 
-/** Hides a tab that is not the chosen one. A browser would otherwise let the keyboard reach it. */
+/** Rests a tab that is not the chosen one: a save does not redraw it, and the keyboard cannot reach it. */
 export function WhileFocused({ children }: { children: ReactNode }) {
   const { key } = useRoute();
   const chosen = useNavigationState(({ routes, index }) => routes[index]?.key === key);
-  return <View style={chosen ? styles.shown : styles.hidden}>{children}</View>;
+  return <Activity mode={chosen ? 'visible' : 'hidden'}>{children}</Activity>;
 }
-
-const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });

@@ -30,6 +30,7 @@ const heldPictures: HTMLImageElement[] = [];
 export function fetchTheRest() {
   // A screen that is opened later fetches again, and reports a failure then.
   fetchScreens().catch(() => undefined);
+  document.fonts.forEach((face) => void face.load().catch(() => undefined));
   for (const picture of AVATAR_PICTURES) {
     heldPictures.push(Object.assign(new Image(), { src: Asset.fromModule(picture).uri }));
   }

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { selectRunning } from '../application/selectors/family';
 import { usePrompt } from '../hooks/useOverlays';
 import { useStack } from '../hooks/useStack';
 import { useAddChild, useNewChallenge } from '../hooks/useStarters';
 import { useFamily } from '../hooks/useStored';
+import { useWords } from '../hooks/useWords';
 import { dotted, sayMarked } from '../i18n/phrases';
 import { Portrait } from '../components/Portrait';
 
 /** The shortest way to Enter Marks: straight there, through a picker, or through the missing step. */
 export function useEnterMarks() {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useStack();
   const prompt = usePrompt();
   const family = useFamily();

@@ -19,8 +19,6 @@ export const colors = {
   scrim: 'rgba(30, 19, 14, 0.55)',
 } as const;
 
-export type ColorName = keyof typeof colors;
-
 export const gradients = {
   hero: [colors.brown, colors.deepBrown],
   brown: ['#9A5B0B', colors.brown],

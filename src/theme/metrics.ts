@@ -12,6 +12,7 @@ export const radius = {
 /** The smallest side of anything that can be tapped. */
 export const TARGET = 44;
 export const CONTROL_HEIGHT = 48;
+export const TABS_HEIGHT = 68;
 
 /** Wider screens centre a column of this width. */
 export const WIDEST_COLUMN = 560;

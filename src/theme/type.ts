@@ -39,4 +39,6 @@ function stylesFor(language: Language): Record<Variant, TextStyle> {
   });
 }
 
-export const typeStyles = { en: stylesFor('en'), si: stylesFor('si'), ta: stylesFor('ta') };
+const made: Partial<Record<Language, Record<Variant, TextStyle>>> = {};
+
+export const typeStylesFor = (language: Language) => (made[language] ??= stylesFor(language));

@@ -102,7 +102,7 @@ test('nine subjects repeat in two taps, and a mark takes two from Family', async
   }
   await expect(page.getByRole('progressbar', { name: 'Progress' })).toBeInViewport();
   await app.button('Save').dblclick();
-  await app.sees(/^9 of 9 marked/);
+  await app.sees('Nimal needs 60 more points');
   expect((await app.stored()).markEntries).toHaveLength(9);
 });
 
@@ -120,7 +120,7 @@ test('a bad mark is named beside its field, and leaving asks first', async ({ ap
   await app.typeMarks({ English: '', Maths: '' });
   await app.sees('Saving removes 1 mark.');
   await app.tap('Save');
-  await app.sees('37.5 / 100');
+  await app.sees('Nimal needs 112 more points');
   expect((await app.stored()).markEntries).toMatchObject([{ mark: 37.5, points: 38 }]);
 });
 
@@ -132,6 +132,7 @@ test('chores count up from the last tally', async ({ app }) => {
   await app.tap('−1 for Dishes');
   await expect(app.field('Done so far for Dishes')).toHaveValue('4');
   await app.tap('Save');
+  await app.openChallenge('Home jobs');
   await app.sees('4 / 10');
 });
 

@@ -72,14 +72,14 @@ test('boards rank, narrow by category and open their source', async ({ app }) =>
   await app.open(showcase().premium());
   await app.tab('Leaderboards').click();
   await app.tab('Family board').click();
-  await expect(app.button('Rank 1, Sanduni, 78%, Scholarship mock · ongoing')).toBeVisible();
+  await expect(app.button('Rank 1, Sanduni, Scholarship mock · ongoing, 78%')).toBeVisible();
   await expect(
-    app.button('Rank 2, Nimal, 58%, Year-end test · 4 of 5 marked · ongoing'),
+    app.button('Rank 2, Nimal, Year-end test · 4 of 5 marked · ongoing, 58%'),
   ).toBeVisible();
   await app.sees('Not enough history');
   await app.tap('Term test');
   await app.sees('No marks in an active challenge');
   await app.tab('Subject boards').click();
-  await app.row('Rank 1, Nimal, 80%').click();
+  await app.button('Rank 1, Nimal, 40 / 50 · Year-end test · ongoing, 80%').click();
   await expect(app.heading('Year-end test')).toBeVisible();
 });

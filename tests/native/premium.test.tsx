@@ -94,6 +94,7 @@ it.each(FAILURES)(
   async (message, behaviour) => {
     const billing = Object.assign(stubBilling(), behaviour);
     await launch(memberCheckedAgo(DAY), { billing });
+    await pass(1000);
     await tap('Settings', 'tab');
     await tap('Manage subscription');
     await pass(BILLING_TIMEOUT_MS);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { GOAL_POINT_RANGE, MAX_MARK_RANGE } from '../../src/application/ranges';
 import { readMark, readWhole, stepTally } from '../../src/application/rules/numbers';

@@ -30,9 +30,15 @@ function check<Output>(
   return fail({ cause: 'badValue', where: v.getDotPath(parsed.issues[0]) ?? '' });
 }
 
+const listsJson = new WeakMap<Records, string>();
+
 /** The stored document and a backup are both a version, the five lists, and a header of their own. */
-export const writeEnvelope = (header: object, records: Records) =>
-  JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...header, ...records });
+export function writeEnvelope(header: object, records: Records): string {
+  // A change of settings alone reuses the text of the lists, which is nearly all of it.
+  const lists = listsJson.get(records) ?? JSON.stringify(records);
+  listsJson.set(records, lists);
+  return `${JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...header }).slice(0, -1)},${lists.slice(1)}`;
+}
 
 export function readEnvelope<Header>(
   text: string,

@@ -27,10 +27,16 @@ const standardByName = new Map(
   ),
 );
 
+const keys = new Map<string, string>();
+
 /** Equal for all the names of one subject. */
 export function subjectKey(name: string): string {
+  const known = keys.get(name);
+  if (known !== undefined) return known;
   const folded = fold(name);
-  return standardByName.get(folded)?.en ?? folded;
+  const key = standardByName.get(folded)?.en ?? folded;
+  keys.set(name, key);
+  return key;
 }
 
 /** A quick-add subject's name in this language; any other name as it was typed. */

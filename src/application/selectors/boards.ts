@@ -83,13 +83,11 @@ export const selectMostImproved = (family: Profile[], filter: BoardFilter) =>
 
 /** One board for each subject, with every child's best; the most contested come first. */
 export function selectSubjectBoards(family: Profile[], filter: BoardFilter) {
-  const keys = new Map<string, string>();
   const boards = new Map<string, { name: string; bests: Map<Child, SubjectPlacing> }>();
 
   const consider = (child: Child, standing: Standing, line: SubjectLine) => {
     const { name } = line.subject;
-    const key = keys.get(name) ?? subjectKey(name);
-    keys.set(name, key);
+    const key = subjectKey(name);
     const board = boards.get(key) ?? { name, bests: new Map<Child, SubjectPlacing>() };
     boards.set(key, board);
     const best = board.bests.get(child);

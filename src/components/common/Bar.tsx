@@ -1,8 +1,8 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import { colors, gradients } from '../../theme/colors';
+import { colors } from '../../theme/colors';
 import { motion, radius } from '../../theme/metrics';
 import { EasedView, useEased } from './eased';
+import { Gradient } from './Gradient';
 
 interface Props {
   percent: number;
@@ -35,12 +35,7 @@ export function Bar({
   return (
     <View {...access} style={[styles.track, onBrown && styles.trackOnBrown, { height }]}>
       <EasedView style={[styles.fill, slide]}>
-        <LinearGradient
-          colors={gradients[tone]}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 0 }}
-          style={styles.fill}
-        />
+        <Gradient tone={tone} style={styles.fill} />
       </EasedView>
     </View>
   );

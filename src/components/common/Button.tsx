@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, type GestureResponderEvent } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors } from '../../theme/colors';
 import { CONTROL_HEIGHT, radius, shadow, space } from '../../theme/metrics';
 import { Icon, type IconName } from './Glyph';
@@ -23,18 +23,13 @@ interface Props {
   busy?: boolean;
 }
 
-/** In a browser, the second click of a double click would land on the next screen's button. */
-const isRepeatClick = (event?: GestureResponderEvent) => {
-  const click = event?.nativeEvent;
-  return click && 'detail' in click && Number(click.detail) > 1;
-};
-
 export function Button({ label, onPress, kind = 'primary', icon, disabled, busy }: Props) {
   const ink = INKS[kind];
   return (
     <Tap
       label={label}
-      onPress={(event) => isRepeatClick(event) || onPress()}
+      onPress={onPress}
+      movesOn
       disabled={disabled}
       aria-busy={busy}
       style={[styles.button, styles[kind], disabled && styles.disabled]}

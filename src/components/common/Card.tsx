@@ -1,7 +1,7 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colors, gradients } from '../../theme/colors';
+import { colors } from '../../theme/colors';
 import { radius, space } from '../../theme/metrics';
+import { Gradient } from './Gradient';
 import { Tap, type TapProps } from './Tap';
 
 export const Card = ({ style, ...rest }: ViewProps) => (
@@ -13,13 +13,7 @@ export const CardButton = ({ style, ...rest }: TapProps) => (
 );
 
 export const HeroCard = ({ style, ...rest }: ViewProps) => (
-  <LinearGradient
-    {...rest}
-    colors={gradients.hero}
-    start={{ x: 0, y: 0 }}
-    end={{ x: 1, y: 1 }}
-    style={[styles.hero, style]}
-  />
+  <Gradient {...rest} tone="hero" style={[styles.hero, style]} />
 );
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import type { FieldState } from '../../hooks/useForm';
 import { useLanguage } from '../../hooks/useLanguage';
 import { colors } from '../../theme/colors';
 import { CONTROL_HEIGHT, radius, space } from '../../theme/metrics';
-import { typeStyles } from '../../theme/type';
+import { typeStylesFor } from '../../theme/type';
 import { Icon } from './Glyph';
 import { reveal } from './reveal';
 import { Column, Row } from './Stacks';
@@ -20,12 +20,15 @@ interface Props extends TextInputProps, FieldState {
 /** A field's box alone, for a row that shows its label and error itself. */
 export function Input({ label, error, focusSignal, ref, style, ...rest }: Props) {
   const input = useRef<TextInput>(null);
+  const answered = useRef<object>(undefined);
   const [focused, setFocused] = useState(false);
-  const { fontFamily, fontSize } = typeStyles[useLanguage()].body;
+  const { fontFamily, fontSize } = typeStylesFor(useLanguage()).body;
 
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
   useEffect(() => {
-    if (focusSignal && input.current) reveal(input.current);
+    if (!focusSignal || focusSignal === answered.current || !input.current) return;
+    answered.current = focusSignal;
+    reveal(input.current);
   }, [focusSignal]);
 
   return (

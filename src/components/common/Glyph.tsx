@@ -1,20 +1,20 @@
 import { StyleSheet, Text } from 'react-native';
-import { colors, type ColorName } from '../../theme/colors';
 import glyphs from '../../theme/glyphs.json';
+import { inks, type Ink } from '../../theme/inks';
 
 export type IconName = keyof typeof glyphs;
 
 interface IconProps {
   name: IconName;
   size?: number;
-  color?: ColorName;
+  color?: Ink;
 }
 
 export const Icon = ({ name, size = 20, color = 'brown' }: IconProps) => (
   <Text
     aria-hidden
     allowFontScaling={false}
-    style={[styles.icon, { width: size, fontSize: size, lineHeight: size, color: colors[color] }]}
+    style={[styles.icon, inks[color], { width: size, fontSize: size, lineHeight: size }]}
   >
     {String.fromCodePoint(glyphs[name])}
   </Text>
@@ -24,7 +24,7 @@ export const Emoji = ({ symbol, size }: { symbol: string; size: number }) => (
   <Text
     aria-hidden
     allowFontScaling={false}
-    style={{ fontSize: size, lineHeight: size * 1.3, color: colors.text }}
+    style={[inks.text, { fontSize: size, lineHeight: size * 1.3 }]}
   >
     {symbol}
   </Text>

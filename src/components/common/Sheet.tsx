@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWords } from '../../hooks/useWords';
 import { colors } from '../../theme/colors';
 import { motion, radius, space, WIDEST_COLUMN } from '../../theme/metrics';
 import { Button } from './Button';
@@ -17,7 +17,7 @@ interface Props {
 
 /** A bottom sheet, open for as long as it is mounted. */
 export function Sheet({ title, onClose, closeLabel, children }: Props) {
-  const { t } = useTranslation();
+  const t = useWords();
   const insets = useSafeAreaInsets();
   const [shown, setShown] = useState(false);
   const rise = useEased('rise', shown ? 0 : space.xl, motion.slideMs);

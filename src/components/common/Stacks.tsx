@@ -2,15 +2,21 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../../theme/metrics';
 
 interface Props extends ViewProps {
-  gap?: keyof typeof space | 'none';
+  gap?: keyof typeof gaps;
   /** Takes the free width of a row. */
   grow?: boolean;
 }
 
-const gapOf = (gap: Required<Props>['gap']) => ({ gap: gap === 'none' ? 0 : space[gap] });
+const gaps = StyleSheet.create({
+  none: {},
+  xs: { gap: space.xs },
+  sm: { gap: space.sm },
+  md: { gap: space.md },
+  lg: { gap: space.lg },
+});
 
 export const Column = ({ gap = 'sm', grow, style, ...rest }: Props) => (
-  <View {...rest} style={[gapOf(gap), grow && styles.grow, style]} />
+  <View {...rest} style={[gaps[gap], grow && styles.grow, style]} />
 );
 
 interface RowProps extends Props {
@@ -24,7 +30,7 @@ export const Row = ({ gap = 'sm', grow, wrap, spread, style, ...rest }: RowProps
     {...rest}
     style={[
       styles.row,
-      gapOf(gap),
+      gaps[gap],
       grow && styles.grow,
       wrap && styles.wrap,
       spread && styles.spread,

@@ -1,13 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { motion, TARGET } from '../../theme/metrics';
+import { isStrayClick } from './doubleClick';
 import { EasedPressable, useEased } from './eased';
 
 export interface TapProps extends Pick<
   PressableProps,
-  'onPress' | 'onLongPress' | 'delayLongPress' | 'disabled' | 'aria-busy'
+  'onLongPress' | 'delayLongPress' | 'disabled' | 'aria-busy'
 > {
   label: string;
+  onPress: () => void;
+  /** Whether a press may replace what is on screen. */
+  movesOn?: boolean;
   role?: 'button' | 'radio' | 'tab';
   selected?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -17,7 +21,15 @@ export interface TapProps extends Pick<
 const SELECTED_ATTRIBUTE = { button: 'aria-pressed', radio: 'aria-checked', tab: 'aria-selected' };
 
 /** The base of every control: it has a role, a name and a thumb's size, and shows a press. */
-export function Tap({ label, role = 'button', selected, style, ...rest }: TapProps) {
+export function Tap({
+  label,
+  role = 'button',
+  selected,
+  style,
+  onPress,
+  movesOn = false,
+  ...rest
+}: TapProps) {
   const [pressed, setPressed] = useState(false);
   const shrink = useEased('scale', pressed ? motion.pressScale : 1, motion.pressMs);
   return (
@@ -27,6 +39,7 @@ export function Tap({ label, role = 'button', selected, style, ...rest }: TapPro
       role={role}
       aria-label={label}
       accessibilityState={role === 'button' ? { selected } : undefined}
+      onPress={(event) => isStrayClick(event, movesOn) || onPress()}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
       style={[styles.target, style, shrink, pressed && styles.pressed]}

@@ -1,11 +1,11 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
-import { colors, type ColorName } from '../../theme/colors';
-import { MOST_ZOOM, typeStyles, type Variant } from '../../theme/type';
+import { inks, type Ink } from '../../theme/inks';
+import { MOST_ZOOM, typeStylesFor, type Variant } from '../../theme/type';
 
 interface Props extends TextProps {
   variant?: Variant;
-  color?: ColorName;
+  color?: Ink;
   center?: boolean;
   /** Takes the free width of a row. */
   grow?: boolean;
@@ -28,9 +28,9 @@ export function Text({
       {...(heading && { role: 'heading', 'aria-level': heading })}
       maxFontSizeMultiplier={MOST_ZOOM[variant]}
       style={[
-        typeStyles[language][variant],
+        typeStylesFor(language)[variant],
         styles.text,
-        { color: colors[color] },
+        inks[color],
         center && styles.center,
         grow && styles.grow,
         style,

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { showsAds } from '../../application/rules/plan';
 import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
 import { usePlan } from '../../hooks/usePlan';
 import { useServices } from '../../hooks/useServices';
 import { useStored } from '../../hooks/useStored';
+import { useWords } from '../../hooks/useWords';
 import { colors } from '../../theme/colors';
 import { radius, space } from '../../theme/metrics';
 import { Note } from '../common/Note';
@@ -16,7 +16,7 @@ export function useAdShown(): boolean {
 }
 
 export function AdBanner() {
-  const { t } = useTranslation();
+  const t = useWords();
   const { Creative } = useServices().ads;
   return (
     <View style={styles.banner}>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStack } from '../../hooks/useStack';
+import { useWords } from '../../hooks/useWords';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/metrics';
 import { Icon, type IconName } from '../common/Glyph';
@@ -19,7 +19,7 @@ export interface HeaderProps {
 }
 
 export function Header({ title, icon, action }: HeaderProps) {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useStack();
   const { top } = useSafeAreaInsets();
   return (

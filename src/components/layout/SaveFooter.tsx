@@ -1,13 +1,15 @@
-import { useTranslation } from 'react-i18next';
+import { useSteady } from '../../hooks/useSteady';
+import { useWords } from '../../hooks/useWords';
 import { Button } from '../common/Button';
 import { ErrorLine } from '../common/Field';
 
 export function SaveFooter({ error, onSave }: { error?: string; onSave: () => void }) {
-  const { t } = useTranslation();
+  const t = useWords();
+  const save = useSteady(onSave);
   return (
     <>
       <ErrorLine>{error}</ErrorLine>
-      <Button label={t('common.save')} onPress={onSave} />
+      <Button label={t('common.save')} onPress={save} />
     </>
   );
 }

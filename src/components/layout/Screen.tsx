@@ -1,5 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -10,7 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
 import { colors } from '../../theme/colors';
-import { CONTROL_HEIGHT, space } from '../../theme/metrics';
+import { CONTROL_HEIGHT, space, TABS_HEIGHT } from '../../theme/metrics';
 import { AdBanner, useAdShown } from './AdBanner';
 import { column } from './column';
 import { Header, type HeaderProps } from './Header';
@@ -35,10 +34,9 @@ interface Props extends HeaderProps {
 export function Screen({ pinned, footer, floating, adFree, children, ...header }: Props) {
   const insets = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
-  const tabBarHeight = use(BottomTabBarHeightContext);
   const adShown = useAdShown() && !adFree;
 
-  const bottom = keyboardOpen ? 0 : (tabBarHeight ?? insets.bottom);
+  const bottom = keyboardOpen ? 0 : insets.bottom + (header.icon ? TABS_HEIGHT : 0);
   const docked = adShown || Boolean(footer);
   const underContent = (docked ? 0 : bottom) + space.md;
   const underFloating = floating ? CONTROL_HEIGHT + space.lg : 0;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { familyUsage } from '../../application/rules/plan';
 import type { Standing } from '../../application/rules/standing';
@@ -16,6 +15,7 @@ import { Screen } from '../../components/layout/Screen';
 import { useNewChallenge } from '../../hooks/useStarters';
 import { useRecords } from '../../hooks/useStored';
 import { useUsage } from '../../hooks/useUsage';
+import { useWords } from '../../hooks/useWords';
 import { ChallengeCard } from './components/ChallengeCard';
 
 const LISTS = ['active', 'past'] as const;
@@ -25,7 +25,7 @@ const EMPTY = { active: 'noActive', past: 'noPast' } as const;
 type Item = Profile | Standing;
 
 export function ChallengesScreen() {
-  const { t } = useTranslation();
+  const t = useWords();
   const records = useRecords();
   const family = selectFamily(records);
   const newChallenge = useNewChallenge();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AVATAR_IDS } from '../../application/catalogue';
 import { readChildName } from '../../application/forms/childForm';
 import { problemsOf } from '../../application/problems';
@@ -18,9 +17,10 @@ import { usePrompt } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../hooks/useStack';
 import { useFamily } from '../../hooks/useStored';
+import { useWords } from '../../hooks/useWords';
 
 export function ChildFormScreen({ navigation, route }: ScreenProps<'ChildForm'>) {
-  const { t } = useTranslation();
+  const t = useWords();
   const { newId } = useServices();
   const prompt = usePrompt();
   const family = useFamily();

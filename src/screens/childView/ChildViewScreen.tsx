@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { selectGallery, selectViewingChild } from '../../application/selectors/childView';
@@ -12,6 +11,7 @@ import { column } from '../../components/layout/column';
 import { LONG_LIST } from '../../components/layout/longList';
 import { RewardTiles, useRewardRows } from '../../components/RewardTiles';
 import { useStored } from '../../hooks/useStored';
+import { useWords } from '../../hooks/useWords';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/metrics';
 import { ChildBanner } from './components/ChildBanner';
@@ -22,7 +22,7 @@ import { useCelebration } from './hooks/useCelebration';
 import { useGateLock } from './hooks/useGateLock';
 
 function ChildView({ profile }: { profile: Profile }) {
-  const { t } = useTranslation();
+  const t = useWords();
   const { bottom } = useSafeAreaInsets();
   const { rows, columns } = useRewardRows(selectGallery(profile));
   const celebrated = useCelebration(profile);

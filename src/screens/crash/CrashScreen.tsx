@@ -1,12 +1,12 @@
 import type { FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Invitation } from '../../components/common/Invitation';
 import { column } from '../../components/layout/column';
+import { useWords } from '../../hooks/useWords';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <View role="main" style={[column, styles.screen]}>
       <Invitation icon="alert-circle" title={t('crash.title')} body={t('crash.body')}>

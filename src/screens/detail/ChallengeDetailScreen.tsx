@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isRunning } from '../../application/rules/standing';
 import type { Owned } from '../../application/selectors/family';
 import { Button } from '../../components/common/Button';
@@ -9,6 +8,7 @@ import { Gone } from '../../components/layout/Gone';
 import { Screen } from '../../components/layout/Screen';
 import type { ScreenProps } from '../../hooks/useStack';
 import { useChallenge } from '../../hooks/useStored';
+import { useWords } from '../../hooks/useWords';
 import { DetailHero } from './components/DetailHero';
 import { RewardSection } from './components/RewardSection';
 import { SubjectBars } from './components/SubjectBars';
@@ -18,7 +18,7 @@ import { useChallengeActions } from './hooks/useChallengeActions';
 const BEFORE_THE_MOMENT_MS = 400;
 
 function Detail({ owned, fillFrom }: { owned: Owned; fillFrom?: number }) {
-  const { t } = useTranslation();
+  const t = useWords();
   const actions = useChallengeActions(owned);
   const { standing } = owned;
   const running = isRunning(standing.challenge);

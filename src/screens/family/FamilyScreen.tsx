@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { useAddChild } from '../../hooks/useStarters';
 import { useFamily } from '../../hooks/useStored';
+import { useWords } from '../../hooks/useWords';
 import { ChildGrid } from './components/ChildGrid';
 import { Highlight } from './components/Highlight';
 import { Welcome } from './components/Welcome';
 
 export function FamilyScreen() {
-  const { t } = useTranslation();
+  const t = useWords();
   const family = useFamily();
   const addChild = useAddChild();
   const empty = family.length === 0;

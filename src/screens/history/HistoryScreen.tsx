@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import type { Standing } from '../../application/rules/standing';
 import { selectProfile, selectResults } from '../../application/selectors/family';
@@ -12,11 +11,12 @@ import { LONG_LIST } from '../../components/layout/longList';
 import { Screen } from '../../components/layout/Screen';
 import type { ScreenProps } from '../../hooks/useStack';
 import { useRecords } from '../../hooks/useStored';
+import { useWords } from '../../hooks/useWords';
 import { dotted, sayDate, sayPercent, spoken } from '../../i18n/phrases';
 import { ScoreChart } from './components/ScoreChart';
 
 export function HistoryScreen({ navigation, route }: ScreenProps<'History'>) {
-  const { t } = useTranslation();
+  const t = useWords();
   const profile = selectProfile(useRecords(), route.params.childId);
   if (!profile) return <Gone />;
   const results = selectResults(profile);

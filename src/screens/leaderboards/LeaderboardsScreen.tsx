@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { hasRankedBoards } from '../../application/rules/plan';
 import {
@@ -16,6 +15,7 @@ import { LONG_LIST } from '../../components/layout/longList';
 import { Screen } from '../../components/layout/Screen';
 import { usePlan } from '../../hooks/usePlan';
 import { useFamily } from '../../hooks/useStored';
+import { useWords } from '../../hooks/useWords';
 import { BoardOffer } from './components/BoardOffer';
 import { FamilyBoard } from './components/FamilyBoard';
 import { PersonalBoard } from './components/PersonalBoard';
@@ -24,7 +24,7 @@ import { SubjectBoard } from './components/SubjectBoard';
 const BOARDS = ['personal', 'family', 'subjects'] as const;
 
 export function LeaderboardsScreen() {
-  const { t } = useTranslation();
+  const t = useWords();
   const family = useFamily();
   const plan = usePlan();
   const [board, setBoard] = useState<(typeof BOARDS)[number]>('personal');

@@ -1,17 +1,17 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TRUSTED_DAYS } from '../../application/rules/plan';
 import { Button } from '../../components/common/Button';
 import { ErrorLine } from '../../components/common/Field';
 import { Screen } from '../../components/layout/Screen';
 import { useMembership } from '../../hooks/useMembership';
 import type { ScreenProps } from '../../hooks/useStack';
+import { useWords } from '../../hooks/useWords';
 import { Pitch } from './components/Pitch';
 import { PlanTable } from './components/PlanTable';
 import { Price } from './components/Price';
 
 export function PremiumScreen({ navigation, route }: ScreenProps<'Premium'>) {
-  const { t } = useTranslation();
+  const t = useWords();
   const { reason } = route.params;
   const { member, unconfirmed, pending, error, subscribe, restore, manage } = useMembership();
   const busy = pending !== undefined;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { readRewardsForm, rewardRowsOf } from '../../application/forms/rewardsForm';
 import { problemsOf } from '../../application/problems';
 import type { Standing } from '../../application/rules/standing';
@@ -12,9 +11,10 @@ import { useForm } from '../../hooks/useForm';
 import { useNotify } from '../../hooks/useOverlays';
 import { useStack, type ScreenProps } from '../../hooks/useStack';
 import { useChallenge } from '../../hooks/useStored';
+import { useWords } from '../../hooks/useWords';
 
 function RewardsForm({ standing }: { standing: Standing }) {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useStack();
   const notify = useNotify();
   const [start] = useState(() => rewardRowsOf(standing.rewards));

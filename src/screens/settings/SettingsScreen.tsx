@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { ErrorLine } from '../../components/common/Field';
 import { Icon } from '../../components/common/Glyph';
@@ -8,12 +7,13 @@ import { Screen } from '../../components/layout/Screen';
 import { useBackup } from '../../hooks/useBackup';
 import { useMembership } from '../../hooks/useMembership';
 import { useStack } from '../../hooks/useStack';
+import { useWords } from '../../hooks/useWords';
 import { colors } from '../../theme/colors';
 import { LanguageRow } from './components/LanguageRow';
 import { RowGroup } from './components/RowGroup';
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useStack();
   const backup = useBackup();
   const { member, pending, error, restore, manage } = useMembership();

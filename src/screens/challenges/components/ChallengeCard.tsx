@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Standing } from '../../../application/rules/standing';
 import { useStack } from '../../../hooks/useStack';
+import { useWords } from '../../../hooks/useWords';
 import { dotted, sayDate, sayMarked, sayPercent, sayPoints, spoken } from '../../../i18n/phrases';
 import { Bar } from '../../../components/common/Bar';
 import { CardButton } from '../../../components/common/Card';
@@ -11,7 +11,7 @@ import { Column, Row } from '../../../components/common/Stacks';
 import { Text } from '../../../components/common/Text';
 
 export const ChallengeCard = memo(function ChallengeCard({ standing }: { standing: Standing }) {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useStack();
   const { id, title, category, status } = standing.challenge;
   const about = dotted(

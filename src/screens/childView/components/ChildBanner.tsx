@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Profile } from '../../../application/selectors/family';
@@ -9,6 +8,7 @@ import { Text } from '../../../components/common/Text';
 import { column } from '../../../components/layout/column';
 import { LevelBadge } from '../../../components/LevelBadge';
 import { Portrait } from '../../../components/Portrait';
+import { useWords } from '../../../hooks/useWords';
 import { space } from '../../../theme/metrics';
 
 export function ChildBanner({
@@ -18,7 +18,7 @@ export function ChildBanner({
   profile: Profile;
   onExit: () => void;
 }) {
-  const { t } = useTranslation();
+  const t = useWords();
   const { top } = useSafeAreaInsets();
   return (
     <HeroCard style={[styles.banner, { paddingTop: top + space.xl }]}>

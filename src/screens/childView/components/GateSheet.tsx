@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { drawQuestion, GATE_TRIES } from '../../../application/rules/gate';
 import { Button } from '../../../components/common/Button';
 import { Field } from '../../../components/common/Field';
@@ -8,6 +7,7 @@ import { Text } from '../../../components/common/Text';
 import { sayFailure } from '../../../hooks/useDispatch';
 import { useServices } from '../../../hooks/useServices';
 import { useStored } from '../../../hooks/useStored';
+import { useWords } from '../../../hooks/useWords';
 import { sayProblem } from '../../../i18n/phrases';
 
 /** The grown-up question. A right answer closes Child View, and this sheet with it. */
@@ -18,7 +18,7 @@ export function GateSheet({
   secondsLocked: number;
   onClose: () => void;
 }) {
-  const { t } = useTranslation();
+  const t = useWords();
   const { store } = useServices();
   const misses = useStored(({ settings }) => settings.childViewMisses);
   const [question, setQuestion] = useState(() => drawQuestion(Math.random));

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Challenge } from '../../../application/records';
 import type { Standing } from '../../../application/rules/standing';
@@ -9,6 +8,7 @@ import { Note } from '../../../components/common/Note';
 import { Pill } from '../../../components/common/Pill';
 import { Column, Row } from '../../../components/common/Stacks';
 import { Text } from '../../../components/common/Text';
+import { useWords } from '../../../hooks/useWords';
 import { sayPoints, spoken } from '../../../i18n/phrases';
 import { colors } from '../../../theme/colors';
 
@@ -21,7 +21,7 @@ interface Props {
 
 /** The still message for newly reached goals, and a bar for each running challenge. */
 export function Goals({ running, celebrated }: Props) {
-  const { t } = useTranslation();
+  const t = useWords();
   const named = celebrated.slice(0, MOST_NAMED).map((goal) => goal.title);
   const titles = spoken(...named, celebrated.length > MOST_NAMED && '…');
   return (

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { needOf } from '../../../application/rules/need';
 import type { Owned } from '../../../application/selectors/family';
 import { Button } from '../../../components/common/Button';
@@ -9,6 +8,7 @@ import { Text } from '../../../components/common/Text';
 import { NeedLine } from '../../../components/NeedLine';
 import { Portrait } from '../../../components/Portrait';
 import { ScoreHero } from '../../../components/ScoreHero';
+import { useWords } from '../../../hooks/useWords';
 import { dotted, sayDate } from '../../../i18n/phrases';
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function DetailHero({ owned: { profile, standing }, barPercent, onChangeGoal }: Props) {
-  const { t } = useTranslation();
+  const t = useWords();
   const { child } = profile;
   const { category, status } = standing.challenge;
   const finished = status === 'finished';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import type { Reward } from '../../../application/records';
 import { Button } from '../../../components/common/Button';
 import { Note } from '../../../components/common/Note';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import { Column } from '../../../components/common/Stacks';
 import { RewardTiles, useRewardRows } from '../../../components/RewardTiles';
+import { useWords } from '../../../hooks/useWords';
 
 interface Props {
   rewards: Reward[];
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function RewardSection({ rewards, veiled, onEdit }: Props) {
-  const { t } = useTranslation();
+  const t = useWords();
   const { rows, columns } = useRewardRows(rewards);
   if (rewards.length === 0 && !onEdit) return null;
   return (

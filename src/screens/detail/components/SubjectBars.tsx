@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Standing } from '../../../application/rules/standing';
 import { Bar } from '../../../components/common/Bar';
@@ -6,10 +5,11 @@ import { Card } from '../../../components/common/Card';
 import { Note } from '../../../components/common/Note';
 import { Column, Row } from '../../../components/common/Stacks';
 import { Text } from '../../../components/common/Text';
+import { useWords } from '../../../hooks/useWords';
 import { wordingFor } from '../../../i18n/phrases';
 
 export function SubjectBars({ standing: { challenge, lines } }: { standing: Standing }) {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Card style={styles.card}>
       {lines.map(({ subject, entry, points }) => {

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { unmarkedSubjects } from '../../../application/rules/standing';
 import type { Owned } from '../../../application/selectors/family';
 import { useDispatch } from '../../../hooks/useDispatch';
 import { usePrompt } from '../../../hooks/useOverlays';
 import { useStack } from '../../../hooks/useStack';
 import { useNewChallenge } from '../../../hooks/useStarters';
+import { useWords } from '../../../hooks/useWords';
 import { spoken } from '../../../i18n/phrases';
 
 export function useChallengeActions({ profile: { child }, standing }: Owned) {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useStack();
   const prompt = usePrompt();
   const dispatch = useDispatch();

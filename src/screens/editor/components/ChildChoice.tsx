@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { ChildHeading } from '../../../components/ChildHeading';
 import { Chip } from '../../../components/common/Chip';
 import { Note } from '../../../components/common/Note';
 import { Column, Row } from '../../../components/common/Stacks';
 import { Portrait } from '../../../components/Portrait';
 import { useFamily } from '../../../hooks/useStored';
+import { useWords } from '../../../hooks/useWords';
 
 interface Props {
   value: string;
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function ChildChoice({ value, fixed, onChange }: Props) {
-  const { t } = useTranslation();
+  const t = useWords();
   const children = useFamily().map(({ child }) => child);
   const chosen = children.find((child) => child.id === value);
 

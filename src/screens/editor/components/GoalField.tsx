@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { Category } from '../../../application/catalogue';
 import { explainGoal, gradeGoals } from '../../../application/rules/goal';
 import { Chip } from '../../../components/common/Chip';
@@ -7,10 +6,10 @@ import { Note } from '../../../components/common/Note';
 import { Column, Row } from '../../../components/common/Stacks';
 import { Text } from '../../../components/common/Text';
 import type { FieldState } from '../../../hooks/useForm';
+import { useWords } from '../../../hooks/useWords';
 import { sayPercent, wordingFor } from '../../../i18n/phrases';
 
-interface Props {
-  state: FieldState;
+interface Props extends FieldState {
   value: string;
   category: Category;
   subjectCount: number;
@@ -20,7 +19,8 @@ interface Props {
 }
 
 export function GoalField({
-  state,
+  error,
+  focusSignal,
   value,
   category,
   subjectCount,
@@ -28,7 +28,7 @@ export function GoalField({
   autoFocus,
   onChange,
 }: Props) {
-  const { t } = useTranslation();
+  const t = useWords();
   const words = wordingFor(category);
   const meaning = explainGoal(value, subjectCount);
 
@@ -45,7 +45,8 @@ export function GoalField({
   return (
     <Column>
       <Field
-        {...state}
+        error={error}
+        focusSignal={focusSignal}
         label={t('editor.goalPoint')}
         value={value}
         onChangeText={onChange}

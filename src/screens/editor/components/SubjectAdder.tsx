@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import type { Category } from '../../../application/catalogue';
 import type { SubjectRow } from '../../../application/forms/challengeForm';
 import type { Profile } from '../../../application/selectors/family';
@@ -8,6 +8,7 @@ import { ErrorLine } from '../../../components/common/Field';
 import { Column, Row } from '../../../components/common/Stacks';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useWithinLimit } from '../../../hooks/usePremiumOffer';
+import { useWords } from '../../../hooks/useWords';
 import { wordingFor } from '../../../i18n/phrases';
 
 interface Props {
@@ -18,26 +19,29 @@ interface Props {
   onAdd: (name: string) => void;
 }
 
+const NameChip = memo(function NameChip({ name, onAdd }: { name: string; onAdd: Props['onAdd'] }) {
+  const t = useWords();
+  return (
+    <Chip label={t('editor.addNamed', { name })} text={`+ ${name}`} onPress={() => onAdd(name)} />
+  );
+});
+
 /** The quick-add chips, and one for a subject of any name. */
 export function SubjectAdder({ profile, category, rows, error, onAdd }: Props) {
-  const { t } = useTranslation();
+  const t = useWords();
   const language = useLanguage();
   const withinLimit = useWithinLimit('subjects', rows.length);
   const names = selectSubjectNames(profile, category, language);
+  const add = (name: string) => withinLimit(() => onAdd(name));
   const addAny = t(`${wordingFor(category)}.add`);
 
   return (
     <Column>
       <Row wrap>
         {withoutTaken(names, rows).map((name) => (
-          <Chip
-            key={name}
-            label={t('editor.addNamed', { name })}
-            text={`+ ${name}`}
-            onPress={() => withinLimit(() => onAdd(name))}
-          />
+          <NameChip key={name} name={name} onAdd={add} />
         ))}
-        <Chip label={addAny} text={`+ ${addAny}`} onPress={() => withinLimit(() => onAdd(''))} />
+        <Chip label={addAny} text={`+ ${addAny}`} onPress={() => add('')} />
       </Row>
       <ErrorLine>{error}</ErrorLine>
     </Column>

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
 import type { Category } from '../../../application/catalogue';
@@ -10,6 +9,7 @@ import { IconButton } from '../../../components/common/IconButton';
 import { Column, Row } from '../../../components/common/Stacks';
 import { usePrompt } from '../../../hooks/useOverlays';
 import { useRoom } from '../../../hooks/useRoom';
+import { useWords } from '../../../hooks/useWords';
 import { wordingFor } from '../../../i18n/phrases';
 import { space } from '../../../theme/metrics';
 
@@ -32,7 +32,7 @@ const HOLD_TO_DRAG_MS = 150;
 
 export const SubjectFields = memo(function SubjectFields(props: Props) {
   const { row, index, count, line, onChange } = props;
-  const { t } = useTranslation();
+  const t = useWords();
   const prompt = usePrompt();
   const drag = useReorderableDrag();
   const { cramped, zoom } = useRoom();

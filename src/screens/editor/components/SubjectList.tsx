@@ -3,21 +3,53 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
+import type { SubjectRow } from '../../../application/forms/challengeForm';
 import { rowField } from '../../../application/problems';
 import type { ScrollProps } from '../../../components/layout/Screen';
-import type { Editor } from '../hooks/useEditor';
+import { useEditor } from './EditorDraft';
 import { SubjectFields } from './SubjectFields';
+
+function SubjectItem({ id, index }: { id: string; index: number }) {
+  const { form, stored, field, changeSubjects, addedId } = useEditor();
+  const row = form.subjects.find((subject) => subject.id === id);
+  if (!row) return null;
+  const [name, maxMark] = [field(rowField('name', id)), field(rowField('maxMark', id))];
+  return (
+    <SubjectFields
+      row={row}
+      index={index}
+      count={form.subjects.length}
+      category={form.category}
+      line={stored?.lines.find(({ subject }) => subject.id === id)}
+      nameError={name.error}
+      nameFocus={name.focusSignal}
+      maxError={maxMark.error}
+      maxFocus={maxMark.focusSignal}
+      autoFocus={id === addedId}
+      onChange={changeSubjects}
+    />
+  );
+}
+
+/** The rows' ids, as the same array until a row is added, moved or removed. */
+function useRowIds(rows: SubjectRow[]): string[] {
+  const [ids, setIds] = useState(() => rows.map((row) => row.id));
+  if (ids.length !== rows.length || rows.some((row, index) => row.id !== ids[index])) {
+    setIds(rows.map((row) => row.id));
+  }
+  return ids;
+}
 
 interface Props {
   scroll: ScrollProps;
-  editor: Editor;
   above: ReactElement;
   below: ReactElement;
 }
 
 /** The subjects' rows. The list scrolls the whole editor, so a drag can carry past the screen's edge. */
-export function SubjectList({ scroll, editor, above, below }: Props) {
-  const { form, stored, field, changeSubjects, addedId } = editor;
+export function SubjectList({ scroll, above, below }: Props) {
+  const { form, changeSubjects } = useEditor();
+  const ids = useRowIds(form.subjects);
   // Leaves sideways swipes to iOS's back gesture.
   const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-4, 4]));
 
@@ -25,32 +57,14 @@ export function SubjectList({ scroll, editor, above, below }: Props) {
     <ReorderableList
       {...scroll}
       contentContainerStyle={[scroll.contentContainerStyle, styles.gapless]}
-      data={form.subjects}
-      initialNumToRender={form.subjects.length}
-      keyExtractor={(row) => row.id}
+      data={ids}
+      initialNumToRender={ids.length}
+      keyExtractor={(id) => id}
       panGesture={panGesture}
       onReorder={({ from, to }) => changeSubjects((rows) => reorderItems(rows, from, to))}
       ListHeaderComponent={above}
       ListFooterComponent={below}
-      renderItem={({ item, index }) => {
-        const name = field(rowField('name', item.id));
-        const maxMark = field(rowField('maxMark', item.id));
-        return (
-          <SubjectFields
-            row={item}
-            index={index}
-            count={form.subjects.length}
-            category={form.category}
-            line={stored?.lines.find(({ subject }) => subject.id === item.id)}
-            nameError={name.error}
-            nameFocus={name.focusSignal}
-            maxError={maxMark.error}
-            maxFocus={maxMark.focusSignal}
-            autoFocus={item.id === addedId}
-            onChange={changeSubjects}
-          />
-        );
-      }}
+      renderItem={({ item, index }) => <SubjectItem id={item} index={index} />}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import type { Profile } from '../../../application/selectors/family';
 import { Card } from '../../../components/common/Card';
@@ -11,10 +10,11 @@ import { LevelBadge } from '../../../components/LevelBadge';
 import { Portrait } from '../../../components/Portrait';
 import { useDispatch } from '../../../hooks/useDispatch';
 import { useStack } from '../../../hooks/useStack';
+import { useWords } from '../../../hooks/useWords';
 import { space } from '../../../theme/metrics';
 
 export function ChildCard({ profile: { child, level, running } }: { profile: Profile }) {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useStack();
   const dispatch = useDispatch();
   const { id, name } = child;

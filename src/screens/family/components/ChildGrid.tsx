@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Profile } from '../../../application/selectors/family';
 import { Note } from '../../../components/common/Note';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import { useRoom } from '../../../hooks/useRoom';
 import { useUsage } from '../../../hooks/useUsage';
+import { useWords } from '../../../hooks/useWords';
 import { dotted } from '../../../i18n/phrases';
 import { ChildCard } from './ChildCard';
 
 export function ChildGrid({ family }: { family: Profile[] }) {
-  const { t } = useTranslation();
+  const t = useWords();
   const { cramped } = useRoom();
   const usage = useUsage('children', family.length);
   return (

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { Profile } from '../../../application/selectors/family';
 import { selectHighlight } from '../../../application/selectors/highlight';
 import { Bar } from '../../../components/common/Bar';
@@ -9,10 +8,11 @@ import { Tap } from '../../../components/common/Tap';
 import { Text } from '../../../components/common/Text';
 import { useStack } from '../../../hooks/useStack';
 import { useNewChallenge } from '../../../hooks/useStarters';
+import { useWords } from '../../../hooks/useWords';
 import { dotted, spoken } from '../../../i18n/phrases';
 
 function NextGoal() {
-  const { t } = useTranslation();
+  const t = useWords();
   const newChallenge = useNewChallenge();
   return (
     <HeroCard>
@@ -27,7 +27,7 @@ function NextGoal() {
 
 /** The challenge nearest its reward, or the way to start one. */
 export function Highlight({ family }: { family: Profile[] }) {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useStack();
   const highlight = selectHighlight(family);
   if (!highlight) return <NextGoal />;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { Flaw } from '../../../application/formats/flaws';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
@@ -6,10 +5,11 @@ import { Note } from '../../../components/common/Note';
 import { Text } from '../../../components/common/Text';
 import { useNotify } from '../../../hooks/useOverlays';
 import { useServices } from '../../../hooks/useServices';
+import { useWords } from '../../../hooks/useWords';
 import { sayFlaw } from '../../../i18n/phrases';
 
 export function UnreadableNotice({ flaw }: { flaw: Flaw }) {
-  const { t } = useTranslation();
+  const t = useWords();
   const { store } = useServices();
   const notify = useNotify();
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { HeroCard } from '../../../components/common/Card';
@@ -8,6 +7,7 @@ import { Column, Row } from '../../../components/common/Stacks';
 import { Text } from '../../../components/common/Text';
 import { useBackup } from '../../../hooks/useBackup';
 import { useStored } from '../../../hooks/useStored';
+import { useWords } from '../../../hooks/useWords';
 import { UnreadableNotice } from './UnreadableNotice';
 
 const STEPS = [
@@ -18,7 +18,7 @@ const STEPS = [
 
 /** The first run: the idea in three steps, or a notice where stored records cannot be read. */
 export function Welcome({ onAddChild }: { onAddChild: () => void }) {
-  const { t } = useTranslation();
+  const t = useWords();
   const flaw = useStored((snapshot) => snapshot.flaw);
   const backup = useBackup();
 

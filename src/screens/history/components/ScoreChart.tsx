@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import type { Standing } from '../../../application/rules/standing';
@@ -6,6 +5,7 @@ import { Card } from '../../../components/common/Card';
 import { Note } from '../../../components/common/Note';
 import { Row } from '../../../components/common/Stacks';
 import { Text } from '../../../components/common/Text';
+import { useWords } from '../../../hooks/useWords';
 import { sayDate, sayPercent } from '../../../i18n/phrases';
 import { colors } from '../../../theme/colors';
 import { space } from '../../../theme/metrics';
@@ -20,7 +20,7 @@ const MOST_DOTS = 24;
 const yOf = (score: number) => INSET + (1 - score / 100) * (HEIGHT - 2 * INSET);
 
 export function ScoreChart({ newestFirst }: { newestFirst: Standing[] }) {
-  const { t } = useTranslation();
+  const t = useWords();
   const results = [...newestFirst].reverse();
   const [first] = results;
   const [last] = newestFirst;

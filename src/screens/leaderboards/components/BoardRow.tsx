@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Standing } from '../../../application/rules/standing';
 import { Emoji } from '../../../components/common/Glyph';
@@ -9,6 +8,7 @@ import { Text } from '../../../components/common/Text';
 import { Portrait } from '../../../components/Portrait';
 import { useRoom } from '../../../hooks/useRoom';
 import { useStack } from '../../../hooks/useStack';
+import { useWords } from '../../../hooks/useWords';
 import { spoken } from '../../../i18n/phrases';
 
 interface Props {
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function BoardRow({ title, source, result, avatarId, place }: Props) {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useStack();
   const { narrow, cramped } = useRoom();
 
@@ -53,10 +53,11 @@ export function BoardRow({ title, source, result, avatarId, place }: Props) {
     </Column>
   );
   if (!result) return content;
+  const inReadingOrder = narrow ? [result.figure, source] : [source, result.figure];
 
   return (
     <Tap
-      label={spoken(place && t('boards.rank', { rank: place.rank }), title, result.figure, source)}
+      label={spoken(place && t('boards.rank', { rank: place.rank }), title, ...inReadingOrder)}
       onPress={() => navigation.navigate('ChallengeDetail', { id: result.standing.challenge.id })}
     >
       {content}

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   selectMostImproved,
   selectTopScorers,
@@ -7,11 +6,12 @@ import {
 import type { Profile } from '../../../application/selectors/family';
 import { Note } from '../../../components/common/Note';
 import { Column } from '../../../components/common/Stacks';
+import { useWords } from '../../../hooks/useWords';
 import { sayChange, sayImprovementSource, sayScoreSource } from '../sources';
 import { RankedBoard } from './RankedBoard';
 
 export function FamilyBoard({ family, filter }: { family: Profile[]; filter: BoardFilter }) {
-  const { t } = useTranslation();
+  const t = useWords();
   const scorers = selectTopScorers(family, filter);
   const improvers = selectMostImproved(family, filter);
   return (

@@ -1,16 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { selectPersonalBests, type BoardFilter } from '../../../application/selectors/boards';
 import type { Profile } from '../../../application/selectors/family';
 import { ChildHeading } from '../../../components/ChildHeading';
 import { Card } from '../../../components/common/Card';
 import { Note } from '../../../components/common/Note';
 import { Column } from '../../../components/common/Stacks';
+import { useWords } from '../../../hooks/useWords';
 import { sayPercent } from '../../../i18n/phrases';
 import { sayChange, sayImprovementSource, sayScoreSource } from '../sources';
 import { BoardRow } from './BoardRow';
 
 export function PersonalBoard({ family, filter }: { family: Profile[]; filter: BoardFilter }) {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Column gap="md">
       {selectPersonalBests(family, filter).map(({ child, best, improvement }) => (

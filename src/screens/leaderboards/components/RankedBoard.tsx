@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Child } from '../../../application/records';
 import type { Ranked } from '../../../application/rules/ranking';
@@ -7,6 +6,7 @@ import type { Placing } from '../../../application/selectors/boards';
 import { Card } from '../../../components/common/Card';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import { Column } from '../../../components/common/Stacks';
+import { useWords } from '../../../hooks/useWords';
 import { sayPercent } from '../../../i18n/phrases';
 import { BoardRow } from './BoardRow';
 
@@ -26,7 +26,7 @@ export function RankedBoard<Entry extends Placing>({
   figureOf = sayPercent,
   unplaced,
 }: Props<Entry>) {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Column>
       <SectionHeading title={title} />

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { countsUp, type Category } from '../../../application/catalogue';
 import type { Subject } from '../../../application/records';
@@ -11,6 +10,7 @@ import { Column, Row } from '../../../components/common/Stacks';
 import { Text } from '../../../components/common/Text';
 import type { FieldState } from '../../../hooks/useForm';
 import { useRoom } from '../../../hooks/useRoom';
+import { useWords } from '../../../hooks/useWords';
 import { wordingFor } from '../../../i18n/phrases';
 
 interface Props extends FieldState {
@@ -28,7 +28,7 @@ interface Props extends FieldState {
 
 export const MarkRow = memo(function MarkRow(props: Props) {
   const { subject, category, text, points, index, last, error, register, onEdit, onNext } = props;
-  const { t } = useTranslation();
+  const t = useWords();
   const { tight, zoom, wordZoom } = useRoom();
   const { id, name, maxMark } = subject;
   const words = wordingFor(category);

@@ -1,26 +1,19 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { countsUp } from '../../../application/catalogue';
-import { markText, type MarkEdits } from '../../../application/forms/marksForm';
+import { markText } from '../../../application/forms/marksForm';
 import { rowField } from '../../../application/problems';
-import type { Standing } from '../../../application/rules/standing';
 import { Card } from '../../../components/common/Card';
 import type { Focusable } from '../../../components/common/Field';
 import { SectionHeading } from '../../../components/common/SectionHeading';
-import type { FieldLookup } from '../../../hooks/useForm';
+import { useWords } from '../../../hooks/useWords';
 import { MarkRow } from './MarkRow';
+import { useMarksDraft } from './MarksDraft';
 
-interface Props {
-  standing: Standing;
-  after: Standing;
-  edits: MarkEdits;
-  field: FieldLookup;
-  onEdit: (subjectId: string, text: string) => void;
-}
-
-export function MarkRows({ standing: { challenge, lines }, after, edits, field, onEdit }: Props) {
-  const { t } = useTranslation();
+export function MarkRows() {
+  const { standing, after, edits, field, edit } = useMarksDraft();
+  const { challenge, lines } = standing;
+  const t = useWords();
   const inputs = useRef<(Focusable | null)[]>([]);
   const tallied = countsUp(challenge.category);
   // A tally is mostly stepped, so the keyboard stays away until it is asked for.
@@ -52,7 +45,7 @@ export function MarkRows({ standing: { challenge, lines }, after, edits, field, 
             last={index === lines.length - 1}
             autoFocus={index === firstEmpty}
             register={register}
-            onEdit={onEdit}
+            onEdit={edit}
             onNext={moveOn}
           />
         );

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Effects } from '../../../application/rules/effects';
-import type { Standing } from '../../../application/rules/standing';
 import { Text } from '../../../components/common/Text';
 import { NeedLine } from '../../../components/NeedLine';
+import { useWords } from '../../../hooks/useWords';
+import { useMarksDraft } from './MarksDraft';
 
 function sayEffects(t: TFunction, effects: Effects, name: string): string {
   const { reachesGoal, unlocks, relocks, removesMarks, level, levelChange } = effects;
@@ -19,17 +19,10 @@ function sayEffects(t: TFunction, effects: Effects, name: string): string {
 }
 
 /** What is still needed after these marks, and what saving them will do. */
-export function Outlook({
-  after,
-  effects,
-  name,
-}: {
-  after: Standing;
-  effects: Effects;
-  name: string;
-}) {
-  const { t } = useTranslation();
-  const outcome = sayEffects(t, effects, name);
+export function Outlook() {
+  const { after, effects, child } = useMarksDraft();
+  const t = useWords();
+  const outcome = sayEffects(t, effects, child.name);
   return (
     <View aria-live="polite" style={styles.outlook}>
       {!effects.reachesGoal && <NeedLine standing={after} />}

@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { FREE_LIMITS } from '../../../application/rules/plan';
 import { HeroCard } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Glyph';
@@ -7,6 +6,7 @@ import { Note } from '../../../components/common/Note';
 import { Row } from '../../../components/common/Stacks';
 import { Text } from '../../../components/common/Text';
 import type { ScreenProps } from '../../../hooks/useStack';
+import { useWords } from '../../../hooks/useWords';
 
 type Reason = ScreenProps<'Premium'>['route']['params']['reason'];
 
@@ -26,7 +26,7 @@ function sayPitch(t: TFunction, member: boolean, reason: Reason) {
 
 /** Names the limit that led here, or else what Premium is. */
 export function Pitch({ member, reason }: { member: boolean; reason: Reason }) {
-  const { t } = useTranslation();
+  const t = useWords();
   const { title, lines } = sayPitch(t, member, reason);
   return (
     <HeroCard>

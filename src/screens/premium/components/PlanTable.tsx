@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FREE_LIMITS } from '../../../application/rules/plan';
 import { Card } from '../../../components/common/Card';
@@ -6,11 +5,12 @@ import { Note } from '../../../components/common/Note';
 import { Row } from '../../../components/common/Stacks';
 import { Text } from '../../../components/common/Text';
 import { useRoom } from '../../../hooks/useRoom';
+import { useWords } from '../../../hooks/useWords';
 
 const LIMITED = ['children', 'challenges', 'subjects', 'rewards'] as const;
 
 export function PlanTable() {
-  const { t } = useTranslation();
+  const t = useWords();
   const { tight } = useRoom();
   const rows = [
     ...LIMITED.map((limit) => ({

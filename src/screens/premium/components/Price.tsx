@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { ErrorLine } from '../../../components/common/Field';
@@ -7,12 +6,13 @@ import { Note } from '../../../components/common/Note';
 import { Column } from '../../../components/common/Stacks';
 import { Text } from '../../../components/common/Text';
 import { useServices } from '../../../hooks/useServices';
+import { useWords } from '../../../hooks/useWords';
 import type { BillingResult } from '../../../services/billing/subscription';
 import { colors } from '../../../theme/colors';
 
 /** The store's price with the terms beside it, as both stores ask. */
 export function Price() {
-  const { t } = useTranslation();
+  const t = useWords();
   const { subscription } = useServices();
   const [price, setPrice] = useState<BillingResult<string>>();
 

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { LANGUAGES } from '../../../application/catalogue';
 import { Icon } from '../../../components/common/Glyph';
 import { ListRow } from '../../../components/common/ListRow';
 import { useDispatch } from '../../../hooks/useDispatch';
 import { usePrompt } from '../../../hooks/useOverlays';
 import { useStored } from '../../../hooks/useStored';
+import { useWords } from '../../../hooks/useWords';
 import { LANGUAGE_NAMES } from '../../../i18n/languages';
 
 export function LanguageRow() {
-  const { t } = useTranslation();
+  const t = useWords();
   const prompt = usePrompt();
   const dispatch = useDispatch();
   const chosen = useStored(({ settings }) => settings.language);

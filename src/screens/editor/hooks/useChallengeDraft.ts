@@ -22,10 +22,10 @@ import { useServices } from '../../../hooks/useServices';
 import { useStack, type ScreenProps } from '../../../hooks/useStack';
 import { useRecords } from '../../../hooks/useStored';
 
-type Params = ScreenProps<'ChallengeEditor'>['route']['params'];
+export type EditorParams = ScreenProps<'ChallengeEditor'>['route']['params'];
 
 /** The editor's form, and everything that changes or saves it. */
-export function useEditor({ id, repeatId }: Params) {
+export function useChallengeDraft({ id, repeatId }: EditorParams) {
   const navigation = useStack();
   const { newId } = useServices();
   const records = useRecords();
@@ -83,4 +83,4 @@ export function useEditor({ id, repeatId }: Params) {
   };
 }
 
-export type Editor = ReturnType<typeof useEditor>;
+export type Draft = ReturnType<typeof useChallengeDraft>;
