@@ -20,6 +20,9 @@ export function useAddChild() {
   const openForm = () => navigation.navigate('ChildForm', {});
 
   async function startAfresh() {
+    await store.load();
+    // Records that can be read after all are shown, not replaced.
+    if (!store.getSnapshot().flaw) return;
     const result = await store.replaceRecords(EMPTY_STATE.records);
     if (result.ok) openForm();
     else notify(sayFailure(t, result.error), 'error');

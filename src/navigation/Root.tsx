@@ -18,7 +18,6 @@ import { CrashScreen } from '../screens/crash/CrashScreen';
 import type { Services } from '../services/services';
 import { colors } from '../theme/colors';
 import { prepareFonts } from '../theme/fonts';
-import { fetchTheRest } from './later';
 import { Navigator } from './Navigator';
 
 function Loaded() {
@@ -27,11 +26,7 @@ function Loaded() {
   const choice = useStored(({ settings }) => settings.language);
   const language = languageFor(choice, useDeviceLanguages());
 
-  useEffect(() => {
-    void hideAsync();
-    const timer = setTimeout(fetchTheRest, AFTER_FIRST_SCREEN_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useEffect(() => void hideAsync(), []);
   useEffect(() => declareLanguage(language), [language]);
 
   return (
@@ -51,8 +46,6 @@ function Loaded() {
     </I18nextProvider>
   );
 }
-
-const AFTER_FIRST_SCREEN_MS = 100;
 
 /** The whole app over the given services. The splash stays until the records and fonts are in. */
 export function Root({ services }: { services: Services }) {

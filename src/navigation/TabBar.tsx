@@ -6,8 +6,10 @@ import { radius, shadow, TABS_HEIGHT, WIDEST_COLUMN } from '../theme/metrics';
 import { CENTRE_SIZE, CentreButton } from './CentreButton';
 import type { TabRoutes } from './routes';
 import { TabButton } from './TabButton';
+import { useReadyTabs } from './useReadyTabs';
 
-export function TabBar({ state, navigation: { navigate }, insets }: BottomTabBarProps) {
+export function TabBar({ state, navigation: { navigate, preload }, insets }: BottomTabBarProps) {
+  useReadyTabs(preload);
   const current = state.routes[state.index]?.name;
   const tab = (name: keyof TabRoutes) => (
     <TabButton name={name} selected={name === current} onOpen={navigate} />

@@ -7,4 +7,4 @@ export const later =
     screens[name];
 
 /** A phone has the whole app from the start. */
-export const fetchTheRest = () => undefined;
+export const fetchTheRest = async () => undefined;

@@ -24,14 +24,13 @@ export function later(name: keyof Screens) {
 }
 
 /** The browser keeps a picture at hand for as long as an element holds it. */
-const heldPictures: HTMLImageElement[] = [];
+let heldPictures: HTMLImageElement[] | undefined;
 
 /** Fetches all that the first screen did without, so that the app then works offline. */
-export function fetchTheRest() {
-  // A screen that is opened later fetches again, and reports a failure then.
-  fetchScreens().catch(() => undefined);
-  document.fonts.forEach((face) => void face.load().catch(() => undefined));
-  for (const picture of AVATAR_PICTURES) {
-    heldPictures.push(Object.assign(new Image(), { src: Asset.fromModule(picture).uri }));
-  }
+export async function fetchTheRest() {
+  heldPictures ??= AVATAR_PICTURES.map((picture) =>
+    Object.assign(new Image(), { src: Asset.fromModule(picture).uri }),
+  );
+  // Whatever fails here is fetched again when it is needed.
+  await Promise.allSettled([fetchScreens(), ...Array.from(document.fonts, (face) => face.load())]);
 }

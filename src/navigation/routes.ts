@@ -5,8 +5,8 @@ export type StackRoutes = {
   ChildForm: { id?: string };
   /** With `id` it edits that challenge; with `repeatId` it starts a new one filled from that one. */
   ChallengeEditor: { id?: string; repeatId?: string; focus?: 'goalPoint' };
-  /** `fillFrom` is the progress from which the bar fills, for a goal that was reached just now. */
-  ChallengeDetail: { id: string; fillFrom?: number };
+  /** `moment` is a save that reached the goal, and the progress from which the bar then fills. */
+  ChallengeDetail: { id: string; moment?: { savedAt: number; from: number } };
   EnterMarks: { id: string };
   EditRewards: { id: string };
   History: { childId: string };

@@ -102,7 +102,7 @@ test('nine subjects repeat in two taps, and a mark takes two from Family', async
   }
   await expect(page.getByRole('progressbar', { name: 'Progress' })).toBeInViewport();
   await app.button('Save').dblclick();
-  await app.sees('Nimal needs 60 more points');
+  await app.sees('90 of 150 points');
   expect((await app.stored()).markEntries).toHaveLength(9);
 });
 
@@ -224,4 +224,22 @@ test('History copes with no results, one and a hundred', async ({ app, page }) =
     await expect(shown).toBeVisible();
     await app.tap('Back');
   }
+});
+
+test('a restored draft opens in the editor, where it can be deleted', async ({ app }) => {
+  const family = term();
+  family.state.records.challenges[0].status = 'draft';
+  await app.open(family);
+  await app.tab('Challenges').click();
+  await app.row('Term 1, Draft').click();
+  await expect(app.field('Title')).toHaveValue('Term 1');
+  await app.tap('Delete');
+  await app.confirm('Delete');
+  await app.sees('No active challenge');
+});
+
+test('Family promises no reward that is out of reach', async ({ app }) => {
+  await app.open(term().marks('Term 1', { Maths: 10, English: 20, Science: 30 }));
+  await app.sees('70 of 150 points');
+  await expect(app.text('Closest to a reward')).toHaveCount(0);
 });

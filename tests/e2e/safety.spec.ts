@@ -54,7 +54,7 @@ test('a full store keeps the form open and says so', async ({ app, page }) => {
   expect((await app.stored()).markEntries).toEqual([]);
   await page.evaluate(() => localStorage.removeItem('filler0'));
   await app.tap('Save');
-  await app.sees('Nimal needs 120 more points');
+  await app.sees('70 of 190 points');
 });
 
 test('two tabs keep each other’s marks', async ({ app, context }) => {
@@ -67,7 +67,7 @@ test('two tabs keep each other’s marks', async ({ app, context }) => {
   await app.tap('Save');
   await expect(other.field('Mark for Maths')).toHaveValue('70');
   await other.tap('Save');
-  await app.sees('Nimal needs 60 more points');
+  await app.sees('130 of 190 points');
   expect((await app.stored()).markEntries.map((entry) => entry.mark)).toEqual([70, 60]);
 });
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import App from '../../App';
 import { deviceStorage } from '../../src/services/storage/deviceStorage';
 import { DOCUMENT_KEY } from '../../src/services/storage/store';
@@ -52,8 +52,25 @@ it('drops the ad while the keyboard is open, and keeps the preview and Save', as
     DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 400, height: 300 } }),
   );
   expect(screen.queryByText('Ad space')).toBeNull();
-  expect([control('Progress', 'progressbar'), control('Save')]).toHaveLength(2);
+  expect(control('Progress', 'progressbar')).toBeOnTheScreen();
+  expect(control('Save')).toBeOnTheScreen();
   await act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}));
+});
+
+it('does not let a double tap on Delete confirm itself', async () => {
+  const { stored } = await launch(oneChallenge());
+  await tap('Edit Nimal');
+  const pressLastDelete = async (timestamp) => {
+    fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1), {
+      nativeEvent: { timestamp },
+    });
+    await pass();
+  };
+  await pressLastDelete(1000);
+  await pressLastDelete(1200);
+  expect(stored().children).toHaveLength(1);
+  await pressLastDelete(2000);
+  expect(stored().children).toEqual([]);
 });
 
 it('mounts no ad in Child View or the grown-up question', async () => {
@@ -84,7 +101,7 @@ it('shows a way back in when a screen crashes', async () => {
 
 if (Platform.OS === 'android') {
   it('answers Android’s back in Child View with the grown-up question', async () => {
-    const exitApp = jest.spyOn(require('react-native').BackHandler, 'exitApp');
+    const exitApp = jest.spyOn(BackHandler, 'exitApp');
     const { stored } = await launch(oneChallenge());
     await tap('Open Nimal’s view');
     await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));

@@ -24,7 +24,7 @@ it('shares one dated file from the cache, and restores it on another phone', asy
   fireEvent.press(control('Save backup'));
   await tap('Save backup');
   expect(shareAsync.mock.calls).toEqual([
-    [expect.stringMatching(/cache\/study-rewards-2026-03-0\d\.json$/), expect.anything()],
+    [expect.stringMatching(/cache\/backups\/study-rewards-2026-03-0\d\.json$/), expect.anything()],
   ]);
   screen.unmount();
 

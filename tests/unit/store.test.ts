@@ -113,3 +113,13 @@ it('does not take the null after a failed read for a fresh install', async () =>
   await store.load();
   expect([store.getSnapshot().flaw, names(store.getSnapshot())]).toEqual([undefined, ['Nimal']]);
 });
+
+it('keeps aside a value whose first read failed but which can be read by the time of a restore', async () => {
+  const storage = memoryStorage({ [DOCUMENT_KEY]: saved });
+  storage.failing.add('get');
+  const store = await open(storage);
+  storage.failing.clear();
+  await store.replaceRecords(new Family().child('Kavi').state.records);
+  expect(names(stored(storage))).toEqual(['Kavi']);
+  expect([...storage.values.values()]).toContain(saved);
+});

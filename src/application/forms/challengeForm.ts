@@ -76,7 +76,6 @@ function readSubjects(
   before: Bundle | undefined,
   { problems, take }: ReturnType<typeof collectProblems>,
 ): Subject[] {
-  if (form.subjects.length === 0) problems.set('subjects', { code: 'noSubjects' });
   const latest = latestEntries(before?.markEntries ?? []);
   const seen = new Set<string>();
 
@@ -109,6 +108,8 @@ export function readChallengeForm(
   const subjects = readSubjects(form, before, collector);
   const goalPoint = take('goalPoint', readWhole(form.goalPoint, GOAL_POINT_RANGE), 0);
   const rewards = readRewards(form.rewards, form.id, before?.rewards ?? [], collector);
+  // Last, since the first problem takes focus and this one has no field.
+  if (subjects.length === 0) problems.set('subjects', { code: 'noSubjects' });
   if (problems.size > 0) return fail(problems);
 
   const { id, childId, category } = form;

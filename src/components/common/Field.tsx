@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { FieldState } from '../../hooks/useForm';
 import { useLanguage } from '../../hooks/useLanguage';
 import { colors } from '../../theme/colors';
@@ -17,17 +18,19 @@ interface Props extends TextInputProps, FieldState {
   ref?: Ref<Focusable>;
 }
 
+/** Each focus signal is answered once, even by a field that is mounted again. */
+const answered = new WeakSet<object>();
+
 /** A field's box alone, for a row that shows its label and error itself. */
 export function Input({ label, error, focusSignal, ref, style, ...rest }: Props) {
   const input = useRef<TextInput>(null);
-  const answered = useRef<object>(undefined);
-  const [focused, setFocused] = useState(false);
+  const [focus, setFocus] = useState<'empty' | 'filled'>();
   const { fontFamily, fontSize } = typeStylesFor(useLanguage()).body;
 
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
   useEffect(() => {
-    if (!focusSignal || focusSignal === answered.current || !input.current) return;
-    answered.current = focusSignal;
+    if (!focusSignal || answered.has(focusSignal) || !input.current) return;
+    answered.add(focusSignal);
     reveal(input.current);
   }, [focusSignal]);
 
@@ -40,12 +43,14 @@ export function Input({ label, error, focusSignal, ref, style, ...rest }: Props)
       accessibilityHint={error}
       autoComplete="off"
       placeholderTextColor={colors.fieldBorder}
-      onFocus={() => setFocused(true)}
-      onBlur={() => setFocused(false)}
+      // Android would select the first digit typed into an empty field, at its next layout.
+      selectTextOnFocus={rest.selectTextOnFocus && rest.value !== '' && focus !== 'empty'}
+      onFocus={() => setFocus(rest.value === '' ? 'empty' : 'filled')}
+      onBlur={() => setFocus(undefined)}
       style={[
         styles.input,
         { fontFamily, fontSize },
-        focused && styles.focused,
+        focus && styles.focused,
         Boolean(error) && styles.invalid,
         style,
       ]}
@@ -54,6 +59,7 @@ export function Input({ label, error, focusSignal, ref, style, ...rest }: Props)
 }
 
 export function ErrorLine({ children }: { children?: string }) {
+  useAnnouncement(children);
   if (!children) return null;
   return (
     <Row gap="xs" role="alert" aria-live="polite">

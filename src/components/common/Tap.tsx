@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { motion, TARGET } from '../../theme/metrics';
-import { isStrayClick } from './doubleClick';
+import { isStrayPress } from './strayPress';
 import { EasedPressable, useEased } from './eased';
 
 export interface TapProps extends Pick<
@@ -39,7 +39,7 @@ export function Tap({
       role={role}
       aria-label={label}
       accessibilityState={role === 'button' ? { selected } : undefined}
-      onPress={(event) => isStrayClick(event, movesOn) || onPress()}
+      onPress={(event) => isStrayPress(event, movesOn) || onPress()}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
       style={[styles.target, style, shrink, pressed && styles.pressed]}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { showsAds } from '../../application/rules/plan';
-import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
+import { useKeyboardOpen } from '../../hooks/useKeyboard';
 import { usePlan } from '../../hooks/usePlan';
 import { useServices } from '../../hooks/useServices';
 import { useStored } from '../../hooks/useStored';

@@ -7,7 +7,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
+import { useKeyboardOpen } from '../../hooks/useKeyboard';
 import { colors } from '../../theme/colors';
 import { CONTROL_HEIGHT, space, TABS_HEIGHT } from '../../theme/metrics';
 import { AdBanner, useAdShown } from './AdBanner';

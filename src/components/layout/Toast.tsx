@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors } from '../../theme/colors';
 import { radius, shadow, space, WIDEST_COLUMN } from '../../theme/metrics';
 import { Icon } from '../common/Glyph';
@@ -17,10 +17,10 @@ const CLEARANCE = 148;
 
 export function Toast({ text, tone }: ToastMessage) {
   const { bottom } = useSafeAreaInsets();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  useAnnouncement(text);
   return (
     <View style={[styles.place, { bottom: bottom + CLEARANCE }]}>
-      <Row role="alert" style={[styles.toast, tone && styles.error]}>
+      <Row role="alert" aria-live="polite" style={[styles.toast, tone && styles.error]}>
         <Icon name={tone ? 'alert-circle' : 'checkmark-circle'} color="onBrown" />
         <Text variant="label" color="onBrown">
           {text}

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { isRunning } from '../../application/rules/standing';
 import type { Owned } from '../../application/selectors/family';
 import { Button } from '../../components/common/Button';
@@ -13,12 +12,11 @@ import { DetailHero } from './components/DetailHero';
 import { RewardSection } from './components/RewardSection';
 import { SubjectBars } from './components/SubjectBars';
 import { useChallengeActions } from './hooks/useChallengeActions';
+import { useHeldBriefly } from './hooks/useHeldBriefly';
 
-/** Long enough for the screen to slide in before the bar moves. */
-const BEFORE_THE_MOMENT_MS = 400;
-
-function Detail({ owned, fillFrom }: { owned: Owned; fillFrom?: number }) {
+function Detail({ owned, from }: { owned: Owned; from?: number }) {
   const t = useWords();
+  const fillFrom = useHeldBriefly(from);
   const actions = useChallengeActions(owned);
   const { standing } = owned;
   const running = isRunning(standing.challenge);
@@ -79,23 +77,11 @@ function Detail({ owned, fillFrom }: { owned: Owned; fillFrom?: number }) {
   );
 }
 
-export function ChallengeDetailScreen({ navigation, route }: ScreenProps<'ChallengeDetail'>) {
-  const { id, fillFrom } = route.params;
+export function ChallengeDetailScreen({ route }: ScreenProps<'ChallengeDetail'>) {
+  const { id, moment } = route.params;
   const owned = useChallenge(id);
-
-  useEffect(() => {
-    if (fillFrom === undefined) return;
-    const timer = setTimeout(
-      () => navigation.setParams({ fillFrom: undefined }),
-      BEFORE_THE_MOMENT_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [fillFrom, navigation]);
-
+  if (!owned) return <Gone />;
   // The key starts the screen afresh, at its top, each time that the goal is won or lost.
-  return owned ? (
-    <Detail key={String(owned.standing.reached)} owned={owned} fillFrom={fillFrom} />
-  ) : (
-    <Gone />
-  );
+  if (!owned.standing.reached) return <Detail key="open" owned={owned} />;
+  return <Detail key={moment?.savedAt} owned={owned} from={moment?.from} />;
 }

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { needOf } from '../../application/rules/need';
 import { Button } from '../../components/common/Button';
 import { HeroCard } from '../../components/common/Card';
@@ -6,7 +7,7 @@ import { Gone } from '../../components/layout/Gone';
 import { SaveFooter } from '../../components/layout/SaveFooter';
 import { Screen } from '../../components/layout/Screen';
 import { ScoreHero } from '../../components/ScoreHero';
-import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
+import { useKeyboardHeight, useKeyboardOpen } from '../../hooks/useKeyboard';
 import { useRoom } from '../../hooks/useRoom';
 import { useStack, type ScreenProps } from '../../hooks/useStack';
 import { useChallenge } from '../../hooks/useStored';
@@ -19,6 +20,7 @@ import { Outlook } from './components/Outlook';
 /** Below these heights, in units of text, the preview shrinks and then pins only its figures. */
 const ROOMY_HEIGHT = 700;
 const LOW_HEIGHT = 480;
+const LOW_ABOVE_KEYBOARD = 340;
 
 function Preview({ low, compact }: { low: boolean; compact: boolean }) {
   const { after, child } = useMarksDraft();
@@ -38,14 +40,15 @@ function GoalOffer() {
   const navigation = useStack();
   const { after } = useMarksDraft();
   const { id } = after.challenge;
+
+  function changeGoal() {
+    // A screen that mounts under an open keyboard is not told of it on Android.
+    Keyboard.dismiss();
+    navigation.navigate('ChallengeEditor', { id, focus: 'goalPoint' });
+  }
+
   if (needOf(after).kind !== 'outOfReach') return null;
-  return (
-    <Button
-      kind="outline"
-      label={t('need.changeGoal')}
-      onPress={() => navigation.navigate('ChallengeEditor', { id, focus: 'goalPoint' })}
-    />
-  );
+  return <Button kind="outline" label={t('need.changeGoal')} onPress={changeGoal} />;
 }
 
 function Footer() {
@@ -56,8 +59,9 @@ function Footer() {
 export function EnterMarksScreen({ route }: ScreenProps<'EnterMarks'>) {
   const t = useWords();
   const owned = useChallenge(route.params.id);
-  const { textHeight } = useRoom();
-  const low = textHeight < LOW_HEIGHT;
+  const { textHeight, zoom } = useRoom();
+  const aboveKeyboard = textHeight - useKeyboardHeight() / zoom;
+  const low = textHeight < LOW_HEIGHT || aboveKeyboard < LOW_ABOVE_KEYBOARD;
   if (!owned) return <Gone />;
 
   return (
@@ -67,12 +71,12 @@ export function EnterMarksScreen({ route }: ScreenProps<'EnterMarks'>) {
         pinned={<Preview low={low} compact={textHeight < ROOMY_HEIGHT} />}
         footer={<Footer />}
       >
+        <MarkRows />
         {low && (
           <HeroCard>
             <Outlook />
           </HeroCard>
         )}
-        <MarkRows />
         <GoalOffer />
       </Screen>
     </MarksDraft>

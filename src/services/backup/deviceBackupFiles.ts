@@ -1,12 +1,16 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { BackupFiles } from './backupFiles';
 
 export const deviceBackupFiles: BackupFiles = {
   async offer(name, text) {
-    const file = new File(Paths.cache, name);
+    // The newest file must stay, as the receiving app may read it after the sheet has closed.
+    const folder = new Directory(Paths.cache, 'backups');
+    if (folder.exists) folder.delete();
+    folder.create();
+    const file = new File(folder, name);
     await file.write(text);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },

@@ -51,8 +51,9 @@ export function createStore(storage: KeyValueStore, newId: () => string) {
   }
 
   async function save(action: Action, overwriteUnreadable: boolean): Promise<SaveResult> {
-    // Where another tab can write, the action must build on what that tab stored.
-    if (!snapshot.loaded || storage.watch) await read();
+    const wasUnreadable = snapshot.flaw !== undefined;
+    // The action must build on what another tab stored, or on a value that can be read by now.
+    if (!snapshot.loaded || storage.watch || wasUnreadable) await read();
     if (snapshot.flaw && !overwriteUnreadable) return fail({ kind: 'unreadable' });
 
     const outcome = reduce(snapshot, action, { now: new Date(), newId });
@@ -61,7 +62,7 @@ export function createStore(storage: KeyValueStore, newId: () => string) {
     if (isLargerThan(text, LARGEST_FILE_BYTES)) return fail({ kind: 'tooLarge' });
 
     try {
-      if (snapshot.flaw && storedText !== null) {
+      if (overwriteUnreadable && (wasUnreadable || snapshot.flaw) && storedText !== null) {
         await storage.set(`${DOCUMENT_KEY}-unreadable-${Date.now()}`, storedText);
       }
       await storage.set(DOCUMENT_KEY, text);

@@ -4,6 +4,7 @@ import { Button } from '../../../components/common/Button';
 import { Field } from '../../../components/common/Field';
 import { Sheet } from '../../../components/common/Sheet';
 import { Text } from '../../../components/common/Text';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { sayFailure } from '../../../hooks/useDispatch';
 import { useServices } from '../../../hooks/useServices';
 import { useStored } from '../../../hooks/useStored';
@@ -40,6 +41,8 @@ export function GateSheet({
     setError(problem ? sayProblem(t, problem) : sayFailure(t, result.error));
   }
 
+  const asked = `${question.a} × ${question.b}`;
+  useAnnouncement(asked);
   const missed = misses > 0 ? t('childView.wrong', { count: GATE_TRIES - misses }) : undefined;
 
   return (
@@ -50,7 +53,9 @@ export function GateSheet({
         </Text>
       ) : (
         <>
-          <Text variant="display" center aria-live="polite">{`${question.a} × ${question.b}`}</Text>
+          <Text variant="display" center aria-live="polite">
+            {asked}
+          </Text>
           <Field
             label={t('childView.answer')}
             value={answer}

@@ -1,5 +1,6 @@
 import { unmarkedSubjects } from '../../../application/rules/standing';
 import type { Owned } from '../../../application/selectors/family';
+import { useAskToDelete } from '../../../hooks/useAskToDelete';
 import { useDispatch } from '../../../hooks/useDispatch';
 import { usePrompt } from '../../../hooks/useOverlays';
 import { useStack } from '../../../hooks/useStack';
@@ -7,13 +8,15 @@ import { useNewChallenge } from '../../../hooks/useStarters';
 import { useWords } from '../../../hooks/useWords';
 import { spoken } from '../../../i18n/phrases';
 
-export function useChallengeActions({ profile: { child }, standing }: Owned) {
+export function useChallengeActions(owned: Owned) {
+  const { profile, standing } = owned;
   const t = useWords();
   const navigation = useStack();
   const prompt = usePrompt();
   const dispatch = useDispatch();
+  const askToDelete = useAskToDelete();
   const newChallenge = useNewChallenge();
-  const { id, title } = standing.challenge;
+  const { id } = standing.challenge;
 
   function finish() {
     const names = unmarkedSubjects(standing).map((subject) => subject.name);
@@ -32,28 +35,15 @@ export function useChallengeActions({ profile: { child }, standing }: Owned) {
     });
   }
 
-  const remove = () =>
-    prompt({
-      title: t('detail.deleteTitle', { title }),
-      lines: [t('detail.deleteBody', { name: child.name, xp: standing.total })],
-      choices: [
-        {
-          label: t('common.delete'),
-          kind: 'danger',
-          onPress: () => dispatch({ type: 'challenge/delete', id }),
-        },
-      ],
-    });
-
   return {
     enterMarks: () => navigation.navigate('EnterMarks', { id }),
     editRewards: () => navigation.navigate('EditRewards', { id }),
     edit: () => navigation.navigate('ChallengeEditor', { id }),
     changeGoal: () => navigation.navigate('ChallengeEditor', { id, focus: 'goalPoint' }),
-    showToChild: () => dispatch({ type: 'childView/open', id: child.id }),
+    showToChild: () => dispatch({ type: 'childView/open', id: profile.child.id }),
     repeat: () => newChallenge({ repeatId: id }),
     reopen: () => dispatch({ type: 'challenge/reopen', id }),
     finish,
-    remove,
+    remove: () => askToDelete(owned, () => dispatch({ type: 'challenge/delete', id })),
   };
 }

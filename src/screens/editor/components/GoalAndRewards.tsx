@@ -1,13 +1,18 @@
+import { useState } from 'react';
 import { selectLastTotal } from '../../../application/selectors/suggestions';
+import { Button } from '../../../components/common/Button';
 import { Column } from '../../../components/common/Stacks';
 import { RewardFields } from '../../../components/RewardFields';
+import { useWords } from '../../../hooks/useWords';
 import { useEditor } from './EditorDraft';
 import { GoalField } from './GoalField';
 import { SubjectAdder } from './SubjectAdder';
 
 /** The editor below its subjects. */
 export function GoalAndRewards({ focusGoal }: { focusGoal: boolean }) {
-  const { form, profile, field, update, addSubject, changeRewards } = useEditor();
+  const { form, profile, field, update, addSubject, changeRewards, remove } = useEditor();
+  const t = useWords();
+  const [arrival] = useState(focusGoal ? {} : undefined);
   const { error, focusSignal } = field('goalPoint');
   return (
     <Column gap="lg">
@@ -20,15 +25,16 @@ export function GoalAndRewards({ focusGoal }: { focusGoal: boolean }) {
       />
       <GoalField
         error={error}
-        focusSignal={focusSignal}
+        focusSignal={focusSignal ?? arrival}
         value={form.goalPoint}
         category={form.category}
         subjectCount={form.subjects.length}
         lastTotal={selectLastTotal(profile, form.category)}
-        autoFocus={focusGoal}
+
         onChange={(goalPoint) => update({ goalPoint })}
       />
       <RewardFields rows={form.rewards} onChange={changeRewards} field={field} />
+      {remove && <Button kind="danger" label={t('common.delete')} onPress={remove} />}
     </Column>
   );
 }

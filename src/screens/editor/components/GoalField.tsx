@@ -14,7 +14,6 @@ interface Props extends FieldState {
   category: Category;
   subjectCount: number;
   lastTotal: number | undefined;
-  autoFocus: boolean;
   onChange: (value: string) => void;
 }
 
@@ -25,7 +24,6 @@ export function GoalField({
   category,
   subjectCount,
   lastTotal,
-  autoFocus,
   onChange,
 }: Props) {
   const t = useWords();
@@ -52,7 +50,6 @@ export function GoalField({
         onChangeText={onChange}
         keyboardType="number-pad"
         selectTextOnFocus
-        autoFocus={autoFocus}
       />
       {meaning?.reachable && (
         <Text variant="tag" aria-live="polite">

@@ -17,6 +17,7 @@ import {
   selectFamily,
   selectProfile,
 } from '../../../application/selectors/family';
+import { useAskToDelete } from '../../../hooks/useAskToDelete';
 import { useForm } from '../../../hooks/useForm';
 import { useServices } from '../../../hooks/useServices';
 import { useStack, type ScreenProps } from '../../../hooks/useStack';
@@ -29,7 +30,10 @@ export function useChallengeDraft({ id, repeatId }: EditorParams) {
   const navigation = useStack();
   const { newId } = useServices();
   const records = useRecords();
-  const stored = selectChallenge(records, id)?.standing;
+  const askToDelete = useAskToDelete();
+  const owned = selectChallenge(records, id);
+  const stored = owned?.standing;
+  const restoredDraft = stored?.challenge.status === 'draft' ? owned : undefined;
   const [openedAt] = useState(() => new Date());
 
   const [start] = useState(() => {
@@ -45,8 +49,11 @@ export function useChallengeDraft({ id, repeatId }: EditorParams) {
     problems: problemsOf(readChallengeForm(form, stored, openedAt)),
   });
 
-  const changeSubjects = (change: (rows: SubjectRow[]) => SubjectRow[]) =>
+  function changeSubjects(change: (rows: SubjectRow[]) => SubjectRow[]) {
+    // A moved row is mounted again, and must not take focus a second time.
+    setAddedId(undefined);
     setForm((current) => ({ ...current, subjects: change(current.subjects) }));
+  }
 
   function addSubject(name: string) {
     const rowId = newId();
@@ -59,7 +66,7 @@ export function useChallengeDraft({ id, repeatId }: EditorParams) {
 
   function save() {
     const showSaved = () =>
-      stored && stored.challenge.status !== 'draft'
+      stored && !restoredDraft
         ? navigation.goBack()
         : navigation.replace('ChallengeDetail', { id: form.id });
     submit({ type: 'challenge/save', form }, showSaved, relocksOnSave(form, stored, openedAt));
@@ -80,6 +87,13 @@ export function useChallengeDraft({ id, repeatId }: EditorParams) {
     changeSubjects,
     addSubject,
     save,
+    /** Only for a restored draft, which has no Detail screen to be deleted from. */
+    remove:
+      restoredDraft &&
+      (() =>
+        askToDelete(restoredDraft, () =>
+          submit({ type: 'challenge/delete', id: form.id }, navigation.goBack),
+        )),
   };
 }
 

@@ -1,4 +1,6 @@
-import type { Profile } from '../../../application/selectors/family';
+import type { TFunction } from 'i18next';
+import { needOf } from '../../../application/rules/need';
+import type { Owned, Profile } from '../../../application/selectors/family';
 import { selectHighlight } from '../../../application/selectors/highlight';
 import { Bar } from '../../../components/common/Bar';
 import { Button } from '../../../components/common/Button';
@@ -9,7 +11,19 @@ import { Text } from '../../../components/common/Text';
 import { useStack } from '../../../hooks/useStack';
 import { useNewChallenge } from '../../../hooks/useStarters';
 import { useWords } from '../../../hooks/useWords';
-import { dotted, spoken } from '../../../i18n/phrases';
+import { dotted, sayPoints, spoken } from '../../../i18n/phrases';
+
+function sayHighlight(t: TFunction, { profile, standing }: Owned) {
+  const { name } = profile.child;
+  const { kind } = needOf(standing);
+  if (kind === 'reached')
+    return { kicker: t('status.goal_reached'), headline: t('family.reached', { name }) };
+  if (kind === 'outOfReach') return { kicker: name, headline: sayPoints(t, standing) };
+  return {
+    kicker: t(standing.rewards.length > 0 ? 'family.closest' : 'status.active'),
+    headline: t('family.needs', { name, count: standing.toGo }),
+  };
+}
 
 function NextGoal() {
   const t = useWords();
@@ -32,13 +46,9 @@ export function Highlight({ family }: { family: Profile[] }) {
   const highlight = selectHighlight(family);
   if (!highlight) return <NextGoal />;
 
-  const { name } = highlight.profile.child;
-  const { challenge, rewards, reached, toGo, progress } = highlight.standing;
+  const { challenge, rewards, progress } = highlight.standing;
   const [reward] = rewards;
-  const kicker = t(reached ? 'status.goal_reached' : 'family.closest');
-  const headline = reached
-    ? t('family.reached', { name })
-    : t('family.needs', { name, count: toGo });
+  const { kicker, headline } = sayHighlight(t, highlight);
 
   return (
     <Tap

@@ -23,7 +23,10 @@ function useDraft({ profile, standing }: Owned) {
 
   function showSaved() {
     if (effects.reachesGoal)
-      return navigation.popTo('ChallengeDetail', { id, fillFrom: standing.progress });
+      return navigation.popTo('ChallengeDetail', {
+        id,
+        moment: { savedAt: Date.now(), from: standing.progress },
+      });
     navigation.goBack();
     if (changed) notify(t('marks.saved'));
   }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Effects } from '../../../application/rules/effects';
 import { Text } from '../../../components/common/Text';
 import { NeedLine } from '../../../components/NeedLine';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useWords } from '../../../hooks/useWords';
 import { useMarksDraft } from './MarksDraft';
 
@@ -23,6 +24,7 @@ export function Outlook() {
   const { after, effects, child } = useMarksDraft();
   const t = useWords();
   const outcome = sayEffects(t, effects, child.name);
+  useAnnouncement(outcome);
   return (
     <View aria-live="polite" style={styles.outlook}>
       {!effects.reachesGoal && <NeedLine standing={after} />}
