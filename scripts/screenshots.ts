@@ -1,0 +1,36 @@
+// Makes the README's strip of screenshots from the web build.
+import { chromium } from '@playwright/test';
+import sharp from 'sharp';
+import { exportApp } from '../bench/builds';
+import { serve } from '../bench/serve';
+import { appOn } from '../tests/e2e/app';
+import { tour } from '../tests/e2e/tour';
+import { findBrowser } from './browser';
+
+const SCREENS = ['family', 'marks', 'reached', 'child-view', 'personal'];
+const viewport = { width: 390, height: 844 };
+const GAP = 16;
+
+async function main() {
+  const browser = await chromium.launch({ executablePath: findBrowser() });
+  const page = await browser.newPage({ baseURL: await serve(exportApp()), viewport });
+  const shots = [];
+  await tour(appOn(page), 'en', async (screen) => {
+    if (!SCREENS.includes(screen)) return;
+    await page.waitForTimeout(1100);
+    shots.push({
+      input: await page.screenshot(),
+      top: 0,
+      left: shots.length * (viewport.width + GAP),
+    });
+  });
+  await browser.close();
+
+  const width = shots.length * (viewport.width + GAP) - GAP;
+  await sharp({ create: { width, height: viewport.height, channels: 4, background: '#0000' } })
+    .composite(shots)
+    .webp({ quality: 88 })
+    .toFile('docs/screens.webp');
+}
+
+main();
