@@ -25,7 +25,7 @@ export interface Problem {
 /** A form's problems, by field. */
 export type Problems = ReadonlyMap<string, Problem>;
 
-export const NO_PROBLEMS: Problems = new Map();
+const NO_PROBLEMS: Problems = new Map();
 
 export const problemsOf = (read: Result<unknown, Problems>) => (read.ok ? NO_PROBLEMS : read.error);
 

@@ -26,11 +26,11 @@ export function ScoreHero({ standing, barPercent, compact, top, children }: Prop
     <HeroCard style={compact && styles.compact}>
       {top}
       <Row style={styles.figures}>
-        <Text variant="label" color="onBrown" grow>
-          <Text variant={compact ? 'title' : 'display'} color="onBrown">
-            {standing.total}
-          </Text>{' '}
-          {t('common.ofGoal', { goal: standing.challenge.goalPoint })}
+        <Text variant={compact ? 'title' : 'display'} color="onBrown" grow>
+          {standing.total}{' '}
+          <Text variant="label" color="onBrown" style={styles.inline}>
+            {t('common.ofGoal', { goal: standing.challenge.goalPoint })}
+          </Text>
         </Text>
         <Text variant="title" color="onBrown" style={styles.percent}>
           {percent}
@@ -50,5 +50,7 @@ export function ScoreHero({ standing, barPercent, compact, top, children }: Prop
 const styles = StyleSheet.create({
   compact: { paddingVertical: 10, paddingHorizontal: space.md, gap: space.xs },
   figures: { alignItems: 'baseline' },
+  // On a phone, a line height of its own would cut the top off the larger total.
+  inline: { lineHeight: undefined },
   percent: { flexShrink: 0 },
 });

@@ -1,6 +1,6 @@
 import { createContext, use, type ReactNode } from 'react';
 
-export interface Choice {
+interface Choice {
   label: string;
   onPress: () => void;
   /** Makes the choice a button. Without it, it is a list row with the parts below. */

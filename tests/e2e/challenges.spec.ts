@@ -136,26 +136,36 @@ test('chores count up from the last tally', async ({ app }) => {
   await app.sees('4 / 10');
 });
 
-test('subjects reorder by dragging, and without', async ({ app, page }) => {
-  await openEditor(app, term());
-  const [from, to] = [
-    await app.button('Move Maths').boundingBox(),
-    await app.button('Move Science').boundingBox(),
-  ];
-  await page.mouse.move(from.x + 20, from.y + 20);
-  await page.mouse.down();
-  // The row lifts once the handle has been held.
-  await expect
-    .poll(async () => (await app.button('Move Maths').boundingBox()).x)
-    .toBeLessThan(from.x - 2);
-  await page.mouse.move(to.x + 20, to.y + 30, { steps: 20 });
-  await page.mouse.up();
-  await expect(app.field('Subject 3 name')).toHaveValue('Maths');
-  await app.tap('Move Science');
-  await app.confirm('Move up');
-  await app.tap('Save');
-  await expect.poll(() => order(app)).toEqual(['Science', 'English', 'Maths']);
-});
+for (const [where, overshoot] of [
+  ['past', 10],
+  ['exactly on', 0],
+]) {
+  test(`subjects reorder without dragging, and by a drop ${where} the new place`, async ({
+    app,
+    page,
+  }) => {
+    await openEditor(app, term());
+    const box = (name) => app.button(`Move ${name}`).boundingBox();
+    const [from, to] = [await box('Maths'), await box('Science')];
+    await page.mouse.move(from.x + 20, from.y + 20);
+    await page.mouse.down();
+    // The row lifts once the handle has been held.
+    await expect.poll(async () => (await box('Maths')).x).toBeLessThan(from.x - 2);
+    // The drag is measured from the first move that is long enough to count as one.
+    await page.mouse.move(from.x + 20, from.y + 30);
+    await page.mouse.move(to.x + 20, to.y + 30 + overshoot, { steps: 16 });
+    await expect.poll(async () => (await box('Science')).y).toBeLessThan(to.y - 50);
+    await page.mouse.up();
+    await expect(app.field('Subject 3 name')).toHaveValue('Maths');
+    await expect
+      .poll(async () => [(await box('English')).y, (await box('Maths')).y])
+      .toEqual([from.y, to.y]);
+    await app.tap('Move Science');
+    await app.confirm('Move up');
+    await app.tap('Save');
+    await expect.poll(() => order(app)).toEqual(['Science', 'English', 'Maths']);
+  });
+}
 
 test('editing asks before it removes a mark or locks a reward', async ({ app }) => {
   await openEditor(app, term().marks('Term 1', { Maths: 40, English: 75 }));

@@ -4,7 +4,7 @@ import { BillingRefusal, type Billing } from './billing';
 
 export const BILLING_TIMEOUT_MS = 20_000;
 
-export type BillingFailure =
+type BillingFailure =
   'unreachable' | 'refused' | 'timedOut' | 'cancelled' | 'nothingToRestore' | 'notSaved';
 export type BillingResult<Value = undefined> = Result<Value, BillingFailure>;
 

@@ -17,7 +17,7 @@ export interface Snapshot extends State {
 }
 
 export type SaveFailure = Refusal | { kind: 'unreadable' | 'tooLarge' | 'writeFailed' };
-export type SaveResult = Result<State, SaveFailure>;
+type SaveResult = Result<State, SaveFailure>;
 
 /** Holds the state, and shows a change only once storage has taken it. */
 export function createStore(storage: KeyValueStore, newId: () => string) {

@@ -76,14 +76,16 @@ export const SubjectFields = memo(function SubjectFields(props: Props) {
   return (
     <Column gap="xs" style={styles.subject}>
       <Row gap="none" style={styles.row}>
-        <IconButton
-          kind="bare"
-          icon="reorder-two-outline"
-          label={t('editor.move', { name })}
-          onPress={askWhereTo}
-          onLongPress={drag}
-          delayLongPress={HOLD_TO_DRAG_MS}
-        />
+        <View style={styles.handle}>
+          <IconButton
+            kind="bare"
+            icon="reorder-two-outline"
+            label={t('editor.move', { name })}
+            onPress={askWhereTo}
+            onLongPress={drag}
+            delayLongPress={HOLD_TO_DRAG_MS}
+          />
+        </View>
         <View style={[styles.fields, !cramped && styles.across]}>
           <Input
             label={t(`${words}.name`, { number })}
@@ -121,6 +123,8 @@ export const SubjectFields = memo(function SubjectFields(props: Props) {
 const styles = StyleSheet.create({
   subject: { paddingBottom: space.sm },
   row: { marginHorizontal: -12 },
+  // Keeps a touch browser from scrolling the page in place of the drag.
+  handle: { touchAction: 'none' },
   fields: { flex: 1, gap: space.sm },
   across: { flexDirection: 'row' },
   name: { flex: 1 },

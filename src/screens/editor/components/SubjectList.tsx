@@ -6,6 +6,7 @@ import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import type { SubjectRow } from '../../../application/forms/challengeForm';
 import { rowField } from '../../../application/problems';
 import type { ScrollProps } from '../../../components/layout/Screen';
+import { useDrop } from '../hooks/useDrop';
 import { useEditor } from './EditorDraft';
 import { SubjectFields } from './SubjectFields';
 
@@ -50,6 +51,9 @@ interface Props {
 export function SubjectList({ scroll, above, below }: Props) {
   const { form, changeSubjects } = useEditor();
   const ids = useRowIds(form.subjects);
+  const { round, onDragEnd, onReorder } = useDrop(({ from, to }) =>
+    changeSubjects((rows) => reorderItems(rows, from, to)),
+  );
   // Leaves sideways swipes to iOS's back gesture.
   const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-4, 4]));
 
@@ -59,9 +63,10 @@ export function SubjectList({ scroll, above, below }: Props) {
       contentContainerStyle={[scroll.contentContainerStyle, styles.gapless]}
       data={ids}
       initialNumToRender={ids.length}
-      keyExtractor={(id) => id}
+      keyExtractor={(id) => `${round}:${id}`}
       panGesture={panGesture}
-      onReorder={({ from, to }) => changeSubjects((rows) => reorderItems(rows, from, to))}
+      onDragEnd={onDragEnd}
+      onReorder={onReorder}
       ListHeaderComponent={above}
       ListFooterComponent={below}
       renderItem={({ item, index }) => <SubjectItem id={item} index={index} />}
