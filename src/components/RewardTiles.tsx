@@ -10,13 +10,17 @@ import { Emoji, Icon } from './common/Glyph';
 import { Note } from './common/Note';
 import { Row } from './common/Stacks';
 import { Text } from './common/Text';
+import { longestWord } from './longestWord';
 
 const LOCKED_SCALE = 0.85;
+const LONGEST_WORD_IN_A_THIRD = 9;
 
 /** Lays rewards out in rows of as many tiles as fit. */
 export function useRewardRows(rewards: Reward[]) {
   const { narrow, cramped } = useRoom();
-  const columns = cramped ? 1 : narrow ? 2 : 3;
+  const titles = rewards.map((reward) => reward.title);
+  const twoAcross = narrow || rewards.length === 2 || longestWord(titles) > LONGEST_WORD_IN_A_THIRD;
+  const columns = cramped ? 1 : twoAcross ? 2 : 3;
   const rows = Array.from({ length: Math.ceil(rewards.length / columns) }, (_, row) =>
     rewards.slice(row * columns, (row + 1) * columns),
   );

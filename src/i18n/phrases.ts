@@ -50,6 +50,10 @@ export function sayNeed(t: TFunction, standing: Standing): string {
     case 'spread':
       return t(standing.marked > 0 ? 'need.spread' : 'need.spreadAll', { toGo, ...need });
     case 'outOfReach':
+      if (standing.marked === 0)
+        return t(`${wordingFor(standing.challenge.category)}.unreachable`, {
+          possible: need.bestTotal,
+        });
       return t(need.open > 0 ? 'need.outOfReach' : 'need.short', { toGo, ...need });
     case 'lastSubject':
       return t('need.lastSubject', {

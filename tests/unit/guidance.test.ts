@@ -75,6 +75,11 @@ describe('what is still needed', () => {
       '2 short of the goal this time. The effort still counts.',
     ],
     [{ goal: 150, subjects: two }, { Maths: 70, History: 40 }, 'Goal reached. Well done!'],
+    [
+      { goal: 500, subjects: two },
+      {},
+      'This goal can’t be reached: the subjects give at most 200 points.',
+    ],
     [chores, { Dishes: 3, Beds: 1 }, '100 to go. Every step counts.'],
     [chores, { Dishes: 10, Beds: 1 }, '30 to go: 3 out of 5 in Beds does it'],
   ])('case %#', (options, marks, words) => expect(need(options, marks)).toBe(words));

@@ -45,5 +45,5 @@ export function Header({ title, icon, action }: HeaderProps) {
 
 const styles = StyleSheet.create({
   header: { backgroundColor: colors.bar },
-  row: { minHeight: 60, paddingVertical: space.xs, gap: 10 },
+  row: { minHeight: 60, paddingVertical: space.sm, gap: 10 },
 });

@@ -81,7 +81,8 @@ export function ChallengeDetailScreen({ route }: ScreenProps<'ChallengeDetail'>)
   const { id, moment } = route.params;
   const owned = useChallenge(id);
   if (!owned) return <Gone />;
-  // The key starts the screen afresh, at its top, each time that the goal is won or lost.
-  if (!owned.standing.reached) return <Detail key="open" owned={owned} />;
+  // The key starts the screen afresh, at its top, whenever the status changes.
+  const { status } = owned.standing.challenge;
+  if (status !== 'goal_reached') return <Detail key={status} owned={owned} />;
   return <Detail key={moment?.savedAt} owned={owned} from={moment?.from} />;
 }

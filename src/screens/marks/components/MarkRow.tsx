@@ -20,6 +20,8 @@ interface Props extends FieldState {
   points: number | undefined;
   index: number;
   last: boolean;
+  /** Puts the name on a line of its own. */
+  stacked: boolean;
   autoFocus: boolean;
   register: (index: number, input: Focusable | null) => void;
   onEdit: (subjectId: string, text: string) => void;
@@ -27,16 +29,17 @@ interface Props extends FieldState {
 }
 
 export const MarkRow = memo(function MarkRow(props: Props) {
-  const { subject, category, text, points, index, last, error, register, onEdit, onNext } = props;
+  const { subject, category, text, points, index, last, stacked, error, register, onEdit, onNext } =
+    props;
   const t = useWords();
-  const { tight, zoom, wordZoom } = useRoom();
+  const { zoom, wordZoom } = useRoom();
   const { id, name, maxMark } = subject;
   const words = wordingFor(category);
   const tallied = countsUp(category);
   const step = (by: 1 | -1) => onEdit(id, stepTally(text, by, maxMark));
 
   const naming = (
-    <Column gap="none" grow={!tight && !tallied}>
+    <Column gap="none" grow={!stacked && !tallied}>
       <Text variant="label">{name}</Text>
       <Note>{t(`${words}.outOf`, { max: maxMark })}</Note>
     </Column>
@@ -44,9 +47,9 @@ export const MarkRow = memo(function MarkRow(props: Props) {
 
   return (
     <Column gap="xs">
-      {(tight || tallied) && naming}
-      <Row wrap={tight}>
-        {!tight && !tallied && naming}
+      {(stacked || tallied) && naming}
+      <Row wrap={stacked}>
+        {!stacked && !tallied && naming}
         {tallied && (
           <IconButton icon="remove" label={t('marks.oneLess', { name })} onPress={() => step(-1)} />
         )}
@@ -72,8 +75,8 @@ export const MarkRow = memo(function MarkRow(props: Props) {
         <Text
           variant="tag"
           color="brown"
-          grow={tallied && !tight}
-          style={[styles.points, !tallied && !tight && { width: 70 * wordZoom }]}
+          grow={tallied && !stacked}
+          style={[styles.points, !tallied && !stacked && { width: 70 * wordZoom }]}
         >
           {points === undefined || error ? '–' : t('common.points', { count: points })}
         </Text>

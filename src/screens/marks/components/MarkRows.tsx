@@ -6,15 +6,22 @@ import { rowField } from '../../../application/problems';
 import { Card } from '../../../components/common/Card';
 import type { Focusable } from '../../../components/common/Field';
 import { SectionHeading } from '../../../components/common/SectionHeading';
+import { longestWord } from '../../../components/longestWord';
+import { useRoom } from '../../../hooks/useRoom';
 import { useWords } from '../../../hooks/useWords';
 import { MarkRow } from './MarkRow';
 import { useMarksDraft } from './MarksDraft';
+
+const LONGEST_WORD_BESIDE = { narrow: 8, wide: 14 };
 
 export function MarkRows() {
   const { standing, after, edits, field, edit } = useMarksDraft();
   const { challenge, lines } = standing;
   const t = useWords();
   const inputs = useRef<(Focusable | null)[]>([]);
+  const { narrow, tight } = useRoom();
+  const names = standing.subjects.map((subject) => subject.name);
+  const stacked = tight || longestWord(names) > LONGEST_WORD_BESIDE[narrow ? 'narrow' : 'wide'];
   const tallied = countsUp(challenge.category);
   // A tally is mostly stepped, so the keyboard stays away until it is asked for.
   const firstEmpty = tallied ? -1 : lines.findIndex((line) => !line.entry);
@@ -41,6 +48,7 @@ export function MarkRows() {
             category={challenge.category}
             text={markText(line, edits)}
             points={previewed?.entry && previewed.points}
+            stacked={stacked}
             index={index}
             last={index === lines.length - 1}
             autoFocus={index === firstEmpty}
