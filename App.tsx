@@ -1,20 +1,33 @@
 import { randomUUID } from 'expo-crypto';
-import { preventAutoHideAsync } from 'expo-splash-screen';
-import { Root } from './src/navigation/Root';
-import { emptyAdSlot } from './src/services/ads/adSlot';
-import { deviceBackupFiles } from './src/services/backup/deviceBackupFiles';
-import { createLocalBilling } from './src/services/billing/localBilling';
-import { createSubscription } from './src/services/billing/subscription';
-import type { Services } from './src/services/services';
-import { deviceStorage } from './src/services/storage/deviceStorage';
-import { createStore } from './src/services/storage/store';
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Overlays } from '#/components/layout/Overlays';
+import { LanguageProvider } from '#/components/providers/LanguageProvider';
+import { PlanProvider } from '#/components/providers/PlanProvider';
+import { ReducedMotionProvider } from '#/components/providers/ReducedMotionProvider';
+import { ServicesContext } from '#/hooks/useServices';
+import { Navigator } from '#/navigation/Navigator';
+import { CrashScreen } from '#/screens/crash/CrashScreen';
+import { emptyAdSlot } from '#/services/ads/adSlot';
+import { deviceBackupFiles } from '#/services/backup/deviceBackupFiles';
+import { createLocalBilling } from '#/services/billing/localBilling';
+import { createSubscription } from '#/services/billing/subscription';
+import type { Services } from '#/services/services';
+import { deviceStorage } from '#/services/storage/deviceStorage';
+import { createStore } from '#/services/storage/store';
+import { colors } from '#/theme/colors';
+import { prepareFonts } from '#/theme/fonts';
 
 void preventAutoHideAsync();
 
 const store = createStore(deviceStorage, randomUUID);
 const billing = createLocalBilling(store);
 
-const services: Services = {
+const deviceServices: Services = {
   store,
   subscription: createSubscription(billing, store),
   ads: emptyAdSlot,
@@ -22,6 +35,38 @@ const services: Services = {
   newId: randomUUID,
 };
 
-export default function App() {
-  return <Root services={services} />;
+/** The splash stays until the records and fonts have loaded. */
+export default function App({ services = deviceServices }: { services?: Services }) {
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => {
+    void Promise.allSettled([services.store.load(), prepareFonts()]).then(() => setReady(true));
+  }, [services]);
+
+  useEffect(() => {
+    if (ready) void hideAsync();
+  }, [ready]);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.page}>
+      <StatusBar style="dark" />
+      {ready && (
+        <ServicesContext value={services}>
+          <LanguageProvider>
+            <PlanProvider>
+              <ReducedMotionProvider>
+                <ErrorBoundary FallbackComponent={CrashScreen}>
+                  <Overlays>
+                    <Navigator />
+                  </Overlays>
+                </ErrorBoundary>
+              </ReducedMotionProvider>
+            </PlanProvider>
+          </LanguageProvider>
+        </ServicesContext>
+      )}
+    </SafeAreaProvider>
+  );
 }
+
+const styles = StyleSheet.create({ page: { backgroundColor: colors.page } });

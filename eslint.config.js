@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 
 /** Each layer may import only from those after it. */
 const LAYERS = [
@@ -17,6 +17,11 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: `./src/${layer}`,
   from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
 }));
+
+const relativeLayerImport = {
+  selector: `ImportDeclaration[source.value=/^(\\.\\..)+(${LAYERS.filter((layer) => !['components', 'hooks'].includes(layer)).join('|')})\\b/]`,
+  message: 'Import another layer by its alias, such as #/application.',
+};
 
 const adFreeZone = {
   target: './src/screens/childView',
@@ -44,6 +49,18 @@ module.exports = defineConfig([
   { ignores: ['dist', 'build', '.expo', 'test-results'] },
   expo,
   {
+    settings: { 'import/internal-regex': '^#/' },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
     files: ['App.tsx', 'src/**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
@@ -56,12 +73,13 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: [...layerZones, adFreeZone] }],
       'no-restricted-properties': ['error', ...HERMES_LACKS],
+      'no-restricted-syntax': ['error', relativeLayerImport],
       'react/jsx-no-literals': 'error',
     },
   },
   {
     files: ['src/**/*.tsx'],
-    ignores: ['src/components/common/{Text,Glyph,Field}.tsx'],
+    ignores: ['src/components/common/{Text,Icon,Field}.tsx'],
     rules: {
       'no-restricted-imports': [
         'error',

@@ -48,10 +48,10 @@ for (const [slug, family, characters, weights] of FAMILIES) {
 
 const vendor = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';
 const codes = JSON.parse(await readFile(`${vendor}/glyphmaps/Ionicons.json`, 'utf8'));
-const glyphs = Object.fromEntries(ICONS.map((name) => [name, codes[name]]));
+const iconCodes = Object.fromEntries(ICONS.map((name) => [name, codes[name]]));
 await subset(
   `${vendor}/Fonts/Ionicons.ttf`,
   'Ionicons',
-  String.fromCodePoint(...Object.values(glyphs)),
+  String.fromCodePoint(...Object.values(iconCodes)),
 );
-await writeFile('src/theme/glyphs.json', `${JSON.stringify(glyphs, null, 2)}\n`);
+await writeFile('src/theme/iconCodes.json', `${JSON.stringify(iconCodes, null, 2)}\n`);

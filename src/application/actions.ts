@@ -1,7 +1,7 @@
+import type { FieldErrors } from './fieldErrors';
 import type { ChallengeForm } from './forms/challengeForm';
 import type { MarkEdits } from './forms/marksForm';
 import type { RewardRow } from './forms/rewardsForm';
-import type { Problems } from './problems';
 import type { Records, Settings, State } from './records';
 import type { Result } from './result';
 import type { Question } from './rules/gate';
@@ -11,10 +11,14 @@ export type Action =
   | { type: 'child/save'; id: string; name: string; avatarId: string }
   | { type: 'child/delete'; id: string }
   | { type: 'challenge/save'; form: ChallengeForm }
-  | { type: 'challenge/finish'; id: string }
+  /** `day` is any time on the result's day. `nextId` starts the next challenge under that id. */
+  | { type: 'challenge/finish'; id: string; day?: number; nextId?: string }
+  | { type: 'challenge/setDate'; id: string; day: number }
   | { type: 'challenge/reopen'; id: string }
   | { type: 'challenge/delete'; id: string }
   | { type: 'marks/save'; id: string; edits: MarkEdits }
+  | { type: 'marks/saveAsNext'; id: string; edits: MarkEdits; nextId: string }
+  | { type: 'rewards/setGiven'; ids: string[]; given: boolean }
   | { type: 'rewards/save'; id: string; rewards: RewardRow[] }
   | { type: 'childView/open'; id: string }
   | { type: 'childView/celebrate'; challengeIds: string[] }
@@ -25,8 +29,8 @@ export type Action =
   | { type: 'records/replace'; records: Records };
 
 /** Why an action changed nothing. */
-export type Refusal =
-  | { kind: 'invalid'; problems: Problems }
+export type ActionError =
+  | { kind: 'invalid'; fieldErrors: FieldErrors }
   | { kind: 'limit'; limit: Limit }
   | { kind: 'missing' | 'readOnly' | 'locked' };
 
@@ -36,7 +40,7 @@ export interface Context {
   newId: () => string;
 }
 
-export type Outcome = Result<State, Refusal>;
+export type Outcome = Result<State, ActionError>;
 
 export type Handler<Type extends Action['type']> = (
   state: State,

@@ -10,7 +10,7 @@ export const CATEGORIES = [
 export type Category = (typeof CATEGORIES)[number];
 
 /** Reading and chores are tallied day by day, where an exam's mark arrives once. */
-export const countsUp = (category: Category) => category === 'reading' || category === 'chores';
+export const isHabit = (category: Category) => category === 'reading' || category === 'chores';
 
 export const LANGUAGES = ['en', 'si', 'ta'] as const;
 export type Language = (typeof LANGUAGES)[number];

@@ -4,11 +4,11 @@ export interface Range {
 }
 
 /** Longest texts, in characters as a reader sees them. */
-export const LONGEST = { childName: 30, title: 40, subjectName: 40 } as const;
+export const MAX_LENGTH = { childName: 30, title: 40, subjectName: 40 } as const;
 
 export const GOAL_POINT_RANGE: Range = { min: 1, max: 100_000 };
 export const MAX_MARK_RANGE: Range = { min: 1, max: 1_000 };
 
 /** The size limit of the stored document and of a backup file. */
-export const LARGEST_FILE_MB = 20;
-export const LARGEST_FILE_BYTES = LARGEST_FILE_MB * 1024 * 1024;
+export const MAX_FILE_MB = 20;
+export const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024;

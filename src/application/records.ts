@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { AVATAR_IDS, CATEGORIES, DEFAULT_AVATAR, LANGUAGES } from './catalogue';
-import { GOAL_POINT_RANGE, LONGEST, MAX_MARK_RANGE, type Range } from './ranges';
+import { GOAL_POINT_RANGE, MAX_LENGTH, MAX_MARK_RANGE, type Range } from './ranges';
 import { readText } from './rules/text';
 
 const id = v.pipe(v.string(), v.nonEmpty());
@@ -15,11 +15,11 @@ export const timestamp = v.pipe(
 const within = ({ min, max }: Range) =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 
-const text = (longest: number) =>
+const text = (maxLength: number) =>
   v.pipe(
     v.string(),
     v.trim(),
-    v.check((value) => readText(value, longest).ok),
+    v.check((value) => readText(value, maxLength).ok),
   );
 
 const optionalTimestamp = v.optional(
@@ -31,7 +31,7 @@ const optionalTimestamp = v.optional(
 
 const childSchema = v.object({
   id,
-  name: text(LONGEST.childName),
+  name: text(MAX_LENGTH.childName),
   avatarId: v.pipe(
     v.string(),
     v.transform((value) => (AVATAR_IDS.includes(value) ? value : DEFAULT_AVATAR)),
@@ -42,7 +42,7 @@ const childSchema = v.object({
 const challengeSchema = v.object({
   id,
   childId: id,
-  title: text(LONGEST.title),
+  title: text(MAX_LENGTH.title),
   category: v.picklist(CATEGORIES),
   goalPoint: within(GOAL_POINT_RANGE),
   status: v.picklist(['draft', 'active', 'goal_reached', 'finished']),
@@ -54,7 +54,7 @@ const challengeSchema = v.object({
 const subjectSchema = v.object({
   id,
   challengeId: id,
-  name: text(LONGEST.subjectName),
+  name: text(MAX_LENGTH.subjectName),
   maxMark: within(MAX_MARK_RANGE),
   order: integer,
 });
@@ -62,10 +62,11 @@ const subjectSchema = v.object({
 const rewardSchema = v.object({
   id,
   challengeId: id,
-  title: text(LONGEST.title),
-  icon: text(LONGEST.title),
+  title: text(MAX_LENGTH.title),
+  icon: text(MAX_LENGTH.title),
   order: integer,
   unlockedAt: optionalTimestamp,
+  givenAt: optionalTimestamp,
 });
 
 const markEntrySchema = v.object({

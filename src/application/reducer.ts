@@ -1,15 +1,11 @@
 import type { Action, Context, Outcome } from './actions';
-import {
-  deleteChallenge,
-  finishChallenge,
-  reopenChallenge,
-  saveChallenge,
-  saveMarks,
-  saveRewards,
-} from './handlers/challenges';
+import { deleteChallenge, reopenChallenge, saveChallenge } from './handlers/challenges';
 import { deleteChild, saveChild } from './handlers/children';
 import { answerGate, celebrate, openChildView, unlockGate } from './handlers/childView';
+import { finishChallenge, setResultDate } from './handlers/finish';
+import { saveMarks, saveMarksAsNext } from './handlers/marks';
 import { replaceRecords } from './handlers/restore';
+import { saveRewards, setRewardsGiven } from './handlers/rewards';
 import { chooseLanguage, recordPlan } from './handlers/settings';
 import type { State } from './records';
 
@@ -23,12 +19,18 @@ export function reduce(state: State, action: Action, context: Context): Outcome 
       return saveChallenge(state, action, context);
     case 'challenge/finish':
       return finishChallenge(state, action, context);
+    case 'challenge/setDate':
+      return setResultDate(state, action, context);
     case 'challenge/reopen':
       return reopenChallenge(state, action, context);
     case 'challenge/delete':
       return deleteChallenge(state, action, context);
     case 'marks/save':
       return saveMarks(state, action, context);
+    case 'marks/saveAsNext':
+      return saveMarksAsNext(state, action, context);
+    case 'rewards/setGiven':
+      return setRewardsGiven(state, action, context);
     case 'rewards/save':
       return saveRewards(state, action, context);
     case 'childView/open':

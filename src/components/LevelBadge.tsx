@@ -1,16 +1,16 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Level } from '../application/rules/points';
-import { useWords } from '../hooks/useWords';
-import { colors } from '../theme/colors';
-import { radius, space } from '../theme/metrics';
-import { Bar } from './common/Bar';
-import { Icon } from './common/Glyph';
+import type { Level } from '#/application/rules/points';
+import { colors } from '#/theme/colors';
+import { radius, space } from '#/theme/metrics';
 import { Gradient } from './common/Gradient';
+import { Icon } from './common/Icon';
+import { ProgressBar } from './common/ProgressBar';
 import { Text } from './common/Text';
 
 /** The level, over the bar of XP towards the next one. */
 export function LevelBadge({ level, onBrown }: { level: Level; onBrown?: boolean }) {
-  const t = useWords();
+  const { t } = useTranslation();
   const label = t('common.level', { level: level.number });
   const toNext = t('childView.toNext', { xp: level.toNext, level: level.number + 1 });
   return (
@@ -19,9 +19,9 @@ export function LevelBadge({ level, onBrown }: { level: Level; onBrown?: boolean
         <Icon name="star" size={14} color="text" />
         <Text variant="tag">{label}</Text>
       </Gradient>
-      <Bar
+      <ProgressBar
         percent={level.progress}
-        speech={{ label, value: toNext }}
+        accessibility={{ label, value: toNext }}
         height={onBrown ? 14 : 6}
         onBrown={onBrown}
       />

@@ -1,25 +1,25 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { REWARD_ICONS } from '../application/catalogue';
-import { blankRewardRow, type RewardRow } from '../application/forms/rewardsForm';
-import { rowField } from '../application/problems';
-import type { FieldLookup } from '../hooks/useForm';
-import { useWithinLimit } from '../hooks/usePremiumOffer';
-import { useServices } from '../hooks/useServices';
-import { useUsage } from '../hooks/useUsage';
-import { useWords } from '../hooks/useWords';
-import { dotted } from '../i18n/phrases';
-import { colors } from '../theme/colors';
-import { CONTROL_HEIGHT, radius } from '../theme/metrics';
+import { REWARD_ICONS } from '#/application/catalogue';
+import { rowField } from '#/application/fieldErrors';
+import { blankRewardRow, type RewardRow } from '#/application/forms/rewardsForm';
+import type { FieldLookup } from '#/hooks/useForm';
+import { useWithinLimit } from '#/hooks/usePremiumOffer';
+import { useServices } from '#/hooks/useServices';
+import { useUsage } from '#/hooks/useUsage';
+import { joinWithDots } from '#/i18n/format';
+import { colors } from '#/theme/colors';
+import { CONTROL_HEIGHT, radius } from '#/theme/metrics';
+import { BottomSheet } from './common/BottomSheet';
 import { Button } from './common/Button';
-import { ErrorLine, Input } from './common/Field';
-import { Emoji } from './common/Glyph';
+import { ErrorText, Input } from './common/Field';
+import { Emoji } from './common/Icon';
 import { IconButton } from './common/IconButton';
+import { PressableBase } from './common/PressableBase';
 import { SectionHeading } from './common/SectionHeading';
-import { Sheet } from './common/Sheet';
 import { Column, Row } from './common/Stacks';
-import { Tap } from './common/Tap';
-import { PictureChoices } from './PictureChoices';
+import { PictureRadioGroup } from './PictureRadioGroup';
 
 interface Props {
   rows: RewardRow[];
@@ -29,7 +29,7 @@ interface Props {
 
 /** The editable list of a challenge's rewards. */
 export function RewardFields({ rows, onChange, field }: Props) {
-  const t = useWords();
+  const { t } = useTranslation();
   const { newId } = useServices();
   const usage = useUsage('rewards', rows.length);
   const withinLimit = useWithinLimit('rewards', rows.length);
@@ -52,20 +52,20 @@ export function RewardFields({ rows, onChange, field }: Props) {
 
   return (
     <Column>
-      <SectionHeading title={dotted(t('rewards.list'), usage)} />
+      <SectionHeading title={joinWithDots(t('rewards.list'), usage)} />
       {rows.map((row, index) => {
         const number = index + 1;
         const state = field(rowField('reward', row.id));
         return (
           <Column key={row.id} gap="xs">
             <Row>
-              <Tap
+              <PressableBase
                 label={t('rewards.icon', { number })}
                 onPress={() => pickIconFor(row)}
                 style={styles.icon}
               >
                 <Emoji symbol={row.icon} size={24} />
-              </Tap>
+              </PressableBase>
               <Input
                 {...state}
                 label={t('rewards.title', { number })}
@@ -82,14 +82,14 @@ export function RewardFields({ rows, onChange, field }: Props) {
                 onPress={() => onChange((all) => all.filter(({ id }) => id !== row.id))}
               />
             </Row>
-            <ErrorLine>{state.error}</ErrorLine>
+            <ErrorText>{state.error}</ErrorText>
           </Column>
         );
       })}
       <Button kind="outline" icon="add" label={t('rewards.add')} onPress={() => withinLimit(add)} />
       {picking && (
-        <Sheet title={t('rewards.pickIcon')} onClose={() => setPicking(undefined)}>
-          <PictureChoices
+        <BottomSheet title={t('rewards.pickIcon')} onClose={() => setPicking(undefined)}>
+          <PictureRadioGroup
             label={t('rewards.pickIcon')}
             options={REWARD_ICONS}
             value={picking.icon}
@@ -100,7 +100,7 @@ export function RewardFields({ rows, onChange, field }: Props) {
               setPicking(undefined);
             }}
           />
-        </Sheet>
+        </BottomSheet>
       )}
     </Column>
   );

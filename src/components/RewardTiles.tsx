@@ -1,13 +1,13 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Reward } from '../application/records';
-import { useRoom } from '../hooks/useRoom';
-import { useWords } from '../hooks/useWords';
-import { colors } from '../theme/colors';
-import { motion, space } from '../theme/metrics';
+import type { Reward } from '#/application/records';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { colors } from '#/theme/colors';
+import { motion, space } from '#/theme/metrics';
+import { AnimatedView, useAnimatedTransform } from './common/animation';
+import { Caption } from './common/Caption';
 import { Card } from './common/Card';
-import { EasedView, useEased } from './common/eased';
-import { Emoji, Icon } from './common/Glyph';
-import { Note } from './common/Note';
+import { Emoji, Icon } from './common/Icon';
 import { Row } from './common/Stacks';
 import { Text } from './common/Text';
 import { longestWord } from './longestWord';
@@ -17,7 +17,7 @@ const LONGEST_WORD_IN_A_THIRD = 9;
 
 /** Lays rewards out in rows of as many tiles as fit. */
 export function useRewardRows(rewards: Reward[]) {
-  const { narrow, cramped } = useRoom();
+  const { narrow, cramped } = useBreakpoints();
   const titles = rewards.map((reward) => reward.title);
   const twoAcross = narrow || rewards.length === 2 || longestWord(titles) > LONGEST_WORD_IN_A_THIRD;
   const columns = cramped ? 1 : twoAcross ? 2 : 3;
@@ -28,22 +28,22 @@ export function useRewardRows(rewards: Reward[]) {
 }
 
 function RewardTile({ reward, veiled }: { reward: Reward; veiled?: boolean }) {
-  const t = useWords();
+  const { t } = useTranslation();
   const unlocked = reward.unlockedAt !== undefined;
   const inColour = unlocked && !veiled;
-  const grow = useEased('scale', inColour ? 1 : LOCKED_SCALE, motion.fillMs);
-  const ink = unlocked ? 'reached' : 'quiet';
+  const grow = useAnimatedTransform('scale', inColour ? 1 : LOCKED_SCALE, motion.fillMs);
+  const textColor = unlocked ? 'reached' : 'quiet';
   return (
     <Card accessible style={[styles.tile, inColour && styles.earned]}>
-      <EasedView style={[grow, !inColour && styles.grey]}>
+      <AnimatedView style={[grow, !inColour && styles.grey]}>
         <Emoji symbol={reward.icon} size={38} />
-      </EasedView>
+      </AnimatedView>
       <Text variant="tag" center>
         {reward.title}
       </Text>
       <Row gap="xs" style={styles.state}>
-        <Icon name={unlocked ? 'lock-open' : 'lock-closed'} size={13} color={ink} />
-        <Note color={ink}>{t(unlocked ? 'common.unlocked' : 'common.locked')}</Note>
+        <Icon name={unlocked ? 'lock-open' : 'lock-closed'} size={13} color={textColor} />
+        <Caption color={textColor}>{t(unlocked ? 'common.unlocked' : 'common.locked')}</Caption>
       </Row>
     </Card>
   );

@@ -1,15 +1,15 @@
-import type { Owned } from '../application/selectors/family';
+import { useTranslation } from 'react-i18next';
+import type { ChallengeWithChild } from '#/application/selectors/family';
 import { usePrompt } from './useOverlays';
-import { useWords } from './useWords';
 
 /** Asks before a challenge is deleted, and says what the child loses. */
 export function useAskToDelete() {
-  const t = useWords();
+  const { t } = useTranslation();
   const prompt = usePrompt();
-  return ({ profile, standing }: Owned, onPress: () => void) =>
+  return ({ profile, summary }: ChallengeWithChild, onPress: () => void) =>
     prompt({
-      title: t('detail.deleteTitle', { title: standing.challenge.title }),
-      lines: [t('detail.deleteBody', { name: profile.child.name, xp: standing.total })],
+      title: t('deletion.challengeTitle', { title: summary.challenge.title }),
+      lines: [t('deletion.challengeBody', { name: profile.child.name, xp: summary.total })],
       choices: [{ label: t('common.delete'), kind: 'danger', onPress }],
     });
 }

@@ -1,26 +1,26 @@
 import type { TFunction } from 'i18next';
 import { useRef } from 'react';
-import type { Action } from '../application/actions';
-import { LARGEST_FILE_MB } from '../application/ranges';
-import type { SaveFailure } from '../services/storage/store';
-import { useNotify } from './useOverlays';
+import { useTranslation } from 'react-i18next';
+import type { Action } from '#/application/actions';
+import { MAX_FILE_MB } from '#/application/ranges';
+import type { SaveFailure } from '#/services/storage/store';
+import { useShowToast } from './useOverlays';
 import { usePremiumOffer } from './usePremiumOffer';
 import { useServices } from './useServices';
-import { useWords } from './useWords';
 
-export const sayFailure = (t: TFunction, failure: SaveFailure) =>
+export const formatFailure = (t: TFunction, failure: SaveFailure) =>
   failure.kind === 'limit'
     ? t(`premium.reason.${failure.limit}`)
-    : t(`failure.${failure.kind}`, { size: LARGEST_FILE_MB });
+    : t(`failure.${failure.kind}`, { size: MAX_FILE_MB });
 
 /**
  * Saves an action, once however fast the taps come. A limit leads to the Premium screen; any other
  * failure goes to `onFailure`, or else to a toast.
  */
 export function useDispatch(onFailure?: (failure: SaveFailure) => void) {
-  const t = useWords();
+  const { t } = useTranslation();
   const { store } = useServices();
-  const notify = useNotify();
+  const showToast = useShowToast();
   const offerPremium = usePremiumOffer();
   const saving = useRef(false);
 
@@ -32,7 +32,7 @@ export function useDispatch(onFailure?: (failure: SaveFailure) => void) {
     if (result.ok) onSaved?.();
     else if (result.error.kind === 'limit') return result.error.limit;
     else if (onFailure) onFailure(result.error);
-    else notify(sayFailure(t, result.error), 'error');
+    else showToast(formatFailure(t, result.error), 'error');
   }
 
   return async (action: Action, onSaved?: () => void) => {

@@ -1,13 +1,13 @@
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
-import type { Action } from '../application/actions';
-import type { Problems } from '../application/problems';
-import { sayProblem } from '../i18n/phrases';
-import type { SaveFailure } from '../services/storage/store';
-import { sayFailure, useDispatch } from './useDispatch';
+import { useTranslation } from 'react-i18next';
+import type { Action } from '#/application/actions';
+import type { FieldErrors } from '#/application/fieldErrors';
+import { formatFieldError } from '#/i18n/format';
+import type { SaveFailure } from '#/services/storage/store';
+import { formatFailure, useDispatch } from './useDispatch';
 import { useLeaveGuard } from './useLeaveGuard';
 import { usePrompt } from './useOverlays';
-import { useWords } from './useWords';
 
 export interface FieldState {
   error?: string;
@@ -19,12 +19,16 @@ export type FieldLookup = (key: string) => FieldState;
 
 const ALL_CLEAR: FieldLookup = () => ({});
 
-function lookUp(t: TFunction, problems: Problems, failure: SaveFailure | undefined): FieldLookup {
+function lookUp(
+  t: TFunction,
+  fieldErrors: FieldErrors,
+  failure: SaveFailure | undefined,
+): FieldLookup {
   return (key) => {
-    const problem = problems.get(key);
-    const [firstRefused] = failure?.kind === 'invalid' ? failure.problems.keys() : [];
+    const fieldError = fieldErrors.get(key);
+    const [firstRefused] = failure?.kind === 'invalid' ? failure.fieldErrors.keys() : [];
     return {
-      error: problem && sayProblem(t, problem),
+      error: fieldError && formatFieldError(t, fieldError),
       focusSignal: key === firstRefused ? failure : undefined,
     };
   };
@@ -33,13 +37,13 @@ function lookUp(t: TFunction, problems: Problems, failure: SaveFailure | undefin
 interface Options {
   changed: boolean;
   /** The problems of what is typed now. They show once Save has been refused, or always if `eager`. */
-  problems: Problems;
+  fieldErrors: FieldErrors;
   eager?: boolean;
 }
 
 /** What every form shares: its errors, saving once, and asking before work or rewards are lost. */
-export function useForm({ changed, problems, eager }: Options) {
-  const t = useWords();
+export function useForm({ changed, fieldErrors, eager }: Options) {
+  const { t } = useTranslation();
   const [failure, setFailure] = useState<SaveFailure>();
   const dispatch = useDispatch(setFailure);
   const leave = useLeaveGuard(changed);
@@ -47,11 +51,12 @@ export function useForm({ changed, problems, eager }: Options) {
 
   const refused = failure?.kind === 'invalid';
 
-  const field = (refused || eager) && problems.size > 0 ? lookUp(t, problems, failure) : ALL_CLEAR;
+  const field =
+    (refused || eager) && fieldErrors.size > 0 ? lookUp(t, fieldErrors, failure) : ALL_CLEAR;
 
   function submit(action: Action, goOn: () => void, relocks = 0) {
     const save = () => dispatch(action, () => leave(goOn));
-    if (relocks === 0 || problems.size > 0) return save();
+    if (relocks === 0 || fieldErrors.size > 0) return save();
     prompt({
       title: t('relock.title'),
       lines: [t('relock.body', { count: relocks })],
@@ -59,6 +64,6 @@ export function useForm({ changed, problems, eager }: Options) {
     });
   }
 
-  const mended = refused && problems.size === 0;
-  return { field, submit, error: failure && !mended ? sayFailure(t, failure) : undefined };
+  const mended = refused && fieldErrors.size === 0;
+  return { field, submit, error: failure && !mended ? formatFailure(t, failure) : undefined };
 }

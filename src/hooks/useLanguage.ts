@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { Language } from '../application/catalogue';
+import type { Language } from '#/application/catalogue';
 
 export const LanguageContext = createContext<Language>('en');
 

@@ -1,13 +1,13 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePrompt } from './useOverlays';
-import { useStack } from './useStack';
-import { useWords } from './useWords';
+import { useStackNavigation } from './useStackNavigation';
 
 /** Asks before a changed form is left. The returned function leaves without asking. */
 export function useLeaveGuard(changed: boolean) {
-  const t = useWords();
-  const navigation = useStack();
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const prompt = usePrompt();
   const released = useRef(false);
 

@@ -19,7 +19,7 @@ export interface Prompt {
 }
 
 export const PromptContext = createContext<(prompt: Prompt) => void>(() => undefined);
-export const NotifyContext = createContext<(message: string, tone?: 'error') => void>(
+export const ShowToastContext = createContext<(message: string, tone?: 'error') => void>(
   () => undefined,
 );
 
@@ -27,4 +27,4 @@ export const NotifyContext = createContext<(message: string, tone?: 'error') => 
 export const usePrompt = () => use(PromptContext);
 
 /** Shows a toast. */
-export const useNotify = () => use(NotifyContext);
+export const useShowToast = () => use(ShowToastContext);

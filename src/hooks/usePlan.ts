@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { planAt, premiumTimeLeft, type Plan } from '../application/rules/plan';
+import { planAt, premiumTimeLeft, type Plan } from '#/application/rules/plan';
 import { useServices } from './useServices';
 
 /** Timers do not follow a changed clock, so the plan is looked at again at least this often. */

@@ -1,12 +1,12 @@
 import { useEffect, useRef } from 'react';
-import { hasRoom, planAt, type Limit } from '../application/rules/plan';
+import { hasRoom, planAt, type Limit } from '#/application/rules/plan';
 import { usePlan } from './usePlan';
 import { useServices } from './useServices';
-import { useStack } from './useStack';
+import { useStackNavigation } from './useStackNavigation';
 
 /** Opens the Premium screen for a limit, and carries on if the parent comes back subscribed. */
 export function usePremiumOffer() {
-  const navigation = useStack();
+  const navigation = useStackNavigation();
   const { store } = useServices();
   const waiting = useRef<() => void>(undefined);
 

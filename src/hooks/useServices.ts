@@ -1,7 +1,7 @@
 import { createContext } from 'react';
-import type { Services } from '../services/services';
-import { useProvided } from './useProvided';
+import type { Services } from '#/services/services';
+import { useRequiredContext } from './useRequiredContext';
 
 export const ServicesContext = createContext<Services | undefined>(undefined);
 
-export const useServices = () => useProvided(ServicesContext);
+export const useServices = () => useRequiredContext(ServicesContext);

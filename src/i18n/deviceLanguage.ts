@@ -1,5 +1,5 @@
 import { useLocales } from 'expo-localization';
-import type { Language } from '../application/catalogue';
+import type { Language } from '#/application/catalogue';
 
 /** The codes of the device's languages, the most wanted first. */
 export const useDeviceLanguages = () => useLocales().map((locale) => locale.languageCode);

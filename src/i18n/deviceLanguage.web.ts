@@ -1,4 +1,4 @@
-import type { Language } from '../application/catalogue';
+import type { Language } from '#/application/catalogue';
 
 /** Asks the browser itself, as expo-localization would first load number and calendar data. */
 export const useDeviceLanguages = () => navigator.languages.map((tag) => tag.split('-')[0]);

@@ -1,5 +1,5 @@
-import { LANGUAGES, type Language } from '../application/catalogue';
-import type { Settings } from '../application/records';
+import { LANGUAGES, type Language } from '#/application/catalogue';
+import type { Settings } from '#/application/records';
 
 /** Each language under its own name, so that it can be found from any other. */
 export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', si: 'සිංහල', ta: 'தமிழ்' };

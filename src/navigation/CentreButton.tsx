@@ -1,26 +1,26 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../components/common/Glyph';
-import { Gradient } from '../components/common/Gradient';
-import { Tap } from '../components/common/Tap';
-import { useSteady } from '../hooks/useSteady';
-import { useWords } from '../hooks/useWords';
-import { colors } from '../theme/colors';
-import { radius, shadow, space } from '../theme/metrics';
+import { Gradient } from '#/components/common/Gradient';
+import { Icon } from '#/components/common/Icon';
+import { PressableBase } from '#/components/common/PressableBase';
+import { useStableCallback } from '#/hooks/useStableCallback';
+import { colors } from '#/theme/colors';
+import { radius, shadow, space } from '#/theme/metrics';
 import { useEnterMarks } from './useEnterMarks';
 
 export const CENTRE_SIZE = 60;
 
 export function CentreButton() {
-  const t = useWords();
-  const enterMarks = useSteady(useEnterMarks());
+  const { t } = useTranslation();
+  const enterMarks = useStableCallback(useEnterMarks());
   return (
-    <Tap label={t('marks.enter')} onPress={enterMarks} style={styles.button}>
+    <PressableBase label={t('marks.enter')} onPress={enterMarks} style={styles.button}>
       <Gradient tone="hero" style={styles.disc}>
         <View style={styles.ring}>
           <Icon name="pencil" size={24} color="onBrown" />
         </View>
       </Gradient>
-    </Tap>
+    </PressableBase>
   );
 }
 

@@ -1,11 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { selectViewingChild } from '../application/selectors/childView';
-import { useReducedMotion } from '../hooks/useReducedMotion';
-import { useStored } from '../hooks/useStored';
-import { useWords } from '../hooks/useWords';
-import { colors } from '../theme/colors';
-import { later } from './later';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { selectViewingChild } from '#/application/selectors/childView';
+import { useReducedMotion } from '#/hooks/useReducedMotion';
+import { useStore } from '#/hooks/useStore';
+import { colors } from '#/theme/colors';
+import { lazyScreen, prefetchAssets } from './lazyScreen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -13,19 +14,20 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 
-const childForm = later('ChildFormScreen');
-const editor = later('ChallengeEditorScreen');
-const detail = later('ChallengeDetailScreen');
-const marks = later('EnterMarksScreen');
-const rewards = later('EditRewardsScreen');
-const history = later('HistoryScreen');
-const premium = later('PremiumScreen');
-const childView = later('ChildViewScreen');
+const childForm = lazyScreen('ChildFormScreen');
+const editor = lazyScreen('ChallengeEditorScreen');
+const detail = lazyScreen('ChallengeDetailScreen');
+const marks = lazyScreen('EnterMarksScreen');
+const rewards = lazyScreen('EditRewardsScreen');
+const history = lazyScreen('HistoryScreen');
+const premium = lazyScreen('PremiumScreen');
+const childView = lazyScreen('ChildViewScreen');
 
 export function Navigator() {
-  const t = useWords();
+  const { t } = useTranslation();
   const reducedMotion = useReducedMotion();
-  const childIsViewing = useStored((state) => selectViewingChild(state) !== undefined);
+  const childIsViewing = useStore((state) => selectViewingChild(state) !== undefined);
+  useEffect(() => void prefetchAssets(), []);
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ formatter: () => t('common.appName') }}>

@@ -1,17 +1,15 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../theme/colors';
-import { radius, shadow, TABS_HEIGHT, WIDEST_COLUMN } from '../theme/metrics';
+import { colors } from '#/theme/colors';
+import { radius, shadow, TABS_HEIGHT, MAX_CONTENT_WIDTH } from '#/theme/metrics';
+import type { TabId } from '#/theme/tabIcons';
 import { CENTRE_SIZE, CentreButton } from './CentreButton';
-import type { TabRoutes } from './routes';
 import { TabButton } from './TabButton';
-import { useReadyTabs } from './useReadyTabs';
 
-export function TabBar({ state, navigation: { navigate, preload }, insets }: BottomTabBarProps) {
-  useReadyTabs(preload);
+export function TabBar({ state, navigation: { navigate }, insets }: BottomTabBarProps) {
   const current = state.routes[state.index]?.name;
-  const tab = (name: keyof TabRoutes) => (
+  const tab = (name: TabId) => (
     <TabButton name={name} selected={name === current} onOpen={navigate} />
   );
 
@@ -53,7 +51,7 @@ const styles = StyleSheet.create({
     gap: CENTRE_SIZE,
     height: TABS_HEIGHT,
     width: '100%',
-    maxWidth: WIDEST_COLUMN,
+    maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: 2,
   },

@@ -1,23 +1,23 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../components/common/Glyph';
-import { Tap } from '../components/common/Tap';
-import { Text } from '../components/common/Text';
-import { useWords } from '../hooks/useWords';
-import { colors } from '../theme/colors';
-import { radius, space } from '../theme/metrics';
-import { TAB_ICONS, type TabRoutes } from './routes';
+import { Icon } from '#/components/common/Icon';
+import { PressableBase } from '#/components/common/PressableBase';
+import { Text } from '#/components/common/Text';
+import { colors } from '#/theme/colors';
+import { radius, space } from '#/theme/metrics';
+import { TAB_ICONS, type TabId } from '#/theme/tabIcons';
 
 interface Props {
-  name: keyof TabRoutes;
+  name: TabId;
   selected: boolean;
   onOpen: (name: string) => void;
 }
 
 export function TabButton({ name, selected, onOpen }: Props) {
-  const t = useWords();
-  const ink = selected ? 'brown' : 'quiet';
+  const { t } = useTranslation();
+  const textColor = selected ? 'brown' : 'quiet';
   return (
-    <Tap
+    <PressableBase
       role="tab"
       label={t(`tabs.${name}`)}
       selected={selected}
@@ -28,13 +28,13 @@ export function TabButton({ name, selected, onOpen }: Props) {
         <Icon
           name={selected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
           size={22}
-          color={ink}
+          color={textColor}
         />
       </View>
-      <Text variant="tab" color={ink}>
+      <Text variant="tab" color={textColor}>
         {t(`tabs.${name}`)}
       </Text>
-    </Tap>
+    </PressableBase>
   );
 }
 

@@ -1,21 +1,21 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { FamilyScreen } from '../screens/family/FamilyScreen';
-import { later } from './later';
+import { FamilyScreen } from '#/screens/family/FamilyScreen';
+import { lazyScreen } from './lazyScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
-import { WhileFocused } from './WhileFocused';
+import { TabScene } from './TabScene';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const challenges = later('ChallengesScreen');
-const leaderboards = later('LeaderboardsScreen');
-const settings = later('SettingsScreen');
+const challenges = lazyScreen('ChallengesScreen');
+const leaderboards = lazyScreen('LeaderboardsScreen');
+const settings = lazyScreen('SettingsScreen');
 
 export const Tabs = () => (
   <Tab.Navigator
     tabBar={(props) => <TabBar {...props} />}
     screenOptions={{ headerShown: false }}
-    screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
+    screenLayout={({ children }) => <TabScene>{children}</TabScene>}
   >
     <Tab.Screen name="Family" component={FamilyScreen} />
     <Tab.Screen name="Challenges" getComponent={challenges} />

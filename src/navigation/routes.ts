@@ -1,7 +1,9 @@
-import type { Limit } from '../application/rules/plan';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { Limit } from '#/application/rules/plan';
+import type { TabId } from '#/theme/tabIcons';
 
 export type StackRoutes = {
-  Tabs: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ChildForm: { id?: string };
   /** With `id` it edits that challenge; with `repeatId` it starts a new one filled from that one. */
   ChallengeEditor: { id?: string; repeatId?: string; focus?: 'goalPoint' };
@@ -14,14 +16,9 @@ export type StackRoutes = {
   ChildView: undefined;
 };
 
-export const TAB_ICONS = {
-  Family: 'people',
-  Challenges: 'flag',
-  Leaderboards: 'trophy',
-  Settings: 'settings',
-} as const;
-
-export type TabRoutes = Record<keyof typeof TAB_ICONS, undefined>;
+export type TabRoutes = Record<Exclude<TabId, 'Challenges'>, undefined> & {
+  Challenges: { list: 'active' | 'past' } | undefined;
+};
 
 declare global {
   namespace ReactNavigation {

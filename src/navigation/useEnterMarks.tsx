@@ -1,16 +1,17 @@
-import { selectRunning } from '../application/selectors/family';
-import { usePrompt } from '../hooks/useOverlays';
-import { useStack } from '../hooks/useStack';
-import { useAddChild, useNewChallenge } from '../hooks/useStarters';
-import { useFamily } from '../hooks/useStored';
-import { useWords } from '../hooks/useWords';
-import { dotted, sayMarked } from '../i18n/phrases';
-import { Portrait } from '../components/Portrait';
+import { useTranslation } from 'react-i18next';
+import { selectRunning } from '#/application/selectors/family';
+import { Avatar } from '#/components/Avatar';
+import { useAddChild } from '#/hooks/useAddChild';
+import { useNewChallenge } from '#/hooks/useNewChallenge';
+import { usePrompt } from '#/hooks/useOverlays';
+import { useStackNavigation } from '#/hooks/useStackNavigation';
+import { useFamily } from '#/hooks/useStore';
+import { joinWithDots, formatMarked } from '#/i18n/format';
 
 /** The shortest way to Enter Marks: straight there, through a picker, or through the missing step. */
 export function useEnterMarks() {
-  const t = useWords();
-  const navigation = useStack();
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const prompt = usePrompt();
   const family = useFamily();
   const addChild = useAddChild();
@@ -25,11 +26,11 @@ export function useEnterMarks() {
 
   return () => {
     if (family.length === 0) return offer('noChild', t('family.addChild'), addChild);
-    const choices = selectRunning(family).map(({ profile: { child }, standing }) => ({
-      label: standing.challenge.title,
-      detail: dotted(child.name, sayMarked(t, standing)),
-      leading: <Portrait avatarId={child.avatarId} size={44} />,
-      onPress: () => navigation.navigate('EnterMarks', { id: standing.challenge.id }),
+    const choices = selectRunning(family).map(({ profile: { child }, summary }) => ({
+      label: summary.challenge.title,
+      detail: joinWithDots(child.name, formatMarked(t, summary)),
+      leading: <Avatar avatarId={child.avatarId} size={44} />,
+      onPress: () => navigation.navigate('EnterMarks', { id: summary.challenge.id }),
     }));
     const [first] = choices;
     if (!first) return offer('noActive', t('challenges.new'), newChallenge);

@@ -1,4 +1,4 @@
-import { AVATAR_IDS } from '../application/catalogue';
+import { AVATAR_IDS } from '#/application/catalogue';
 import { avatarDiscs } from './colors';
 
 export const AVATAR_PICTURES: number[] = [
@@ -28,7 +28,7 @@ export const AVATAR_PICTURES: number[] = [
   require('../../assets/avatars/avatar-24.webp'),
 ];
 
-export function avatarLook(avatarId: string) {
+export function avatarImage(avatarId: string) {
   const index = AVATAR_IDS.indexOf(avatarId);
   return { picture: AVATAR_PICTURES[index], disc: avatarDiscs[index % avatarDiscs.length] };
 }

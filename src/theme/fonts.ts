@@ -1,5 +1,5 @@
 import { loadAsync } from 'expo-font';
-import type { Language } from '../application/catalogue';
+import type { Language } from '#/application/catalogue';
 import { familiesFor, INDIC_FONTS, LATIN_FONTS, type Weight } from './fontFiles';
 
 /** A phone draws any other script in its system fonts. */

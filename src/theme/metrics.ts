@@ -10,12 +10,12 @@ export const radius = {
 } as const;
 
 /** The smallest side of anything that can be tapped. */
-export const TARGET = 44;
+export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 48;
 export const TABS_HEIGHT = 68;
 
 /** Wider screens centre a column of this width. */
-export const WIDEST_COLUMN = 560;
+export const MAX_CONTENT_WIDTH = 560;
 
 export const motion = { pressScale: 0.96, pressMs: 150, slideMs: 200, fillMs: 350 } as const;
 

@@ -1,5 +1,5 @@
 import { StyleSheet, type TextStyle } from 'react-native';
-import type { Language } from '../application/catalogue';
+import type { Language } from '#/application/catalogue';
 import type { Weight } from './fontFiles';
 import { familyOf, TEXT_ZOOM } from './fonts';
 
@@ -10,11 +10,15 @@ export type Variant =
 const LINE_HEIGHT = 1.45;
 
 /** Large type is legible already, and grows less with the text size setting. */
-export const MOST_ZOOM: Partial<Record<Variant, number>> = { display: 1.25, title: 1.6, tab: 1 };
+export const MAX_FONT_SCALE: Partial<Record<Variant, number>> = {
+  display: 1.25,
+  title: 1.6,
+  tab: 1,
+};
 
 function stylesFor(language: Language): Record<Variant, TextStyle> {
-  const style = (size: number, weight: Weight, mostZoom = Infinity): TextStyle => {
-    const fontSize = size * Math.min(TEXT_ZOOM, mostZoom);
+  const style = (size: number, weight: Weight, maxFontScale = Infinity): TextStyle => {
+    const fontSize = size * Math.min(TEXT_ZOOM, maxFontScale);
     return {
       fontFamily: familyOf(weight, language),
       fontSize,
@@ -24,8 +28,8 @@ function stylesFor(language: Language): Record<Variant, TextStyle> {
   // Tamil and Sinhala words run long, and a heading's word must fit on a line.
   const titleSize = language === 'en' ? 22 : 19;
   return StyleSheet.create({
-    display: style(32, 700, MOST_ZOOM.display),
-    title: style(titleSize, 600, MOST_ZOOM.title),
+    display: style(32, 700, MAX_FONT_SCALE.display),
+    title: style(titleSize, 600, MAX_FONT_SCALE.title),
     body: style(16, 400),
     label: style(15, 600),
     caption: style(13, 500),
@@ -35,7 +39,7 @@ function stylesFor(language: Language): Record<Variant, TextStyle> {
       textTransform: 'uppercase',
       letterSpacing: language === 'en' ? 0.6 : 0,
     },
-    tab: style(language === 'ta' ? 10 : 11, 500, MOST_ZOOM.tab),
+    tab: style(language === 'ta' ? 10 : 11, 500, MAX_FONT_SCALE.tab),
   });
 }
 

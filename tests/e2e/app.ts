@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
-import { writeDocument } from '../../src/application/formats/document';
-import { DOCUMENT_KEY } from '../../src/services/storage/store';
+import { writeDocument } from '#/application/formats/document';
+import { DOCUMENT_KEY } from '#/services/storage/store';
 
 /** A parent's hands on the app. Controls are found by role and name only. */
 export function appOn(page) {

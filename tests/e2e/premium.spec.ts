@@ -67,19 +67,3 @@ test('a repeat that is past a limit is saved once the parent subscribes', async 
   await expect(app.heading('Again')).toBeVisible();
   expect((await app.stored()).subjects).toHaveLength(18);
 });
-
-test('boards rank, narrow by category and open their source', async ({ app }) => {
-  await app.open(showcase().premium());
-  await app.tab('Leaderboards').click();
-  await app.tab('Family board').click();
-  await expect(app.button('Rank 1, Sanduni, Scholarship mock · ongoing, 78%')).toBeVisible();
-  await expect(
-    app.button('Rank 2, Nimal, Year-end test · 4 of 5 marked · ongoing, 58%'),
-  ).toBeVisible();
-  await app.sees('Not enough history');
-  await app.tap('Term test');
-  await app.sees('No marks in an active challenge');
-  await app.tab('Subject boards').click();
-  await app.button('Rank 1, Nimal, 40 / 50 · Year-end test · ongoing, 80%').click();
-  await expect(app.heading('Year-end test')).toBeVisible();
-});

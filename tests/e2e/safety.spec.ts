@@ -1,4 +1,4 @@
-import { writeBackup } from '../../src/application/formats/backup';
+import { writeBackup } from '#/application/formats/backup';
 import { Family, showcase } from '../support/family';
 import { appOn, expect, test } from './app';
 
@@ -85,7 +85,7 @@ test('the app asks no other host, and works offline once loaded', async ({
 }) => {
   const origins = new Set();
   page.on('request', (request) => origins.add(new URL(request.url()).origin));
-  const lastToLoad = [page.waitForResponse(/avatar-24/), page.waitForResponse(/laterScreens/)];
+  const lastToLoad = [page.waitForResponse(/avatar-24/), page.waitForResponse(/lazyScreens/)];
   await app.open();
   await Promise.all(lastToLoad);
   await page.waitForLoadState('networkidle');

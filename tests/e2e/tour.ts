@@ -1,5 +1,5 @@
-import { writeBackup } from '../../src/application/formats/backup';
-import { translatorFor } from '../../src/i18n/translator';
+import { writeBackup } from '#/application/formats/backup';
+import { translatorFor } from '#/i18n/translator';
 import { showcase } from '../support/family';
 import { expect } from './app';
 
@@ -69,14 +69,14 @@ export async function tour(app, language, look) {
   await screen('editor', t('editor.editTitle'));
   await app.field(t('editor.goalPoint')).fill('7.5');
   await tap('common.save');
-  await app.sees(t('problem.notWhole'));
+  await app.sees(t('fieldError.notWhole'));
   await look('editor-refused');
   await tap('common.back');
   await look('discard');
   await app.confirm(t('leave.discard'));
 
   await tap('marks.enter');
-  await app.field(t('marked.fieldFor', { name: 'History' })).fill('44');
+  await app.field(t('school.fieldFor', { name: 'History' })).fill('44');
   await screen('marks', t('marks.enter'));
   await tap('common.save');
   await expect(app.page.getByRole('progressbar', { name: t('common.progress') })).toHaveAttribute(
@@ -88,8 +88,8 @@ export async function tour(app, language, look) {
   await screen('child-view', 'Nimal');
   await tap('childView.exit');
   await look('gate');
-  await app.field(t('childView.answer')).fill(String((await app.question()).product));
-  await tap('childView.check');
+  await app.field(t('gate.answer')).fill(String((await app.question()).product));
+  await tap('gate.check');
 
   await tab('tabs.Leaderboards');
   await screen('personal', t('tabs.Leaderboards'));

@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
+import { deviceStorage } from '#/services/storage/deviceStorage';
+import { DOCUMENT_KEY } from '#/services/storage/store';
 import App from '../../App';
-import { deviceStorage } from '../../src/services/storage/deviceStorage';
-import { DOCUMENT_KEY } from '../../src/services/storage/store';
 import { Family } from '../support/family';
 import { control, launch, pass, tap, type } from './phone';
 

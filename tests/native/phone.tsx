@@ -1,11 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { writeDocument } from '../../src/application/formats/document';
-import { Root } from '../../src/navigation/Root';
-import { emptyAdSlot } from '../../src/services/ads/adSlot';
-import { deviceBackupFiles } from '../../src/services/backup/deviceBackupFiles';
-import { createLocalBilling } from '../../src/services/billing/localBilling';
-import { createSubscription } from '../../src/services/billing/subscription';
-import { createStore, DOCUMENT_KEY } from '../../src/services/storage/store';
+import { AppState } from 'react-native';
+import { writeDocument } from '#/application/formats/document';
+import { emptyAdSlot } from '#/services/ads/adSlot';
+import { deviceBackupFiles } from '#/services/backup/deviceBackupFiles';
+import { createLocalBilling } from '#/services/billing/localBilling';
+import { createSubscription } from '#/services/billing/subscription';
+import { createStore, DOCUMENT_KEY } from '#/services/storage/store';
+import App from '../../App';
 import { countingIds, memoryStorage } from '../support/memoryStorage';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2026-03-03T09:00:00Z') }));
@@ -29,11 +30,20 @@ export async function launch(family, { billing, ads = emptyAdSlot } = {}) {
   const store = createStore(storage, countingIds);
   const subscription = createSubscription(billing ?? createLocalBilling(store), store);
   render(
-    <Root
+    <App
       services={{ store, subscription, ads, backupFiles: deviceBackupFiles, newId: countingIds }}
     />,
   );
   await pass();
   await pass();
   return { storage, stored: () => JSON.parse(storage.values.get(DOCUMENT_KEY)) };
+}
+
+export async function returnToForeground() {
+  const { calls, results } = AppState.addEventListener.mock;
+  const live = calls.filter(
+    ([event], index) => event === 'change' && results[index].value.remove.mock.calls.length === 0,
+  );
+  await act(async () => live.forEach(([, listener]) => listener('active')));
+  await pass();
 }

@@ -1,10 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
-import { BillingRefusal } from '../../src/services/billing/billing';
-import { BILLING_TIMEOUT_MS } from '../../src/services/billing/subscription';
+import { screen } from '@testing-library/react-native';
+import { BillingRefusal } from '#/services/billing/billing';
+import { BILLING_TIMEOUT_MS } from '#/services/billing/subscription';
 import { DAY, Family } from '../support/family';
 import { stubBilling } from '../support/stubBilling';
-import { control, launch, pass, tap } from './phone';
+import { control, launch, pass, returnToForeground, tap } from './phone';
 
 const FAILURES = [
   [/can’t be reached/, { failure: new Error('offline') }],
@@ -26,14 +25,6 @@ async function openPremium(billing, family = new Family()) {
   await tap('Settings', 'tab');
   await tap(/^Premium/);
   return phone;
-}
-
-async function returnToForeground() {
-  const [, listener] = AppState.addEventListener.mock.calls.findLast(
-    ([event]) => event === 'change',
-  );
-  await act(async () => listener('active'));
-  await pass();
 }
 
 describe.each([

@@ -1,7 +1,7 @@
-import { blankForm } from '../../src/application/forms/challengeForm';
-import { EMPTY_STATE } from '../../src/application/records';
-import { reduce } from '../../src/application/reducer';
-import { selectChallenge, selectProfile } from '../../src/application/selectors/family';
+import { blankForm } from '#/application/forms/challengeForm';
+import { EMPTY_STATE } from '#/application/records';
+import { reduce } from '#/application/reducer';
+import { selectChallenge, selectProfile } from '#/application/selectors/family';
 
 export const DAY = 24 * 60 * 60 * 1000;
 
@@ -77,17 +77,21 @@ export class Family {
     return this.do({ type: 'marks/save', id: title, edits: this.edits(title, marks) });
   }
 
-  finish(title) {
-    return this.do({ type: 'challenge/finish', id: title });
+  finish(title, options) {
+    return this.do({ type: 'challenge/finish', id: title, ...options });
   }
 
-  /** A finished one-subject challenge with this score. */
-  result(title, score, options = {}) {
-    return this.challenge(title, options).marks(title, { Maths: score }).finish(title);
+  /** A finished one-subject challenge with this average. */
+  result(title, average, options = {}) {
+    return this.challenge(title, options).marks(title, { Maths: average }).finish(title);
   }
 
-  standing(title) {
-    return selectChallenge(this.state.records, title).standing;
+  select(title) {
+    return selectChallenge(this.state.records, title);
+  }
+
+  summary(title) {
+    return this.select(title).summary;
   }
 
   profile(name) {
@@ -138,3 +142,15 @@ export function showcase() {
     })
     .marks('Home jobs', { Dishes: 3 });
 }
+
+/** A member with one three-subject challenge, "Term 1". */
+export const term = (options = {}) =>
+  new Family()
+    .premium()
+    .child('Nimal')
+    .challenge('Term 1', {
+      goal: 150,
+      subjects: { Maths: 50, English: 100, Science: 100 },
+      rewards: ['Bicycle'],
+      ...options,
+    });

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { describe, expect, it, vi } from 'vitest';
-import { readBackup, writeBackup } from '../../src/application/formats/backup';
-import { readDocument } from '../../src/application/formats/document';
-import { LARGEST_FILE_BYTES } from '../../src/application/ranges';
-import { selectFamily } from '../../src/application/selectors/family';
-import { en } from '../../src/i18n/locales/en';
+import { readBackup, writeBackup } from '#/application/formats/backup';
+import { readDocument } from '#/application/formats/document';
+import { MAX_FILE_BYTES } from '#/application/ranges';
+import { selectFamily } from '#/application/selectors/family';
+import { en } from '#/i18n/locales/en';
 import { Family, showcase } from '../support/family';
 
 const original = showcase().marks('Year-end test', { Maths: 41 });
@@ -94,7 +94,7 @@ it('treats an id such as __proto__ as any other', async () => {
   const family = await restore(
     text.replaceAll('"Nimal"', '"__proto__"').replaceAll('"Home jobs"', '"constructor"'),
   );
-  expect([family.profile('__proto__').xp, family.standing('constructor').total]).toEqual([
+  expect([family.profile('__proto__').xp, family.summary('constructor').total]).toEqual([
     original.profile('Nimal').xp,
     30,
   ]);
@@ -171,16 +171,14 @@ describe('refuses', () => {
       'noSubjects',
       'challenges.6',
     ],
-    ['text past the size limit', ' '.repeat(LARGEST_FILE_BYTES) + text, 'tooLarge'],
+    ['text past the size limit', ' '.repeat(MAX_FILE_BYTES) + text, 'tooLarge'],
   ])('%s', async (_, content, cause, where) =>
     expect((await read(content)).error).toEqual({ cause, where }),
   );
 
   it('a file past the size limit without reading it', async () => {
     const bytes = vi.fn();
-    expect((await readBackup({ size: LARGEST_FILE_BYTES + 1, bytes })).error.cause).toBe(
-      'tooLarge',
-    );
+    expect((await readBackup({ size: MAX_FILE_BYTES + 1, bytes })).error.cause).toBe('tooLarge');
     expect(bytes).not.toHaveBeenCalled();
   });
 });
@@ -206,7 +204,7 @@ it('any damage gives records that can be stored, or a named refusal', async () =
   await fc.assert(
     fc.asyncProperty(fc.oneof(oneValue, spliced, fc.json(), fc.uint8Array()), async (content) => {
       const result = await read(content);
-      if (!result.ok) return void expect(en.flaw).toHaveProperty(result.error.cause);
+      if (!result.ok) return void expect(en.loadError).toHaveProperty(result.error.cause);
       const { records } = (await restore(content)).state;
       expect((await read(writeBackup(records, new Date()).text)).value.records).toEqual(records);
       expect(selectFamily(records).every(({ xp }) => Number.isInteger(xp))).toBe(true);

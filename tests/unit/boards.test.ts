@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { subjectKey, subjectNameIn } from '../../src/application/rules/subjectNames';
+import { subjectKey, subjectNameIn } from '#/application/rules/subjectNames';
 import {
   selectBoardCategories,
   selectMostImproved,
   selectPersonalBests,
   selectSubjectBoards,
   selectTopScorers,
-} from '../../src/application/selectors/boards';
-import { selectFamily } from '../../src/application/selectors/family';
+} from '#/application/selectors/boards';
+import { selectFamily } from '#/application/selectors/family';
 import { Family } from '../support/family';
 
 const of = (family) => selectFamily(family.state.records);
@@ -37,7 +37,7 @@ describe('Top scorer', () => {
       of(start().child('Nimal').result('Old', 90).challenge('New')),
       'all',
     );
-    expect(board).toMatchObject({ rows: [], unplaced: [{ name: 'Nimal' }] });
+    expect(board).toMatchObject({ rows: [], unranked: [{ name: 'Nimal' }] });
   });
 });
 
@@ -53,7 +53,7 @@ describe('Most improved', () => {
       .child('Kavi')
       .result('Only', 50);
     const board = selectMostImproved(of(family), 'all');
-    expect([table(board), board.unplaced[0].name]).toEqual([[['Nimal', 15, 1, true]], 'Kavi']);
+    expect([table(board), board.unranked[0].name]).toEqual([[['Nimal', 15, 1, true]], 'Kavi']);
   });
 
   it('goes by finish date, and by the scores as they are shown', () => {
@@ -63,8 +63,9 @@ describe('Most improved', () => {
       .challenge('Late', { subjects })
       .challenge('Early', { subjects });
     family
-      .marks('Early', { A: 100, B: 81 })
-      .marks('Late', { A: 100, B: 82 })
+      .marks('Early', { A: 100, B: 81, C: 0 })
+      .later(1)
+      .marks('Late', { A: 100, B: 82, C: 0 })
       .finish('Early')
       .finish('Late');
     expect(selectMostImproved(of(family), 'all').rows[0].value).toBe(61 - 60);
@@ -92,8 +93,7 @@ it('Personal best is ongoing or finished, and a category narrows it', () => {
     .challenge('Jobs', { category: 'chores' })
     .marks('Jobs', { Maths: 95 })
     .challenge('Blank', { category: 'al' });
-  const best = (filter) =>
-    selectPersonalBests(of(family), filter)[0].best?.standing.challenge.title;
+  const best = (filter) => selectPersonalBests(of(family), filter)[0].best?.summary.challenge.title;
   expect(['all', 'term_test', 'al'].map(best)).toEqual(['Jobs', 'Term', undefined]);
   expect(selectBoardCategories(of(family))).toEqual(['term_test', 'chores']);
 });

@@ -1,13 +1,14 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { formOf, relocksOnSave, repeatFormOf } from '../../src/application/forms/challengeForm';
-import { previewMarks } from '../../src/application/forms/marksForm';
-import { rewardRowsOf } from '../../src/application/forms/rewardsForm';
-import { EMPTY_STATE } from '../../src/application/records';
+import { formOf, relocksOnSave } from '#/application/forms/challengeForm';
+import { previewMarks } from '#/application/forms/marksForm';
+import { repeatFormOf } from '#/application/forms/repeatForm';
+import { rewardRowsOf } from '#/application/forms/rewardsForm';
+import { EMPTY_STATE } from '#/application/records';
 import { DAY, Family } from '../support/family';
 import { countingIds } from '../support/memoryStorage';
 
 let family;
-const term = () => family.standing('Term');
+const term = () => family.summary('Term');
 const entries = () => family.state.records.markEntries.map((entry) => entry.mark);
 const unlocks = () => term().rewards.map((reward) => reward.unlockedAt);
 const edited = (change) => {
@@ -16,8 +17,8 @@ const edited = (change) => {
   return form;
 };
 const edit = (change) => family.try({ type: 'challenge/save', form: edited(change) });
-const problems = (outcome) =>
-  Object.fromEntries([...outcome.error.problems].map(([field, { code }]) => [field, code]));
+const fieldErrors = (outcome) =>
+  Object.fromEntries([...outcome.error.fieldErrors].map(([field, { code }]) => [field, code]));
 
 beforeEach(() => {
   family = new Family().child('Nimal').challenge('Term', {
@@ -54,7 +55,7 @@ describe('marks', () => {
       id: 'Term',
       edits: family.edits('Term', { Maths: 51, English: 70 }),
     });
-    expect(problems(outcome)).toEqual({ 'mark:Term/Maths': 'aboveMax' });
+    expect(fieldErrors(outcome)).toEqual({ 'mark:Term/Maths': 'aboveMax' });
     expect(entries()).toEqual([]);
   });
 });
@@ -65,7 +66,7 @@ describe('editing', () => {
   );
 
   it('recomputes points for a new max, and refuses one below the mark', () => {
-    expect(problems(edit((form) => (form.subjects[0].maxMark = '39')))).toEqual({
+    expect(fieldErrors(edit((form) => (form.subjects[0].maxMark = '39')))).toEqual({
       'maxMark:Term/Maths': 'belowMark',
     });
     edit((form) => (form.subjects[0].maxMark = '40'));
@@ -87,7 +88,9 @@ describe('editing', () => {
 
   it('fixes the child once there are marks', () => {
     family.child('Sanduni');
-    expect(problems(edit((form) => (form.childId = 'Sanduni')))).toEqual({ child: 'childFixed' });
+    expect(fieldErrors(edit((form) => (form.childId = 'Sanduni')))).toEqual({
+      child: 'childFixed',
+    });
     family.marks('Term', { Maths: '', English: '' });
     expect(edit((form) => (form.childId = 'Sanduni')).ok).toBe(true);
   });
@@ -98,7 +101,7 @@ describe('editing', () => {
       form.subjects[1].name = ' maths ';
       form.rewards[0].title = 'x'.repeat(41);
     });
-    expect(problems(outcome)).toEqual({
+    expect(fieldErrors(outcome)).toEqual({
       title: 'required',
       goalPoint: 'outOfRange',
       'name:Term/English': 'duplicateSubject',
@@ -107,7 +110,7 @@ describe('editing', () => {
   });
 
   it('needs a subject, but no reward and no reachable goal', () => {
-    expect(problems(edit((form) => (form.subjects = [])))).toEqual({ subjects: 'noSubjects' });
+    expect(fieldErrors(edit((form) => (form.subjects = [])))).toEqual({ subjects: 'noSubjects' });
     expect(edit((form) => Object.assign(form, { rewards: [], goalPoint: '900' })).ok).toBe(true);
   });
 
@@ -169,19 +172,19 @@ describe('status', () => {
   });
 
   it('reopens to where it stood, and keeps the first finish date', () => {
-    const { finishedAt } = family.finish('Term').standing('Term').challenge;
+    const { finishedAt } = family.finish('Term').summary('Term').challenge;
     family.later(9).do({ type: 'challenge/reopen', id: 'Term' });
     expect(term().challenge.status).toBe('goal_reached');
-    expect(family.finish('Term').standing('Term').challenge.finishedAt).toBe(finishedAt);
+    expect(family.finish('Term').summary('Term').challenge.finishedAt).toBe(finishedAt);
   });
 
   it('repeats for a sibling without marks or unlocks', () => {
     family.finish('Term').child('Sanduni');
-    const form = { ...repeatFormOf(term(), countingIds), childId: 'Sanduni' };
+    const form = { ...repeatFormOf(family.select('Term'), countingIds), childId: 'Sanduni' };
     family.do({ type: 'challenge/save', form });
-    expect(family.standing(form.id)).toMatchObject({
+    expect(family.summary(form.id)).toMatchObject({
       marked: 0,
-      challenge: { title: 'Term', goalPoint: 150, status: 'active' },
+      challenge: { title: 'Term 2', goalPoint: 150, status: 'active' },
       subjects: [{ name: 'Maths', maxMark: 50 }, { name: 'English' }],
       rewards: [{ unlockedAt: undefined }, { unlockedAt: undefined }],
     });

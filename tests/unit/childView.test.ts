@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 import { beforeEach, expect, it } from 'vitest';
-import { drawQuestion, lockTimeLeft } from '../../src/application/rules/gate';
+import { drawQuestion, lockTimeLeft } from '#/application/rules/gate';
 import {
   selectGallery,
   selectUncelebrated,
   selectViewingChild,
-} from '../../src/application/selectors/childView';
+} from '#/application/selectors/childView';
 import { DAY, Family } from '../support/family';
 
 let family;

@@ -1,57 +1,20 @@
 import { describe, expect, it } from 'vitest';
-import { explainGoal, gradeGoals } from '../../src/application/rules/goal';
-import { selectFamily } from '../../src/application/selectors/family';
-import { selectHighlight } from '../../src/application/selectors/highlight';
-import {
-  selectLastTotal,
-  selectSubjectNames,
-  withoutTaken,
-} from '../../src/application/selectors/suggestions';
-import { sayNeed } from '../../src/i18n/phrases';
-import { translatorFor } from '../../src/i18n/translator';
+import { selectFamily } from '#/application/selectors/family';
+import { selectNextReward } from '#/application/selectors/nextReward';
+import { formatNeed } from '#/i18n/formatNeed';
+import { translatorFor } from '#/i18n/translator';
 import { Family, showcase, subjectsNamed } from '../support/family';
-
-describe('the goal', () => {
-  it('is explained against the possible points', () => {
-    expect(explainGoal('375', 5)).toEqual({ goal: 375, possible: 500, each: 75, reachable: true });
-    expect([explainGoal('100', 1).reachable, explainGoal('160', 1).reachable]).toEqual([
-      true,
-      false,
-    ]);
-    expect([explainGoal('x', 5), explainGoal('50', 0)]).toEqual([undefined, undefined]);
-  });
-
-  it('is offered at the C, B and A marks', () => {
-    expect(gradeGoals(9).map(({ goal }) => goal)).toEqual([450, 585, 675]);
-    expect(gradeGoals(0)).toEqual([]);
-  });
-
-  it('is offered at the last finished total in the category', () => {
-    const family = new Family()
-      .child('Nimal')
-      .result('One', 60)
-      .result('Two', 72)
-      .result('Books', 90, { category: 'reading' })
-      .challenge('Unmarked')
-      .finish('Unmarked');
-    expect(
-      ['term_test', 'reading', 'ol'].map((category) =>
-        selectLastTotal(family.profile('Nimal'), category),
-      ),
-    ).toEqual([72, 90, undefined]);
-  });
-});
 
 describe('what is still needed', () => {
   const need = (options, marks) =>
-    sayNeed(
+    formatNeed(
       translatorFor('en').t,
       new Family()
         .premium()
         .child('Nimal')
         .challenge('Term', options)
         .marks('Term', marks)
-        .standing('Term'),
+        .summary('Term'),
     );
   const two = { Maths: 100, History: 50 };
   const chores = { category: 'chores', goal: 150, subjects: { Dishes: 10, Beds: 5 } };
@@ -88,28 +51,7 @@ describe('what is still needed', () => {
 it('highlights the challenge nearest its reward, not one that is won or out of reach', () => {
   const family = showcase().premium();
   family.challenge('Missed', { goal: 100, rewards: ['Kite'] }).marks('Missed', { Maths: 99 });
-  expect(selectHighlight(selectFamily(family.state.records)).standing.challenge.title).toBe(
+  expect(selectNextReward(selectFamily(family.state.records)).summary.challenge.title).toBe(
     'Year-end test',
   );
-});
-
-it('offers the seven subjects, then those that this child has used', () => {
-  const family = new Family()
-    .child('Sanduni')
-    .challenge('Hers', { subjects: { Dancing: 100 } })
-    .child('Nimal')
-    .challenge('Term', { subjects: { Religion: 100, Mathematics: 100 } })
-    .challenge('Jobs', { category: 'chores', subjects: { Dishes: 5 } });
-  const names = selectSubjectNames(family.profile('Nimal'), 'term_test', 'en');
-  expect(names).toEqual([
-    'Maths',
-    'English',
-    'Science',
-    'Sinhala',
-    'Tamil',
-    'History',
-    'ICT',
-    'Religion',
-  ]);
-  expect(withoutTaken(names, [{ name: 'ගණිතය' }, { name: 'religion ' }])).toEqual(names.slice(1, 7));
 });

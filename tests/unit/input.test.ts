@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { GOAL_POINT_RANGE, MAX_MARK_RANGE } from '../../src/application/ranges';
-import { readMark, readWhole, stepTally } from '../../src/application/rules/numbers';
-import { readText } from '../../src/application/rules/text';
-import { en } from '../../src/i18n/locales/en';
+import { GOAL_POINT_RANGE, MAX_MARK_RANGE } from '#/application/ranges';
+import { readMark, readWhole, stepCount } from '#/application/rules/numbers';
+import { readText } from '#/application/rules/text';
+import { en } from '#/i18n/locales/en';
 
 const outcome = (read) => (read.ok ? read.value : read.error.code);
 
@@ -96,7 +96,7 @@ it.each([
   ['9.5', 1, '10'],
   ['x', 1, 'x'],
 ])('a tally of "%s" stepped by %d towards 10 is "%s"', (typed, step, expected) =>
-  expect(stepTally(typed, step, 10)).toBe(expected),
+  expect(stepCount(typed, step, 10)).toBe(expected),
 );
 
 it('any text gives a legal number or a refusal that has a message', () => {
@@ -107,13 +107,13 @@ it('any text gives a legal number or a refusal that has a message', () => {
   fc.assert(
     fc.property(fc.oneof(numberLike, fc.string({ unit: 'binary' })), (typed) => {
       const [mark, whole] = [readMark(typed, 200), readWhole(typed, GOAL_POINT_RANGE)];
-      if (!mark.ok) expect(en.problem).toHaveProperty(mark.error.code);
+      if (!mark.ok) expect(en.fieldError).toHaveProperty(mark.error.code);
       else if (mark.value === undefined) expect(typed.trim()).toBe('');
       else {
         expect(mark.value).toBe(Number(typed.replace(',', '.')));
         expect(mark.value).toBeLessThanOrEqual(200);
       }
-      if (!whole.ok) expect(en.problem).toHaveProperty(whole.error.code);
+      if (!whole.ok) expect(en.fieldError).toHaveProperty(whole.error.code);
       else
         expect(Number.isInteger(whole.value) && whole.value >= 1 && whole.value <= 100_000).toBe(
           true,

@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
-import { languageFor } from '../../src/i18n/languages';
-import { en } from '../../src/i18n/locales/en';
-import { si } from '../../src/i18n/locales/si';
-import { ta } from '../../src/i18n/locales/ta';
-import { sayDate } from '../../src/i18n/phrases';
-import { translatorFor } from '../../src/i18n/translator';
+import { formatDate } from '#/i18n/format';
+import { languageFor } from '#/i18n/languages';
+import { en } from '#/i18n/locales/en';
+import { si } from '#/i18n/locales/si';
+import { ta } from '#/i18n/locales/ta';
+import { translatorFor } from '#/i18n/translator';
 
 const flatten = (messages, path = '') =>
   Object.entries(messages).flatMap(([key, value]) =>
@@ -47,5 +47,5 @@ it('follows the phone unless a language is chosen', () => {
 });
 
 it('writes Sinhala dates with Gregorian months', () => {
-  expect(sayDate(translatorFor('si').t, new Date(2027, 0, 6).getTime())).toContain('ජනවාරි');
+  expect(formatDate(translatorFor('si').t, new Date(2027, 0, 6).getTime())).toContain('ජනවාරි');
 });

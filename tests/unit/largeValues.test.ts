@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { withLargeValues } from '../../src/services/storage/largeValues';
+import { withLargeValues } from '#/services/storage/largeValues';
 import { countingIds } from '../support/memoryStorage';
 
 const MB = 1024 * 1024;

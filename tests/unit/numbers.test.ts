@@ -3,9 +3,9 @@ import {
   levelOf,
   pointsFor,
   progressOf,
-  scoreOf,
+  averageOf,
   smallestMarkFor,
-} from '../../src/application/rules/points';
+} from '#/application/rules/points';
 import { Family } from '../support/family';
 
 describe('points', () => {
@@ -57,7 +57,7 @@ describe('progress and score', () => {
   );
 
   it('rounds a score’s half up', () => {
-    expect([scoreOf(149, 2), scoreOf(148, 2), scoreOf(200, 3)]).toEqual([75, 74, 67]);
+    expect([averageOf(149, 2), averageOf(148, 2), averageOf(200, 3)]).toEqual([75, 74, 67]);
   });
 
   it('leaves 299 of 300 locked, with 1 to go', () => {
@@ -65,19 +65,19 @@ describe('progress and score', () => {
       .child('Nimal')
       .challenge('Term', { goal: 300, subjects: { A: 100, B: 100, C: 100 }, rewards: ['Bike'] })
       .marks('Term', { A: 100, B: 100, C: 99 });
-    expect(family.standing('Term')).toMatchObject({
+    expect(family.summary('Term')).toMatchObject({
       progress: 99,
       toGo: 1,
       rewards: [{ unlockedAt: undefined }],
     });
   });
 
-  it('counts a subject with no mark as 0', () => {
+  it('leaves a subject with no mark out of the average', () => {
     const family = new Family()
       .child('Nimal')
       .challenge('Term', { subjects: { A: 100, B: 100 } })
       .marks('Term', { A: 80 });
-    expect(family.standing('Term')).toMatchObject({ total: 80, score: 40, marked: 1 });
+    expect(family.summary('Term')).toMatchObject({ total: 80, average: 80, marked: 1 });
   });
 });
 

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { formOf, repeatFormOf } from '../../src/application/forms/challengeForm';
-import { planAt, showsAds } from '../../src/application/rules/plan';
-import { selectListed } from '../../src/application/selectors/family';
+import { formOf } from '#/application/forms/challengeForm';
+import { repeatFormOf } from '#/application/forms/repeatForm';
+import { planAt, showsAds } from '#/application/rules/plan';
+import { selectListed } from '#/application/selectors/family';
 import { DAY, Family, subjectsNamed } from '../support/family';
 import { countingIds } from '../support/memoryStorage';
 
@@ -30,7 +31,7 @@ describe('the free plan', () => {
   it('has three running challenges for the whole family, on every path', () => {
     const family = threeRunning();
     expect(save(family, family.form('D'))).toBe('challenges');
-    expect(save(family, repeatFormOf(family.standing('Old'), countingIds))).toBe('challenges');
+    expect(save(family, repeatFormOf(family.select('Old'), countingIds))).toBe('challenges');
     expect(family.try({ type: 'challenge/reopen', id: 'Old' }).error.limit).toBe('challenges');
     expect(family.finish('A').try({ type: 'challenge/reopen', id: 'Old' }).ok).toBe(true);
   });
@@ -53,9 +54,9 @@ describe('the free plan', () => {
     );
     family.do({ type: 'records/replace', records: { ...records, challenges } });
     expect(selectListed(family.profile('Nimal'), 'active')).toHaveLength(3);
-    expect(save(family, formOf(family.standing('Old')))).toBe('challenges');
-    expect(save(family.finish('A'), formOf(family.standing('Old')))).toBe('saved');
-    expect(family.standing('Old').challenge.status).toBe('active');
+    expect(save(family, formOf(family.summary('Old')))).toBe('challenges');
+    expect(save(family.finish('A'), formOf(family.summary('Old')))).toBe('saved');
+    expect(family.summary('Old').challenge.status).toBe('active');
   });
 });
 
@@ -71,11 +72,11 @@ it('after a lapse everything can be edited, and only additions are blocked', () 
     .marks('O/L', { 'Paper 9': 70 })
     .do({ type: 'child/save', id: 'Kavi', name: 'Kavindu', avatarId: 'avatar-02' })
     .challenge('More');
-  const form = formOf(family.standing('O/L'));
+  const form = formOf(family.summary('O/L'));
   const swapped = [...form.subjects.slice(1), { id: 'art', name: 'Art', maxMark: '100' }];
   expect(save(family, { ...form, title: 'Renamed' })).toBe('saved');
   expect(save(family, { ...form, subjects: swapped })).toBe('subjects');
-  expect(save(family, repeatFormOf(family.standing('O/L'), countingIds))).toBe('subjects');
+  expect(save(family, repeatFormOf(family.select('O/L'), countingIds))).toBe('subjects');
 });
 
 describe('the last known state', () => {

@@ -25,12 +25,12 @@ it.each([
   ],
   [
     'src/application/result.ts',
-    "export { usePlan } from '../hooks/usePlan';",
+    "export { usePlan } from '#/hooks/usePlan';",
     'import/no-restricted-paths',
   ],
   [
     'src/screens/childView/ChildViewScreen.tsx',
-    "export { AdBanner } from '../../components/layout/AdBanner';",
+    "export { AdBanner } from '#/components/layout/AdBanner';",
     'import/no-restricted-paths',
   ],
 ])('lint refuses in %s: %s', async (filePath, code, ruleId) => {

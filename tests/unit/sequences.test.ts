@@ -1,12 +1,13 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { readDocument, writeDocument } from '../../src/application/formats/document';
-import { formOf, repeatFormOf } from '../../src/application/forms/challengeForm';
-import { previewMarks } from '../../src/application/forms/marksForm';
-import { rewardRowsOf } from '../../src/application/forms/rewardsForm';
-import { needOf } from '../../src/application/rules/need';
-import { planAt } from '../../src/application/rules/plan';
-import { selectFamily } from '../../src/application/selectors/family';
+import { readDocument, writeDocument } from '#/application/formats/document';
+import { formOf } from '#/application/forms/challengeForm';
+import { previewMarks } from '#/application/forms/marksForm';
+import { repeatFormOf } from '#/application/forms/repeatForm';
+import { rewardRowsOf } from '#/application/forms/rewardsForm';
+import { needOf } from '#/application/rules/need';
+import { planAt } from '#/application/rules/plan';
+import { selectFamily } from '#/application/selectors/family';
 import { DAY, Family, subjectsNamed } from '../support/family';
 import { countingIds } from '../support/memoryStorage';
 
@@ -53,9 +54,9 @@ function actionFor(family, [kind, a, b]) {
     return { type: 'challenge/save', form: family.form(countingIds(), options) };
   }
 
-  const standing = family.standing(challenges[b % challenges.length].id);
-  const { id } = standing.challenge;
-  const form = formOf(standing);
+  const summary = family.summary(challenges[b % challenges.length].id);
+  const { id } = summary.challenge;
+  const form = formOf(summary);
   const markFor = ({ maxMark }, index) =>
     (a + index) % 7 === 0 ? '' : String(((a * (index + 3)) % (maxMark * 10 + 1)) / 10);
   const edits = [
@@ -77,7 +78,7 @@ function actionFor(family, [kind, a, b]) {
         type: 'marks/save',
         id,
         edits: new Map(
-          standing.subjects.map((subject, index) => [subject.id, markFor(subject, index)]),
+          summary.subjects.map((subject, index) => [subject.id, markFor(subject, index)]),
         ),
       },
       edit: { type: 'challenge/save', form: { ...form, ...edits[a % edits.length] } },
@@ -85,13 +86,13 @@ function actionFor(family, [kind, a, b]) {
         type: 'rewards/save',
         id,
         rewards: [
-          ...rewardRowsOf(standing.rewards).slice(a % 2),
+          ...rewardRowsOf(summary.rewards).slice(a % 2),
           { id: countingIds(), title: 'Kite', icon: '🎁' },
         ],
       },
       repeat: {
         type: 'challenge/save',
-        form: { ...repeatFormOf(standing, countingIds), childId: child },
+        form: { ...repeatFormOf(family.select(id), countingIds), childId: child },
       },
       finish: { type: 'challenge/finish', id },
       reopen: { type: 'challenge/reopen', id },
@@ -129,7 +130,7 @@ function totalOf({ subjects, markEntries }, challengeId) {
 it('the preview equals what Save stores', () =>
   afterEachAction(({ family, before, action }) => {
     if (action.type !== 'marks/save') return false;
-    const was = before.standing(action.id);
+    const was = before.summary(action.id);
     const { childId } = was.challenge;
     const { after, effects } = previewMarks(was, action.edits, before.profile(childId).xp);
     const shown = ({ total, progress, challenge, lines, rewards }) => [
@@ -140,10 +141,10 @@ it('the preview equals what Save stores', () =>
       rewards.map((reward) => Boolean(reward.unlockedAt)),
     ];
     const unlocked = ({ rewards }) => rewards.filter((reward) => reward.unlockedAt).length;
-    expect(shown(after)).toEqual(shown(family.standing(action.id)));
+    expect(shown(after)).toEqual(shown(family.summary(action.id)));
     expect(effects.level).toBe(family.profile(childId).level.number);
     expect(effects.unlocks - effects.relocks).toBe(
-      unlocked(family.standing(action.id)) - unlocked(was),
+      unlocked(family.summary(action.id)) - unlocked(was),
     );
   }));
 
@@ -179,11 +180,11 @@ it('the smallest mark reaches the goal, and a tenth less does not', () =>
   afterEachAction(({ family }) => {
     const close = selectFamily(family.state.records)
       .flatMap((profile) => profile.running)
-      .filter((standing) => needOf(standing).kind === 'lastSubject');
-    for (const standing of close) {
-      const { subject, mark } = needOf(standing);
+      .filter((summary) => needOf(summary).kind === 'lastSubject');
+    for (const summary of close) {
+      const { subject, mark } = needOf(summary);
       const reaches = (typed) =>
-        previewMarks(standing, new Map([[subject.id, typed.toFixed(1)]]), 0).after.reached;
+        previewMarks(summary, new Map([[subject.id, typed.toFixed(1)]]), 0).after.reached;
       expect([reaches(mark), reaches(mark - 0.1)]).toEqual([true, false]);
     }
     return close.length > 0;

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { readDocument, writeDocument } from '../../src/application/formats/document';
-import { LARGEST_FILE_BYTES } from '../../src/application/ranges';
-import { EMPTY_STATE } from '../../src/application/records';
-import { createStore, DOCUMENT_KEY } from '../../src/services/storage/store';
+import { readDocument, writeDocument } from '#/application/formats/document';
+import { MAX_FILE_BYTES } from '#/application/ranges';
+import { EMPTY_STATE } from '#/application/records';
+import { createStore, DOCUMENT_KEY } from '#/services/storage/store';
 import { Family } from '../support/family';
 import { countingIds, memoryStorage } from '../support/memoryStorage';
 
@@ -59,7 +59,7 @@ it('refuses a document past the size limit', async () => {
   const storage = memoryStorage({ [DOCUMENT_KEY]: saved });
   const result = await (
     await open(storage)
-  ).dispatch({ ...add('Sanduni'), id: 'ක'.repeat(LARGEST_FILE_BYTES / 3) });
+  ).dispatch({ ...add('Sanduni'), id: 'ක'.repeat(MAX_FILE_BYTES / 3) });
   expect([result.error.kind, storage.values.get(DOCUMENT_KEY)]).toEqual(['tooLarge', saved]);
 });
 
@@ -79,7 +79,7 @@ describe.each([
   it('shows no records, and nothing writes over it', async () => {
     const storage = memoryStorage({ [DOCUMENT_KEY]: text });
     const store = await open(storage);
-    expect(store.getSnapshot()).toMatchObject({ ...EMPTY_STATE, flaw: { cause } });
+    expect(store.getSnapshot()).toMatchObject({ ...EMPTY_STATE, loadError: { cause } });
     for (const action of [
       add('Kavi'),
       { type: 'plan/record', active: true },
@@ -109,9 +109,12 @@ it('does not take the null after a failed read for a fresh install', async () =>
   const reads = [() => Promise.reject(new Error('locked')), async () => null, async () => saved];
   const store = await open({ ...memoryStorage(), get: () => reads.shift()() });
   await store.load();
-  expect(store.getSnapshot().flaw).toEqual({ cause: 'unreadable' });
+  expect(store.getSnapshot().loadError).toEqual({ cause: 'unreadable' });
   await store.load();
-  expect([store.getSnapshot().flaw, names(store.getSnapshot())]).toEqual([undefined, ['Nimal']]);
+  expect([store.getSnapshot().loadError, names(store.getSnapshot())]).toEqual([
+    undefined,
+    ['Nimal'],
+  ]);
 });
 
 it('keeps aside a value whose first read failed but which can be read by the time of a restore', async () => {

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { BillingRefusal } from '../../src/services/billing/billing';
-import { BILLING_TIMEOUT_MS, createSubscription } from '../../src/services/billing/subscription';
-import { createStore } from '../../src/services/storage/store';
+import { BillingRefusal } from '#/services/billing/billing';
+import { BILLING_TIMEOUT_MS, createSubscription } from '#/services/billing/subscription';
+import { createStore } from '#/services/storage/store';
 import { countingIds, memoryStorage } from '../support/memoryStorage';
 import { stubBilling } from '../support/stubBilling';
 

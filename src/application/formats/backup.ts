@@ -1,9 +1,9 @@
 import * as v from 'valibot';
-import { LARGEST_FILE_BYTES } from '../ranges';
+import { MAX_FILE_BYTES } from '../ranges';
 import { timestamp, type Records } from '../records';
 import { fail, type Result } from '../result';
 import { readEnvelope, writeEnvelope } from './envelope';
-import type { Flaw } from './flaws';
+import type { LoadError } from './loadError';
 
 export interface Backup {
   exportedAt: string;
@@ -28,8 +28,8 @@ export function writeBackup(records: Records, now: Date) {
 }
 
 /** Judges a file by its content alone. One that is too large is refused unread. */
-export async function readBackup(file: PickedFile): Promise<Result<Backup, Flaw>> {
-  if (file.size > LARGEST_FILE_BYTES) return fail({ cause: 'tooLarge' });
+export async function readBackup(file: PickedFile): Promise<Result<Backup, LoadError>> {
+  if (file.size > MAX_FILE_BYTES) return fail({ cause: 'tooLarge' });
   let text: string;
   try {
     text = new TextDecoder('utf-8', { fatal: true }).decode(await file.bytes());

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
-import { LARGEST_FILE_BYTES } from '../ranges';
+import { MAX_FILE_BYTES } from '../ranges';
 import { recordsSchema, type Records } from '../records';
 import { fail, ok, type Result } from '../result';
-import type { Flaw } from './flaws';
-import { findFlaw } from './integrity';
+import { findIntegrityError } from './integrity';
+import type { LoadError } from './loadError';
 
 const SCHEMA_VERSION = 1;
 
@@ -24,7 +24,7 @@ function parseJson(text: string): unknown {
 function check<Output>(
   schema: v.GenericSchema<unknown, Output>,
   json: unknown,
-): Result<Output, Flaw> {
+): Result<Output, LoadError> {
   const parsed = v.safeParse(schema, json, { abortEarly: true });
   if (parsed.success) return ok(parsed.output);
   return fail({ cause: 'badValue', where: v.getDotPath(parsed.issues[0]) ?? '' });
@@ -43,8 +43,8 @@ export function writeEnvelope(header: object, records: Records): string {
 export function readEnvelope<Header>(
   text: string,
   headerSchema: v.GenericSchema<unknown, Header>,
-): Result<Header & { records: Records }, Flaw> {
-  if (isLargerThan(text, LARGEST_FILE_BYTES)) return fail({ cause: 'tooLarge' });
+): Result<Header & { records: Records }, LoadError> {
+  if (isLargerThan(text, MAX_FILE_BYTES)) return fail({ cause: 'tooLarge' });
   const json = parseJson(text);
   if (json === undefined) return fail({ cause: 'notJson' });
   if (!v.is(versionSchema, json)) return fail({ cause: 'notOurs' });
@@ -54,6 +54,6 @@ export function readEnvelope<Header>(
   if (!records.ok) return records;
   const header = check(headerSchema, json);
   if (!header.ok) return header;
-  const flaw = findFlaw(records.value);
-  return flaw ? fail(flaw) : ok({ ...header.value, records: records.value });
+  const loadError = findIntegrityError(records.value);
+  return loadError ? fail(loadError) : ok({ ...header.value, records: records.value });
 }

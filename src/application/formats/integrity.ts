@@ -1,7 +1,7 @@
-import { bundlesOf } from '../bundles';
+import { groupByChallenge } from '../challengeRecords';
 import type { Records } from '../records';
-import { standingOf } from '../rules/standing';
-import type { Flaw } from './flaws';
+import { summarize } from '../rules/summary';
+import type { LoadError } from './loadError';
 
 const LISTS = ['children', 'challenges', 'subjects', 'rewards', 'markEntries'] as const;
 
@@ -11,20 +11,20 @@ function firstDuplicate(rows: { id: string }[]): number {
 }
 
 /** Finds what a schema cannot: repeated ids, broken references and marks that do not fit. */
-export function findFlaw(records: Records): Flaw | undefined {
+export function findIntegrityError(records: Records): LoadError | undefined {
   const { children, challenges, subjects, rewards, markEntries } = records;
-  const bundles = bundlesOf(records);
+  const groups = groupByChallenge(records);
   const childIds = new Set(children.map((child) => child.id));
   const challengeOfSubject = new Map(subjects.map((subject) => [subject.id, subject.challengeId]));
-  const overfull = [...bundles.values()]
-    .flatMap((bundle) => standingOf(bundle).lines)
+  const overfull = [...groups.values()]
+    .flatMap((group) => summarize(group).lines)
     .find(({ subject, entry }) => entry && entry.mark > subject.maxMark);
 
   const findings = [
     ...LISTS.map((list) => ['duplicateId', list, firstDuplicate(records[list])] as const),
     ['orphan', 'challenges', challenges.findIndex((row) => !childIds.has(row.childId))],
-    ['orphan', 'subjects', subjects.findIndex((row) => !bundles.has(row.challengeId))],
-    ['orphan', 'rewards', rewards.findIndex((row) => !bundles.has(row.challengeId))],
+    ['orphan', 'subjects', subjects.findIndex((row) => !groups.has(row.challengeId))],
+    ['orphan', 'rewards', rewards.findIndex((row) => !groups.has(row.challengeId))],
     [
       'orphan',
       'markEntries',
@@ -33,9 +33,7 @@ export function findFlaw(records: Records): Flaw | undefined {
     [
       'noSubjects',
       'challenges',
-      challenges.findIndex(
-        (row) => row.status !== 'draft' && !bundles.get(row.id)?.subjects.length,
-      ),
+      challenges.findIndex((row) => row.status !== 'draft' && !groups.get(row.id)?.subjects.length),
     ],
     ['markAboveMax', 'markEntries', overfull?.entry ? markEntries.indexOf(overfull.entry) : -1],
   ] as const;

@@ -1,14 +1,14 @@
-import type { Bundle } from '../bundles';
-import { countsUp, type Category } from '../catalogue';
-import { collectProblems, rowField, type Problems } from '../problems';
-import { GOAL_POINT_RANGE, LONGEST, MAX_MARK_RANGE } from '../ranges';
+import { isHabit, type Category } from '../catalogue';
+import type { ChallengeRecords } from '../challengeRecords';
+import { collectFieldErrors, rowField, type FieldErrors } from '../fieldErrors';
+import { GOAL_POINT_RANGE, MAX_LENGTH, MAX_MARK_RANGE } from '../ranges';
 import type { Subject } from '../records';
 import { fail, ok, type Result } from '../result';
 import { relockedRewards } from '../rules/effects';
 import { readWhole } from '../rules/numbers';
 import { settle } from '../rules/settle';
-import { latestEntries, standingOf, type Standing } from '../rules/standing';
 import { subjectKey } from '../rules/subjectNames';
+import { latestEntries, summarize, type ChallengeSummary } from '../rules/summary';
 import { readText } from '../rules/text';
 import { readRewards, rewardRowsOf, type RewardRow } from './rewardsForm';
 
@@ -35,7 +35,7 @@ const USUAL_TARGET = '10';
 export const newSubjectRow = (id: string, name: string, category: Category): SubjectRow => ({
   id,
   name,
-  maxMark: countsUp(category) ? USUAL_TARGET : USUAL_MAX_MARK,
+  maxMark: isHabit(category) ? USUAL_TARGET : USUAL_MAX_MARK,
 });
 
 export const blankForm = (id: string, childId: string): ChallengeForm => ({
@@ -48,7 +48,7 @@ export const blankForm = (id: string, childId: string): ChallengeForm => ({
   rewards: [],
 });
 
-export const formOf = ({ challenge, subjects, rewards }: Bundle): ChallengeForm => ({
+export const formOf = ({ challenge, subjects, rewards }: ChallengeRecords): ChallengeForm => ({
   id: challenge.id,
   childId: challenge.childId,
   title: challenge.title,
@@ -58,37 +58,27 @@ export const formOf = ({ challenge, subjects, rewards }: Bundle): ChallengeForm 
   rewards: rewardRowsOf(rewards),
 });
 
-/** The same challenge over again, under new ids and so without its marks. */
-export function repeatFormOf(bundle: Bundle, newId: () => string): ChallengeForm {
-  const form = formOf(bundle);
-  const renewed = <Row extends { id: string }>(row: Row) => ({ ...row, id: newId() });
-  return {
-    ...renewed(form),
-    subjects: form.subjects.map(renewed),
-    rewards: form.rewards.map(renewed),
-  };
-}
-
-export const isChildFixed = (bundle: Bundle | undefined) => Boolean(bundle?.markEntries.length);
+export const isChildFixed = (group: ChallengeRecords | undefined) =>
+  Boolean(group?.markEntries.length);
 
 function readSubjects(
   form: ChallengeForm,
-  before: Bundle | undefined,
-  { problems, take }: ReturnType<typeof collectProblems>,
+  before: ChallengeRecords | undefined,
+  { fieldErrors, take }: ReturnType<typeof collectFieldErrors>,
 ): Subject[] {
   const latest = latestEntries(before?.markEntries ?? []);
   const seen = new Set<string>();
 
   return form.subjects.map((row, order) => {
     const [nameField, maxField] = [rowField('name', row.id), rowField('maxMark', row.id)];
-    const name = take(nameField, readText(row.name, LONGEST.subjectName), '');
+    const name = take(nameField, readText(row.name, MAX_LENGTH.subjectName), '');
     const key = subjectKey(name);
-    if (name && seen.has(key)) problems.set(nameField, { code: 'duplicateSubject' });
+    if (name && seen.has(key)) fieldErrors.set(nameField, { code: 'duplicateSubject' });
     seen.add(key);
 
     const maxMark = take(maxField, readWhole(row.maxMark, MAX_MARK_RANGE), MAX_MARK_RANGE.max);
     const mark = latest.get(row.id)?.mark ?? 0;
-    if (mark > maxMark) problems.set(maxField, { code: 'belowMark', min: mark });
+    if (mark > maxMark) fieldErrors.set(maxField, { code: 'belowMark', min: mark });
     return { id: row.id, challengeId: form.id, name, maxMark, order };
   });
 }
@@ -96,21 +86,21 @@ function readSubjects(
 /** The running challenge that the form describes, before it is settled. */
 export function readChallengeForm(
   form: ChallengeForm,
-  before: Bundle | undefined,
+  before: ChallengeRecords | undefined,
   now: Date,
-): Result<Bundle, Problems> {
-  const collector = collectProblems();
-  const { problems, take } = collector;
+): Result<ChallengeRecords, FieldErrors> {
+  const collector = collectFieldErrors();
+  const { fieldErrors, take } = collector;
   const sameChild = form.childId === before?.challenge.childId;
-  if (isChildFixed(before) && !sameChild) problems.set('child', { code: 'childFixed' });
+  if (isChildFixed(before) && !sameChild) fieldErrors.set('child', { code: 'childFixed' });
 
-  const title = take('title', readText(form.title, LONGEST.title), '');
+  const title = take('title', readText(form.title, MAX_LENGTH.title), '');
   const subjects = readSubjects(form, before, collector);
   const goalPoint = take('goalPoint', readWhole(form.goalPoint, GOAL_POINT_RANGE), 0);
   const rewards = readRewards(form.rewards, form.id, before?.rewards ?? [], collector);
   // Last, since the first problem takes focus and this one has no field.
-  if (subjects.length === 0) problems.set('subjects', { code: 'noSubjects' });
-  if (problems.size > 0) return fail(problems);
+  if (subjects.length === 0) fieldErrors.set('subjects', { code: 'noSubjects' });
+  if (fieldErrors.size > 0) return fail(fieldErrors);
 
   const { id, childId, category } = form;
   const kept = before?.challenge ?? { createdAt: now.toISOString(), confettiShown: false };
@@ -125,10 +115,10 @@ export function readChallengeForm(
 /** How many rewards saving the form would lock again. */
 export function relocksOnSave(
   form: ChallengeForm,
-  before: Standing | undefined,
+  before: ChallengeSummary | undefined,
   now: Date,
 ): number {
   const read = readChallengeForm(form, before, now);
   if (!before || !read.ok) return 0;
-  return relockedRewards(before, standingOf(settle(read.value, now.toISOString())));
+  return relockedRewards(before, summarize(settle(read.value, now.toISOString())));
 }

@@ -1,7 +1,7 @@
-import type { Bundle } from '../bundles';
 import { DEFAULT_REWARD_ICON } from '../catalogue';
-import { collectProblems, rowField, type Problems } from '../problems';
-import { LONGEST } from '../ranges';
+import type { ChallengeRecords } from '../challengeRecords';
+import { collectFieldErrors, rowField, type FieldErrors } from '../fieldErrors';
+import { MAX_LENGTH } from '../ranges';
 import type { Reward } from '../records';
 import { fail, ok, type Result } from '../result';
 import { readText } from '../rules/text';
@@ -17,27 +17,30 @@ export const blankRewardRow = (id: string): RewardRow => ({
 export const rewardRowsOf = (rewards: Reward[]): RewardRow[] =>
   rewards.map(({ id, title, icon }) => ({ id, title, icon }));
 
-/** Reads typed rewards. Those that were there before keep their unlock time. */
+/** Reads typed rewards. Those that were there before stay unlocked or given. */
 export function readRewards(
   rows: RewardRow[],
   challengeId: string,
   before: Reward[],
-  { take }: ReturnType<typeof collectProblems>,
+  { take }: ReturnType<typeof collectFieldErrors>,
 ): Reward[] {
-  const unlockTimes = new Map(before.map((reward) => [reward.id, reward.unlockedAt]));
+  const stored = new Map(before.map((reward) => [reward.id, reward]));
   return rows.map(({ id, title, icon }, order) => ({
+    ...stored.get(id),
     id,
     challengeId,
-    title: take(rowField('reward', id), readText(title, LONGEST.title), ''),
+    title: take(rowField('reward', id), readText(title, MAX_LENGTH.title), ''),
     icon,
     order,
-    unlockedAt: unlockTimes.get(id),
   }));
 }
 
 /** The challenge with these rewards in place of its own, before it is settled. */
-export function readRewardsForm(rows: RewardRow[], before: Bundle): Result<Bundle, Problems> {
-  const collector = collectProblems();
+export function readRewardsForm(
+  rows: RewardRow[],
+  before: ChallengeRecords,
+): Result<ChallengeRecords, FieldErrors> {
+  const collector = collectFieldErrors();
   const rewards = readRewards(rows, before.challenge.id, before.rewards, collector);
-  return collector.problems.size > 0 ? fail(collector.problems) : ok({ ...before, rewards });
+  return collector.fieldErrors.size > 0 ? fail(collector.fieldErrors) : ok({ ...before, rewards });
 }

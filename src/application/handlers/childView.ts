@@ -1,8 +1,8 @@
 import type { Handler } from '../actions';
-import { bundlesOf } from '../bundles';
+import { groupByChallenge } from '../challengeRecords';
 import { fail } from '../result';
 import { GATE_LOCK_MS, GATE_TRIES, judgeAnswer, lockTimeLeft } from '../rules/gate';
-import { commitBundles, commitSettings } from './commit';
+import { commitChallenges, commitSettings } from './commit';
 
 const GATE_AT_REST = { childViewMisses: 0, childViewLockUntil: undefined };
 
@@ -13,15 +13,15 @@ export const openChildView: Handler<'childView/open'> = (state, { id }) =>
 
 export const celebrate: Handler<'childView/celebrate'> = (state, { challengeIds }, { now }) => {
   const celebrated = challengeIds
-    .flatMap((id) => bundlesOf(state.records).get(id) ?? [])
-    .map((bundle) => ({ ...bundle, challenge: { ...bundle.challenge, confettiShown: true } }));
-  return commitBundles(state, celebrated, now);
+    .flatMap((id) => groupByChallenge(state.records).get(id) ?? [])
+    .map((group) => ({ ...group, challenge: { ...group.challenge, confettiShown: true } }));
+  return commitChallenges(state, celebrated, now);
 };
 
 export const answerGate: Handler<'childView/answer'> = (state, { question, answer }, { now }) => {
   if (lockTimeLeft(state.settings, now.getTime()) > 0) return fail({ kind: 'locked' });
   const right = judgeAnswer(question, answer);
-  if (!right.ok) return fail({ kind: 'invalid', problems: new Map([['answer', right.error]]) });
+  if (!right.ok) return fail({ kind: 'invalid', fieldErrors: new Map([['answer', right.error]]) });
   if (right.value) return commitSettings(state, { ...GATE_AT_REST, childViewChildId: undefined });
 
   const misses = state.settings.childViewMisses + 1;

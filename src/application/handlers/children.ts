@@ -1,12 +1,12 @@
 import type { Handler } from '../actions';
-import { bundlesOf, recordsFrom } from '../bundles';
+import { groupByChallenge, recordsFrom } from '../challengeRecords';
 import { readChildName } from '../forms/childForm';
 import { fail, ok } from '../result';
 import { familyUsage, hasRoom, planAt } from '../rules/plan';
 
 export const saveChild: Handler<'child/save'> = (state, { id, name, avatarId }, { now }) => {
   const read = readChildName(name);
-  if (!read.ok) return fail({ kind: 'invalid', problems: read.error });
+  if (!read.ok) return fail({ kind: 'invalid', fieldErrors: read.error });
 
   const { records, settings } = state;
   const before = records.children.find((child) => child.id === id);
@@ -26,7 +26,7 @@ export const saveChild: Handler<'child/save'> = (state, { id, name, avatarId }, 
   const children = before
     ? records.children.map((child) => (child === before ? saved : child))
     : [...records.children, saved];
-  return ok({ settings, records: recordsFrom(children, bundlesOf(records).values()) });
+  return ok({ settings, records: recordsFrom(children, groupByChallenge(records).values()) });
 };
 
 export const deleteChild: Handler<'child/delete'> = ({ records, settings }, { id }) =>
@@ -34,6 +34,6 @@ export const deleteChild: Handler<'child/delete'> = ({ records, settings }, { id
     settings,
     records: recordsFrom(
       records.children.filter((child) => child.id !== id),
-      [...bundlesOf(records).values()].filter(({ challenge }) => challenge.childId !== id),
+      [...groupByChallenge(records).values()].filter(({ challenge }) => challenge.childId !== id),
     ),
   });

@@ -1,4 +1,4 @@
-import type { Problem } from '../problems';
+import type { FieldError } from '../fieldErrors';
 import type { Settings } from '../records';
 import { fail, ok, type Result } from '../result';
 import { readWhole } from './numbers';
@@ -24,7 +24,7 @@ export function drawQuestion(random: () => number, previous?: Question): Questio
 }
 
 /** Whether the answer is right. Text that is not a number is no attempt. */
-export function judgeAnswer({ a, b }: Question, typed: string): Result<boolean, Problem> {
+export function judgeAnswer({ a, b }: Question, typed: string): Result<boolean, FieldError> {
   const read = readWhole(typed, ANY_ANSWER);
   if (read.ok) return ok(read.value === a * b);
   return read.error.code === 'required' ? read : fail({ code: 'notANumber' });

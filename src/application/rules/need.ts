@@ -1,7 +1,7 @@
-import { countsUp } from '../catalogue';
+import { isHabit } from '../catalogue';
 import type { Subject } from '../records';
-import { POINTS_A_SUBJECT, smallestMarkFor } from './points';
-import type { Standing } from './standing';
+import { POINTS_PER_SUBJECT, smallestMarkFor } from './points';
+import type { ChallengeSummary } from './summary';
 
 /** What it still takes to reach the goal. */
 export type Need =
@@ -11,20 +11,20 @@ export type Need =
   | { kind: 'spread'; open: number; each: number }
   | { kind: 'keepCounting' };
 
-export function needOf({ challenge, lines, total, toGo, reached }: Standing): Need {
+export function needOf({ challenge, lines, total, toGo, reached }: ChallengeSummary): Need {
   if (reached) return { kind: 'reached' };
 
   // A mark is final once its paper is back, while a tally can grow until it meets its target.
-  const tallied = countsUp(challenge.category);
-  const open = lines.filter((line) => (tallied ? line.points < POINTS_A_SUBJECT : !line.entry));
-  const room = open.reduce((sum, line) => sum + POINTS_A_SUBJECT - line.points, 0);
+  const habit = isHabit(challenge.category);
+  const open = lines.filter((line) => (habit ? line.points < POINTS_PER_SUBJECT : !line.entry));
+  const room = open.reduce((sum, line) => sum + POINTS_PER_SUBJECT - line.points, 0);
   if (room < toGo) return { kind: 'outOfReach', open: open.length, bestTotal: total + room };
 
   const [last] = open;
   if (last && open.length === 1) {
     const mark = smallestMarkFor(last.points + toGo, last.subject.maxMark);
-    return { kind: 'lastSubject', subject: last.subject, mark: tallied ? Math.ceil(mark) : mark };
+    return { kind: 'lastSubject', subject: last.subject, mark: habit ? Math.ceil(mark) : mark };
   }
-  if (tallied) return { kind: 'keepCounting' };
+  if (habit) return { kind: 'keepCounting' };
   return { kind: 'spread', open: open.length, each: Math.ceil(toGo / open.length) };
 }

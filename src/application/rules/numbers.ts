@@ -1,4 +1,4 @@
-import type { Problem } from '../problems';
+import type { FieldError } from '../fieldErrors';
 import type { Range } from '../ranges';
 import { fail, ok, type Result } from '../result';
 
@@ -9,7 +9,7 @@ const NEGATIVE = /^[-−]\s*[.,]?\d/;
 const WORDS_OR_DASH = /^[^\d.,]+$/;
 
 /** Reads a Goal Point or a max mark. */
-export function readWhole(typed: string, range: Range): Result<number, Problem> {
+export function readWhole(typed: string, range: Range): Result<number, FieldError> {
   const text = typed.trim();
   if (text === '') return fail({ code: 'required' });
   if (NEGATIVE.test(text)) return fail({ code: 'outOfRange', ...range });
@@ -22,14 +22,14 @@ export function readWhole(typed: string, range: Range): Result<number, Problem> 
     : fail({ code: 'outOfRange', ...range });
 }
 
-function whyNotAMark(text: string): Problem['code'] {
+function whyNotAMark(text: string): FieldError['code'] {
   if (NEGATIVE.test(text)) return 'negative';
   if (WORDS_OR_DASH.test(text)) return 'absent';
   return text.includes('/') ? 'fraction' : 'notANumber';
 }
 
 /** Reads a mark. A blank field is no mark, and a comma is a decimal point in every language. */
-export function readMark(typed: string, maxMark: number): Result<number | undefined, Problem> {
+export function readMark(typed: string, maxMark: number): Result<number | undefined, FieldError> {
   const text = typed.trim();
   if (text === '') return ok(undefined);
   if (GROUPED.test(text)) return fail({ code: 'grouped' });
@@ -43,7 +43,7 @@ export function readMark(typed: string, maxMark: number): Result<number | undefi
 }
 
 /** A tally's text after +1 or −1, kept from 0 to the target. Text that is no tally is left as it is. */
-export function stepTally(typed: string, step: 1 | -1, target: number): string {
+export function stepCount(typed: string, step: 1 | -1, target: number): string {
   const read = readMark(typed, target);
   if (!read.ok || (read.value === undefined && step < 0)) return typed;
   const tenths = Math.round((read.value ?? 0) * 10) + step * 10;

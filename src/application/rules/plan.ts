@@ -1,5 +1,5 @@
 import type { Records, Settings } from '../records';
-import { isRunning } from './standing';
+import { isRunning } from './summary';
 
 export const FREE_LIMITS = { children: 2, challenges: 3, subjects: 8, rewards: 3 } as const;
 export type Limit = keyof typeof FREE_LIMITS;

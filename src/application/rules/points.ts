@@ -1,7 +1,7 @@
 /** What a subject is worth, whatever its max mark. */
-export const POINTS_A_SUBJECT = 100;
+export const POINTS_PER_SUBJECT = 100;
 
-const XP_A_LEVEL = 500;
+const XP_PER_LEVEL = 500;
 
 /** Divides whole numbers exactly, with halves rounded up. */
 const divideRounded = (dividend: number, divisor: number) =>
@@ -9,28 +9,28 @@ const divideRounded = (dividend: number, divisor: number) =>
 
 /** Works in whole tenths: in floating point 23 / 40 × 100 falls just short of 57.5. */
 export const pointsFor = (mark: number, maxMark: number) =>
-  divideRounded(Math.round(mark * 10) * POINTS_A_SUBJECT, maxMark * 10);
+  divideRounded(Math.round(mark * 10) * POINTS_PER_SUBJECT, maxMark * 10);
 
 /** The smallest mark, in tenths, that is worth these points. */
 export const smallestMarkFor = (points: number, maxMark: number) =>
-  Math.ceil(((2 * points - 1) * maxMark * 10) / (2 * POINTS_A_SUBJECT)) / 10;
+  Math.ceil(((2 * points - 1) * maxMark * 10) / (2 * POINTS_PER_SUBJECT)) / 10;
 
-export const possiblePoints = (subjectCount: number) => subjectCount * POINTS_A_SUBJECT;
+export const possiblePoints = (subjectCount: number) => subjectCount * POINTS_PER_SUBJECT;
 
 /** Percent of the Goal Point, rounded down so that 100 means reached. */
 export const progressOf = (total: number, goalPoint: number) =>
   Math.min(Math.floor((total * 100) / goalPoint), 100);
 
-/** Percent of the possible points, which an easy goal cannot flatter. */
-export const scoreOf = (total: number, subjectCount: number) =>
-  divideRounded(total * 100, possiblePoints(subjectCount));
+/** The mean of the subjects' points, which an easy goal cannot flatter. */
+export const averageOf = (total: number, subjectCount: number) =>
+  subjectCount === 0 ? 0 : divideRounded(total, subjectCount);
 
 export function levelOf(xp: number) {
-  const earned = xp % XP_A_LEVEL;
+  const earned = xp % XP_PER_LEVEL;
   return {
-    number: Math.floor(xp / XP_A_LEVEL) + 1,
-    toNext: XP_A_LEVEL - earned,
-    progress: progressOf(earned, XP_A_LEVEL),
+    number: Math.floor(xp / XP_PER_LEVEL) + 1,
+    toNext: XP_PER_LEVEL - earned,
+    progress: progressOf(earned, XP_PER_LEVEL),
   };
 }
 

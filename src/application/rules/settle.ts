@@ -1,9 +1,9 @@
-import type { Bundle } from '../bundles';
+import type { ChallengeRecords } from '../challengeRecords';
 import type { Challenge, MarkEntry } from '../records';
 import { pointsFor } from './points';
-import { isRunning, standingOf } from './standing';
+import { isRunning, summarize } from './summary';
 
-function withFreshPoints({ subjects, markEntries }: Bundle): MarkEntry[] {
+function withFreshPoints({ subjects, markEntries }: ChallengeRecords): MarkEntry[] {
   const maxMarks = new Map(subjects.map((subject) => [subject.id, subject.maxMark]));
   return markEntries.flatMap((entry) => {
     const maxMark = maxMarks.get(entry.subjectId);
@@ -23,9 +23,9 @@ function statusOf(challenge: Challenge, reached: boolean): Challenge['status'] {
  * Brings points, status and unlocks in line with the marks and the goal, and drops the entries of
  * subjects that are gone. Every change to a challenge ends here.
  */
-export function settle(bundle: Bundle, now: string): Bundle {
-  const { challenge, subjects, rewards } = bundle;
-  const reached = challenge.status !== 'draft' && standingOf(bundle).reached;
+export function settle(group: ChallengeRecords, now: string): ChallengeRecords {
+  const { challenge, subjects, rewards } = group;
+  const reached = challenge.status !== 'draft' && summarize(group).reached;
   return {
     challenge: {
       ...challenge,
@@ -37,6 +37,6 @@ export function settle(bundle: Bundle, now: string): Bundle {
       ...reward,
       unlockedAt: reached ? (reward.unlockedAt ?? now) : undefined,
     })),
-    markEntries: withFreshPoints(bundle),
+    markEntries: withFreshPoints(group),
   };
 }

@@ -1,26 +1,26 @@
 import { CATEGORIES, type Category } from '../catalogue';
 import type { Child } from '../records';
 import { rank, type Ranked } from '../rules/ranking';
-import { isRunning, type Standing, type SubjectLine } from '../rules/standing';
 import { subjectKey } from '../rules/subjectNames';
+import { isRunning, type ChallengeSummary, type SubjectLine } from '../rules/summary';
 import type { Profile } from './family';
 
 export type BoardFilter = Category | 'all';
 
 /** A child's number on a board, and the challenge that it comes from. */
-export interface Placing {
+export interface LeaderboardEntry {
   child: Child;
   value: number;
-  standing: Standing;
+  summary: ChallengeSummary;
 }
 
-export type Improvement = Placing & { previous: Standing };
-export type SubjectPlacing = Placing & { line: SubjectLine };
+export type Improvement = LeaderboardEntry & { previous: ChallengeSummary };
+export type SubjectEntry = LeaderboardEntry & { line: SubjectLine };
 
 export interface Board<Row> {
   rows: Ranked<Row>[];
   /** The children who have no number for this board. */
-  unplaced: Child[];
+  unranked: Child[];
 }
 
 /** The child's challenges that count on a board, newest first. */
@@ -32,33 +32,33 @@ const contenders = ({ challenges }: Profile, filter: BoardFilter) =>
       (filter === 'all' || challenge.category === filter),
   );
 
-function bestOf(child: Child, standings: Standing[]): Placing | undefined {
-  const [standing] = [...standings].sort((a, b) => b.score - a.score);
-  return standing && { child, value: standing.score, standing };
+function bestOf(child: Child, summaries: ChallengeSummary[]): LeaderboardEntry | undefined {
+  const [summary] = [...summaries].sort((a, b) => b.average - a.average);
+  return summary && { child, value: summary.average, summary };
 }
 
 function improvementOf(profile: Profile, filter: BoardFilter): Improvement | undefined {
-  const [standing, previous] = contenders(profile, filter).filter(
+  const [summary, previous] = contenders(profile, filter).filter(
     ({ challenge }) => challenge.status === 'finished',
   );
-  if (!standing || !previous) return undefined;
-  return { child: profile.child, value: standing.score - previous.score, standing, previous };
+  if (!summary || !previous) return undefined;
+  return { child: profile.child, value: summary.average - previous.average, summary, previous };
 }
 
-function boardOf<Row extends Placing>(
+function boardOf<Row extends LeaderboardEntry>(
   family: Profile[],
   place: (profile: Profile) => Row | undefined,
 ): Board<Row> {
   const rows = family.flatMap((profile) => place(profile) ?? []);
   const placed = new Set(rows.map((row) => row.child));
   const children = family.map((profile) => profile.child);
-  return { rows: rank(rows), unplaced: children.filter((child) => !placed.has(child)) };
+  return { rows: rank(rows), unranked: children.filter((child) => !placed.has(child)) };
 }
 
 /** The categories that have anything to show. */
 export function selectBoardCategories(family: Profile[]): Category[] {
-  const standings = family.flatMap((profile) => contenders(profile, 'all'));
-  const used = new Set(standings.map(({ challenge }) => challenge.category));
+  const summaries = family.flatMap((profile) => contenders(profile, 'all'));
+  const used = new Set(summaries.map(({ challenge }) => challenge.category));
   return CATEGORIES.filter((category) => used.has(category));
 }
 
@@ -83,22 +83,22 @@ export const selectMostImproved = (family: Profile[], filter: BoardFilter) =>
 
 /** One board for each subject, with every child's best; the most contested come first. */
 export function selectSubjectBoards(family: Profile[], filter: BoardFilter) {
-  const boards = new Map<string, { name: string; bests: Map<Child, SubjectPlacing> }>();
+  const boards = new Map<string, { name: string; bests: Map<Child, SubjectEntry> }>();
 
-  const consider = (child: Child, standing: Standing, line: SubjectLine) => {
+  const consider = (child: Child, summary: ChallengeSummary, line: SubjectLine) => {
     const { name } = line.subject;
     const key = subjectKey(name);
-    const board = boards.get(key) ?? { name, bests: new Map<Child, SubjectPlacing>() };
+    const board = boards.get(key) ?? { name, bests: new Map<Child, SubjectEntry>() };
     boards.set(key, board);
     const best = board.bests.get(child);
     if (!best || line.points > best.value) {
-      board.bests.set(child, { child, value: line.points, standing, line });
+      board.bests.set(child, { child, value: line.points, summary, line });
     }
   };
 
   for (const profile of family) {
-    for (const standing of contenders(profile, filter)) {
-      for (const line of standing.lines) if (line.entry) consider(profile.child, standing, line);
+    for (const summary of contenders(profile, filter)) {
+      for (const line of summary.lines) if (line.entry) consider(profile.child, summary, line);
     }
   }
   return [...boards]

@@ -1,7 +1,7 @@
-import { bundlesOf } from '../bundles';
+import { groupByChallenge } from '../challengeRecords';
 import type { Child, Records } from '../records';
 import { levelOf, type Level } from '../rules/points';
-import { isRunning, standingOf, type Standing } from '../rules/standing';
+import { isRunning, summarize, type ChallengeSummary } from '../rules/summary';
 
 /** A child with everything derived from their challenges. */
 export interface Profile {
@@ -9,21 +9,23 @@ export interface Profile {
   xp: number;
   level: Level;
   /** All of the child's challenges, newest first. */
-  challenges: Standing[];
-  running: Standing[];
-  /** Newest finish first. */
-  finished: Standing[];
+  challenges: ChallengeSummary[];
+  running: ChallengeSummary[];
+  finished: ChallengeSummary[];
 }
 
 /** A challenge beside the child whose it is. */
-export interface Owned {
+export interface ChallengeWithChild {
   profile: Profile;
-  standing: Standing;
+  summary: ChallengeSummary;
 }
 
-function profileOf(child: Child, inCreationOrder: Standing[]): Profile {
-  const challenges = inCreationOrder.reverse().sort((a, b) => b.date - a.date);
-  const xp = challenges.reduce((sum, standing) => sum + standing.total, 0);
+const newestFirst = (a: ChallengeSummary, b: ChallengeSummary) =>
+  b.date - a.date || Date.parse(b.challenge.createdAt) - Date.parse(a.challenge.createdAt);
+
+function profileOf(child: Child, inStoredOrder: ChallengeSummary[]): Profile {
+  const challenges = inStoredOrder.reverse().sort(newestFirst);
+  const xp = challenges.reduce((sum, summary) => sum + summary.total, 0);
   return {
     child,
     xp,
@@ -41,9 +43,11 @@ export function selectFamily(records: Records): Profile[] {
   const cached = familyCache.get(records);
   if (cached) return cached;
 
-  const byChild = new Map<string, Standing[]>(records.children.map((child) => [child.id, []]));
-  for (const bundle of bundlesOf(records).values()) {
-    byChild.get(bundle.challenge.childId)?.push(standingOf(bundle));
+  const byChild = new Map<string, ChallengeSummary[]>(
+    records.children.map((child) => [child.id, []]),
+  );
+  for (const group of groupByChallenge(records).values()) {
+    byChild.get(group.challenge.childId)?.push(summarize(group));
   }
   const family = [...records.children]
     .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt))
@@ -58,14 +62,14 @@ export const selectProfile = (records: Records, childId: string | undefined) =>
 export function selectChallenge(
   records: Records,
   challengeId: string | undefined,
-): Owned | undefined {
-  const bundle = challengeId === undefined ? undefined : bundlesOf(records).get(challengeId);
-  const profile = selectProfile(records, bundle?.challenge.childId);
-  return bundle && profile && { profile, standing: standingOf(bundle) };
+): ChallengeWithChild | undefined {
+  const group = challengeId === undefined ? undefined : groupByChallenge(records).get(challengeId);
+  const profile = selectProfile(records, group?.challenge.childId);
+  return group && profile && { profile, summary: summarize(group) };
 }
 
-export const selectRunning = (family: Profile[]): Owned[] =>
-  family.flatMap((profile) => profile.running.map((standing) => ({ profile, standing })));
+export const selectRunning = (family: Profile[]): ChallengeWithChild[] =>
+  family.flatMap((profile) => profile.running.map((summary) => ({ profile, summary })));
 
 /** What a child's Active or Past list shows. Drafts, which only a backup can bring, are Active. */
 export const selectListed = (profile: Profile, list: 'active' | 'past') =>

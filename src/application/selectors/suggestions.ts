@@ -1,9 +1,9 @@
-import { AVATAR_IDS, countsUp, DEFAULT_AVATAR, type Category, type Language } from '../catalogue';
+import { AVATAR_IDS, isHabit, DEFAULT_AVATAR, type Category, type Language } from '../catalogue';
 import { GOAL_POINT_RANGE } from '../ranges';
 import { STANDARD_SUBJECTS, subjectKey } from '../rules/subjectNames';
 import { selectResults, type Profile } from './family';
 
-const MOST_REMEMBERED_NAMES = 8;
+const MAX_RECENT_NAMES = 8;
 
 /** The seven quick-add subjects, then the child's own most recent ones for this kind of challenge. */
 export function selectSubjectNames(
@@ -15,13 +15,13 @@ export function selectSubjectNames(
     STANDARD_SUBJECTS.map((subject) => [subjectKey(subject.en), subject[language]]),
   );
   const used = profile.challenges
-    .filter(({ challenge }) => countsUp(challenge.category) === countsUp(category))
+    .filter(({ challenge }) => isHabit(challenge.category) === isHabit(category))
     .flatMap(({ subjects }) => subjects.map((subject) => subject.name));
   for (const name of new Set(used)) {
     const key = subjectKey(name);
     if (!names.has(key)) names.set(key, name);
   }
-  return [...names.values()].slice(0, STANDARD_SUBJECTS.length + MOST_REMEMBERED_NAMES);
+  return [...names.values()].slice(0, STANDARD_SUBJECTS.length + MAX_RECENT_NAMES);
 }
 
 /** The names that the form does not hold yet, under any spelling. */

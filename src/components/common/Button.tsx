@@ -1,11 +1,11 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors } from '../../theme/colors';
-import { CONTROL_HEIGHT, radius, shadow, space } from '../../theme/metrics';
-import { Icon, type IconName } from './Glyph';
-import { Tap } from './Tap';
+import { colors } from '#/theme/colors';
+import { CONTROL_HEIGHT, radius, shadow, space } from '#/theme/metrics';
+import { Icon, type IconName } from './Icon';
+import { PressableBase } from './PressableBase';
 import { Text } from './Text';
 
-const INKS = {
+const TEXT_COLORS = {
   primary: 'onBrown',
   floating: 'onBrown',
   outline: 'brown',
@@ -17,16 +17,16 @@ const INKS = {
 interface Props {
   label: string;
   onPress: () => void;
-  kind?: keyof typeof INKS;
+  kind?: keyof typeof TEXT_COLORS;
   icon?: IconName;
   disabled?: boolean;
   busy?: boolean;
 }
 
 export function Button({ label, onPress, kind = 'primary', icon, disabled, busy }: Props) {
-  const ink = INKS[kind];
+  const textColor = TEXT_COLORS[kind];
   return (
-    <Tap
+    <PressableBase
       label={label}
       onPress={onPress}
       movesOn
@@ -34,12 +34,12 @@ export function Button({ label, onPress, kind = 'primary', icon, disabled, busy 
       aria-busy={busy}
       style={[styles.button, styles[kind], disabled && styles.disabled]}
     >
-      {busy && <ActivityIndicator aria-label={label} color={colors[ink]} />}
-      {icon && <Icon name={icon} color={ink} />}
-      <Text variant="label" color={ink} center>
+      {busy && <ActivityIndicator aria-label={label} color={colors[textColor]} />}
+      {icon && <Icon name={icon} color={textColor} />}
+      <Text variant="label" color={textColor} center>
         {label}
       </Text>
-    </Tap>
+    </PressableBase>
   );
 }
 

@@ -1,15 +1,15 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colors } from '../../theme/colors';
-import { radius, space } from '../../theme/metrics';
+import { colors } from '#/theme/colors';
+import { radius, space } from '#/theme/metrics';
 import { Gradient } from './Gradient';
-import { Tap, type TapProps } from './Tap';
+import { PressableBase, type PressableBaseProps } from './PressableBase';
 
 export const Card = ({ style, ...rest }: ViewProps) => (
   <View {...rest} style={[styles.card, style]} />
 );
 
-export const CardButton = ({ style, ...rest }: TapProps) => (
-  <Tap {...rest} style={[styles.card, style]} />
+export const CardButton = ({ style, ...rest }: PressableBaseProps) => (
+  <PressableBase {...rest} style={[styles.card, style]} />
 );
 
 export const HeroCard = ({ style, ...rest }: ViewProps) => (

@@ -1,23 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors } from '../../theme/colors';
-import { radius, space } from '../../theme/metrics';
-import { Tap, type TapProps } from './Tap';
+import { colors } from '#/theme/colors';
+import { radius, space } from '#/theme/metrics';
+import { PressableBase, type PressableBaseProps } from './PressableBase';
 import { Text } from './Text';
 
-interface Props extends Pick<TapProps, 'label' | 'role' | 'selected' | 'onPress'> {
+interface Props extends Pick<PressableBaseProps, 'label' | 'role' | 'selected' | 'onPress'> {
   /** The visible text, where it is shorter than the name. */
   text?: string;
   leading?: ReactNode;
 }
 
-export const Chip = ({ text, leading, ...tap }: Props) => (
-  <Tap {...tap} style={[styles.chip, tap.selected && styles.selected]}>
+export const Chip = ({ text, leading, ...pressable }: Props) => (
+  <PressableBase {...pressable} style={[styles.chip, pressable.selected && styles.selected]}>
     {leading}
-    <Text variant="tag" color={tap.selected ? 'onBrown' : 'brown'}>
-      {text ?? tap.label}
+    <Text variant="tag" color={pressable.selected ? 'onBrown' : 'brown'}>
+      {text ?? pressable.label}
     </Text>
-  </Tap>
+  </PressableBase>
 );
 
 const styles = StyleSheet.create({

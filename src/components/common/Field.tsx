@@ -1,13 +1,13 @@
 import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { FieldState } from '../../hooks/useForm';
-import { useLanguage } from '../../hooks/useLanguage';
-import { colors } from '../../theme/colors';
-import { CONTROL_HEIGHT, radius, space } from '../../theme/metrics';
-import { typeStylesFor } from '../../theme/type';
-import { Icon } from './Glyph';
-import { reveal } from './reveal';
+import { useAnnouncement } from '#/hooks/useAnnouncement';
+import type { FieldState } from '#/hooks/useForm';
+import { useLanguage } from '#/hooks/useLanguage';
+import { colors } from '#/theme/colors';
+import { CONTROL_HEIGHT, radius, space } from '#/theme/metrics';
+import { typeStylesFor } from '#/theme/type';
+import { focusField } from './focusField';
+import { Icon } from './Icon';
 import { Column, Row } from './Stacks';
 import { Text } from './Text';
 
@@ -31,7 +31,7 @@ export function Input({ label, error, focusSignal, ref, style, ...rest }: Props)
   useEffect(() => {
     if (!focusSignal || answered.has(focusSignal) || !input.current) return;
     answered.add(focusSignal);
-    reveal(input.current);
+    focusField(input.current);
   }, [focusSignal]);
 
   return (
@@ -58,7 +58,7 @@ export function Input({ label, error, focusSignal, ref, style, ...rest }: Props)
   );
 }
 
-export function ErrorLine({ children }: { children?: string }) {
+export function ErrorText({ children }: { children?: string }) {
   useAnnouncement(children);
   if (!children) return null;
   return (
@@ -75,7 +75,7 @@ export const Field = (props: Props) => (
   <Column gap="xs">
     <Text variant="label">{props.label}</Text>
     <Input {...props} />
-    <ErrorLine>{props.error}</ErrorLine>
+    <ErrorText>{props.error}</ErrorText>
   </Column>
 );
 

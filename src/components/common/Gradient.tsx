@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ViewProps } from 'react-native';
-import { gradients } from '../../theme/colors';
+import { gradients } from '#/theme/colors';
 
 export interface GradientProps extends ViewProps {
   tone: keyof typeof gradients;

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { gradients } from '../../theme/colors';
+import { gradients } from '#/theme/colors';
 import type { GradientProps } from './Gradient';
 
 /** Plain CSS, since in a browser expo-linear-gradient measures each view and then draws it again. */

@@ -1,24 +1,24 @@
 import { StyleSheet } from 'react-native';
-import { colors } from '../../theme/colors';
-import { radius, TARGET } from '../../theme/metrics';
-import { Icon, type IconName } from './Glyph';
-import { Tap, type TapProps } from './Tap';
+import { colors } from '#/theme/colors';
+import { radius, MIN_TOUCH_SIZE } from '#/theme/metrics';
+import { Icon, type IconName } from './Icon';
+import { PressableBase, type PressableBaseProps } from './PressableBase';
 
-interface Props extends Omit<TapProps, 'children' | 'style'> {
+interface Props extends Omit<PressableBaseProps, 'children' | 'style'> {
   icon: IconName;
   kind?: 'disc' | 'bare' | 'onBrown';
 }
 
 export const IconButton = ({ icon, kind = 'disc', ...rest }: Props) => (
-  <Tap {...rest} style={[styles.button, kind !== 'bare' && styles[kind]]}>
+  <PressableBase {...rest} style={[styles.button, kind !== 'bare' && styles[kind]]}>
     <Icon name={icon} color={kind === 'onBrown' ? 'onBrown' : 'brown'} size={22} />
-  </Tap>
+  </PressableBase>
 );
 
 const styles = StyleSheet.create({
   button: {
-    width: TARGET,
-    height: TARGET,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { spoken } from '../../i18n/phrases';
-import { space } from '../../theme/metrics';
-import { Icon } from './Glyph';
-import { Note } from './Note';
+import { joinWithCommas } from '#/i18n/format';
+import { space } from '#/theme/metrics';
+import { Caption } from './Caption';
+import { Icon } from './Icon';
+import { PressableBase, type PressableBaseProps } from './PressableBase';
 import { Column } from './Stacks';
-import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 
-interface Props extends Pick<TapProps, 'onPress' | 'selected' | 'disabled'> {
+interface Props extends Pick<PressableBaseProps, 'onPress' | 'selected' | 'disabled'> {
   title: string;
   detail?: string;
   leading?: ReactNode;
@@ -16,16 +16,18 @@ interface Props extends Pick<TapProps, 'onPress' | 'selected' | 'disabled'> {
 }
 
 /** A row of a settings group or of a sheet's list. */
-export const ListRow = ({ title, detail, leading, trailing, ...tap }: Props) => (
-  <Tap {...tap} label={spoken(title, detail)} style={styles.row}>
+export const ListRow = ({ title, detail, leading, trailing, ...pressable }: Props) => (
+  <PressableBase {...pressable} label={joinWithCommas(title, detail)} style={styles.row}>
     {leading}
     <Column gap="none" grow>
       <Text variant="label">{title}</Text>
-      {detail !== undefined && <Note>{detail}</Note>}
+      {detail !== undefined && <Caption>{detail}</Caption>}
     </Column>
     {trailing ??
-      (tap.selected !== false && <Icon name={tap.selected ? 'checkmark' : 'chevron-forward'} />)}
-  </Tap>
+      (pressable.selected !== false && (
+        <Icon name={pressable.selected ? 'checkmark' : 'chevron-forward'} />
+      ))}
+  </PressableBase>
 );
 
 const styles = StyleSheet.create({

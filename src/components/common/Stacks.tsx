@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space } from '../../theme/metrics';
+import { space } from '#/theme/metrics';
 
 interface Props extends ViewProps {
   gap?: keyof typeof gaps;

@@ -1,11 +1,11 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { useLanguage } from '../../hooks/useLanguage';
-import { inks, type Ink } from '../../theme/inks';
-import { MOST_ZOOM, typeStylesFor, type Variant } from '../../theme/type';
+import { useLanguage } from '#/hooks/useLanguage';
+import { textColors, type TextColor } from '#/theme/textColors';
+import { MAX_FONT_SCALE, typeStylesFor, type Variant } from '#/theme/type';
 
 interface Props extends TextProps {
   variant?: Variant;
-  color?: Ink;
+  color?: TextColor;
   center?: boolean;
   /** Takes the free width of a row. */
   grow?: boolean;
@@ -26,11 +26,11 @@ export function Text({
     <NativeText
       {...rest}
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      maxFontSizeMultiplier={MOST_ZOOM[variant]}
+      maxFontSizeMultiplier={MAX_FONT_SCALE[variant]}
       style={[
         typeStylesFor(language)[variant],
         styles.text,
-        inks[color],
+        textColors[color],
         center && styles.center,
         grow && styles.grow,
         style,

@@ -1,26 +1,26 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { showsAds } from '../../application/rules/plan';
-import { useKeyboardOpen } from '../../hooks/useKeyboard';
-import { usePlan } from '../../hooks/usePlan';
-import { useServices } from '../../hooks/useServices';
-import { useStored } from '../../hooks/useStored';
-import { useWords } from '../../hooks/useWords';
-import { colors } from '../../theme/colors';
-import { radius, space } from '../../theme/metrics';
-import { Note } from '../common/Note';
+import { showsAds } from '#/application/rules/plan';
+import { useKeyboardOpen } from '#/hooks/useKeyboard';
+import { usePlan } from '#/hooks/usePlan';
+import { useServices } from '#/hooks/useServices';
+import { useStore } from '#/hooks/useStore';
+import { colors } from '#/theme/colors';
+import { radius, space } from '#/theme/metrics';
+import { Caption } from '../common/Caption';
 
 export function useAdShown(): boolean {
   const plan = usePlan();
   const keyboardOpen = useKeyboardOpen();
-  return useStored(({ settings }) => showsAds(plan, settings)) && !keyboardOpen;
+  return useStore(({ settings }) => showsAds(plan, settings)) && !keyboardOpen;
 }
 
 export function AdBanner() {
-  const t = useWords();
+  const { t } = useTranslation();
   const { Creative } = useServices().ads;
   return (
     <View style={styles.banner}>
-      <Note>{t('common.ad')}</Note>
+      <Caption>{t('common.ad')}</Caption>
       <View style={StyleSheet.absoluteFill}>
         <Creative />
       </View>

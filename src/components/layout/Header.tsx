@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStack } from '../../hooks/useStack';
-import { useWords } from '../../hooks/useWords';
-import { colors } from '../../theme/colors';
-import { space } from '../../theme/metrics';
-import { Icon, type IconName } from '../common/Glyph';
+import { useStackNavigation } from '#/hooks/useStackNavigation';
+import { colors } from '#/theme/colors';
+import { space } from '#/theme/metrics';
+import { TAB_ICONS, type TabId } from '#/theme/tabIcons';
+import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Stacks';
 import { Text } from '../common/Text';
@@ -13,20 +14,20 @@ import { column } from './column';
 
 export interface HeaderProps {
   title: string;
-  /** A tab's icon. A screen without one has a Back button. */
-  icon?: IconName;
+  /** The tab that this screen is. Any other screen has a Back button. */
+  tab?: TabId;
   action?: ReactNode;
 }
 
-export function Header({ title, icon, action }: HeaderProps) {
-  const t = useWords();
-  const navigation = useStack();
+export function Header({ title, tab, action }: HeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       <Row style={[column, styles.row]}>
-        {icon ? (
-          <Icon name={icon} size={22} />
+        {tab ? (
+          <Icon name={TAB_ICONS[tab]} size={22} />
         ) : (
           <IconButton
             icon="arrow-back"

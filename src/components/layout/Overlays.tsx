@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { NotifyContext, PromptContext, type Prompt } from '../../hooks/useOverlays';
+import { ShowToastContext, PromptContext, type Prompt } from '#/hooks/useOverlays';
 import { PromptSheet } from './PromptSheet';
 import { Toast, type ToastMessage } from './Toast';
 
@@ -9,7 +9,7 @@ const TOAST_MS = { news: 2500, error: 6000 };
 export function Overlays({ children }: { children: ReactNode }) {
   const [prompt, setPrompt] = useState<Prompt>();
   const [toast, setToast] = useState<ToastMessage>();
-  const [notify] = useState(() => (text: string, tone?: 'error') => setToast({ text, tone }));
+  const [showToast] = useState(() => (text: string, tone?: 'error') => setToast({ text, tone }));
 
   useEffect(() => {
     if (!toast) return;
@@ -19,11 +19,11 @@ export function Overlays({ children }: { children: ReactNode }) {
 
   return (
     <PromptContext value={setPrompt}>
-      <NotifyContext value={notify}>
+      <ShowToastContext value={showToast}>
         {children}
         {prompt && <PromptSheet prompt={prompt} onClose={() => setPrompt(undefined)} />}
         {toast && <Toast {...toast} />}
-      </NotifyContext>
+      </ShowToastContext>
     </PromptContext>
   );
 }

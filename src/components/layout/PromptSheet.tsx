@@ -1,11 +1,11 @@
-import type { Prompt } from '../../hooks/useOverlays';
+import type { Prompt } from '#/hooks/useOverlays';
+import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
-import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 
 export const PromptSheet = ({ prompt, onClose }: { prompt: Prompt; onClose: () => void }) => (
-  <Sheet title={prompt.title} closeLabel={prompt.dismissLabel} onClose={onClose}>
+  <BottomSheet title={prompt.title} closeLabel={prompt.dismissLabel} onClose={onClose}>
     {prompt.lines?.map((line) => (
       <Text key={line} color="quiet">
         {line}
@@ -22,5 +22,5 @@ export const PromptSheet = ({ prompt, onClose }: { prompt: Prompt; onClose: () =
         <ListRow key={index} {...row} title={label} onPress={choose} />
       );
     })}
-  </Sheet>
+  </BottomSheet>
 );

@@ -1,14 +1,14 @@
-import { useSteady } from '../../hooks/useSteady';
-import { useWords } from '../../hooks/useWords';
+import { useTranslation } from 'react-i18next';
+import { useStableCallback } from '#/hooks/useStableCallback';
 import { Button } from '../common/Button';
-import { ErrorLine } from '../common/Field';
+import { ErrorText } from '../common/Field';
 
 export function SaveFooter({ error, onSave }: { error?: string; onSave: () => void }) {
-  const t = useWords();
-  const save = useSteady(onSave);
+  const { t } = useTranslation();
+  const save = useStableCallback(onSave);
   return (
     <>
-      <ErrorLine>{error}</ErrorLine>
+      <ErrorText>{error}</ErrorText>
       <Button label={t('common.save')} onPress={save} />
     </>
   );

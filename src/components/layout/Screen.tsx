@@ -7,9 +7,9 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useKeyboardOpen } from '../../hooks/useKeyboard';
-import { colors } from '../../theme/colors';
-import { CONTROL_HEIGHT, space, TABS_HEIGHT } from '../../theme/metrics';
+import { useKeyboardOpen } from '#/hooks/useKeyboard';
+import { colors } from '#/theme/colors';
+import { CONTROL_HEIGHT, space, TABS_HEIGHT } from '#/theme/metrics';
 import { AdBanner, useAdShown } from './AdBanner';
 import { column } from './column';
 import { Header, type HeaderProps } from './Header';
@@ -36,7 +36,7 @@ export function Screen({ pinned, footer, floating, adFree, children, ...header }
   const keyboardOpen = useKeyboardOpen();
   const adShown = useAdShown() && !adFree;
 
-  const bottom = keyboardOpen ? 0 : insets.bottom + (header.icon ? TABS_HEIGHT : 0);
+  const bottom = keyboardOpen ? 0 : insets.bottom + (header.tab ? TABS_HEIGHT : 0);
   const docked = adShown || Boolean(footer);
   const underContent = (docked ? 0 : bottom) + space.md;
   const underFloating = floating ? CONTROL_HEIGHT + space.lg : 0;

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { colors } from '../../theme/colors';
-import { radius, shadow, space, WIDEST_COLUMN } from '../../theme/metrics';
-import { Icon } from '../common/Glyph';
+import { useAnnouncement } from '#/hooks/useAnnouncement';
+import { colors } from '#/theme/colors';
+import { radius, shadow, space, MAX_CONTENT_WIDTH } from '#/theme/metrics';
+import { Icon } from '../common/Icon';
 import { Row } from '../common/Stacks';
 import { Text } from '../common/Text';
 
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
   },
   toast: {
     flexShrink: 1,
-    maxWidth: WIDEST_COLUMN,
+    maxWidth: MAX_CONTENT_WIDTH,
     paddingHorizontal: space.md,
     paddingVertical: 12,
     borderRadius: radius.control,

@@ -1,31 +1,31 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { familyUsage } from '../../application/rules/plan';
-import type { Standing } from '../../application/rules/standing';
-import { selectFamily, selectListed, type Profile } from '../../application/selectors/family';
-import { ChildHeading } from '../../components/ChildHeading';
-import { Button } from '../../components/common/Button';
-import { Chip } from '../../components/common/Chip';
-import { Invitation } from '../../components/common/Invitation';
-import { Note } from '../../components/common/Note';
-import { Row } from '../../components/common/Stacks';
-import { FirstStep } from '../../components/FirstStep';
-import { LONG_LIST } from '../../components/layout/longList';
-import { Screen } from '../../components/layout/Screen';
-import { useNewChallenge } from '../../hooks/useStarters';
-import { useRecords } from '../../hooks/useStored';
-import { useUsage } from '../../hooks/useUsage';
-import { useWords } from '../../hooks/useWords';
+import { familyUsage } from '#/application/rules/plan';
+import type { ChallengeSummary } from '#/application/rules/summary';
+import { selectFamily, selectListed, type Profile } from '#/application/selectors/family';
+import { ChildHeading } from '#/components/ChildHeading';
+import { Button } from '#/components/common/Button';
+import { Caption } from '#/components/common/Caption';
+import { Chip } from '#/components/common/Chip';
+import { EmptyView } from '#/components/common/EmptyView';
+import { Row } from '#/components/common/Stacks';
+import { LONG_LIST } from '#/components/layout/longList';
+import { Screen } from '#/components/layout/Screen';
+import { NoChildrenView } from '#/components/NoChildrenView';
+import { useNewChallenge } from '#/hooks/useNewChallenge';
+import { useRecords } from '#/hooks/useStore';
+import { useUsage } from '#/hooks/useUsage';
 import { ChallengeCard } from './components/ChallengeCard';
 
 const LISTS = ['active', 'past'] as const;
 const EMPTY = { active: 'noActive', past: 'noPast' } as const;
 
 /** A child's heading, or one of their challenges. */
-type Item = Profile | Standing;
+type Item = Profile | ChallengeSummary;
 
 export function ChallengesScreen() {
-  const t = useWords();
+  const { t } = useTranslation();
   const records = useRecords();
   const family = selectFamily(records);
   const newChallenge = useNewChallenge();
@@ -52,20 +52,20 @@ export function ChallengesScreen() {
 
   const hasChild = family.length > 0;
   const nothing = hasChild ? (
-    <Invitation
+    <EmptyView
       icon="flag-outline"
       title={t(`challenges.${EMPTY[list]}Title`)}
       body={t(`challenges.${EMPTY[list]}Body`)}
     />
   ) : (
-    <FirstStep />
+    <NoChildrenView />
   );
 
   return (
     <Screen
-      icon="flag"
+      tab="Challenges"
       title={t('tabs.Challenges')}
-      action={usage && <Note>{usage}</Note>}
+      action={usage && <Caption>{usage}</Caption>}
       floating={
         hasChild && (
           <Button kind="floating" icon="add" label={t('challenges.new')} onPress={newChallenge} />
@@ -81,11 +81,7 @@ export function ChallengesScreen() {
             'child' in item ? `child:${item.child.id}` : `challenge:${item.challenge.id}`
           }
           renderItem={({ item }) =>
-            'child' in item ? (
-              <ChildHeading child={item.child} />
-            ) : (
-              <ChallengeCard standing={item} />
-            )
+            'child' in item ? <ChildHeading child={item.child} /> : <ChallengeCard summary={item} />
           }
           ListHeaderComponent={chips}
           ListEmptyComponent={nothing}

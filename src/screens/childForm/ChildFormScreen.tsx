@@ -1,26 +1,26 @@
 import { useState } from 'react';
-import { AVATAR_IDS } from '../../application/catalogue';
-import { readChildName } from '../../application/forms/childForm';
-import { problemsOf } from '../../application/problems';
-import type { Profile } from '../../application/selectors/family';
-import { selectUnusedAvatar } from '../../application/selectors/suggestions';
-import { Button } from '../../components/common/Button';
-import { Field } from '../../components/common/Field';
-import { Column } from '../../components/common/Stacks';
-import { Text } from '../../components/common/Text';
-import { SaveFooter } from '../../components/layout/SaveFooter';
-import { Screen } from '../../components/layout/Screen';
-import { PictureChoices } from '../../components/PictureChoices';
-import { Portrait } from '../../components/Portrait';
-import { useForm } from '../../hooks/useForm';
-import { usePrompt } from '../../hooks/useOverlays';
-import { useServices } from '../../hooks/useServices';
-import type { ScreenProps } from '../../hooks/useStack';
-import { useFamily } from '../../hooks/useStored';
-import { useWords } from '../../hooks/useWords';
+import { useTranslation } from 'react-i18next';
+import { AVATAR_IDS } from '#/application/catalogue';
+import { fieldErrorsOf } from '#/application/fieldErrors';
+import { readChildName } from '#/application/forms/childForm';
+import type { Profile } from '#/application/selectors/family';
+import { selectUnusedAvatar } from '#/application/selectors/suggestions';
+import { Avatar } from '#/components/Avatar';
+import { Button } from '#/components/common/Button';
+import { Field } from '#/components/common/Field';
+import { Column } from '#/components/common/Stacks';
+import { Text } from '#/components/common/Text';
+import { SaveFooter } from '#/components/layout/SaveFooter';
+import { Screen } from '#/components/layout/Screen';
+import { PictureRadioGroup } from '#/components/PictureRadioGroup';
+import { useForm } from '#/hooks/useForm';
+import { usePrompt } from '#/hooks/useOverlays';
+import { useServices } from '#/hooks/useServices';
+import type { ScreenProps } from '#/hooks/useStackNavigation';
+import { useFamily } from '#/hooks/useStore';
 
 export function ChildFormScreen({ navigation, route }: ScreenProps<'ChildForm'>) {
-  const t = useWords();
+  const { t } = useTranslation();
   const { newId } = useServices();
   const prompt = usePrompt();
   const family = useFamily();
@@ -32,7 +32,7 @@ export function ChildFormScreen({ navigation, route }: ScreenProps<'ChildForm'>)
   const [avatarId, setAvatarId] = useState(start.avatarId);
   const form = useForm({
     changed: name !== start.name || avatarId !== start.avatarId,
-    problems: problemsOf(readChildName(name)),
+    fieldErrors: fieldErrorsOf(readChildName(name)),
   });
 
   const save = () =>
@@ -40,11 +40,11 @@ export function ChildFormScreen({ navigation, route }: ScreenProps<'ChildForm'>)
 
   const askToDelete = ({ child, challenges }: Profile) =>
     prompt({
-      title: t('child.deleteTitle', { name: child.name }),
+      title: t('deletion.childTitle', { name: child.name }),
       lines: [
         challenges.length > 0
-          ? t('child.deleteBody', { count: challenges.length })
-          : t('child.deleteAlone'),
+          ? t('deletion.childBody', { count: challenges.length })
+          : t('deletion.childAlone'),
       ],
       choices: [
         {
@@ -71,12 +71,12 @@ export function ChildFormScreen({ navigation, route }: ScreenProps<'ChildForm'>)
       />
       <Column gap="xs">
         <Text variant="label">{t('child.avatar')}</Text>
-        <PictureChoices
+        <PictureRadioGroup
           label={t('child.avatar')}
           options={AVATAR_IDS}
           value={avatarId}
           nameOf={(_, index) => t('child.avatarNumber', { number: index + 1 })}
-          draw={(option) => <Portrait avatarId={option} size={56} />}
+          draw={(option) => <Avatar avatarId={option} size={56} />}
           onChange={setAvatarId}
         />
       </Column>

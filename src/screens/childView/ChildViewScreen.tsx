@@ -1,19 +1,19 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { BackHandler, FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { selectGallery, selectViewingChild } from '../../application/selectors/childView';
-import type { Profile } from '../../application/selectors/family';
-import { Note } from '../../components/common/Note';
-import { SectionHeading } from '../../components/common/SectionHeading';
-import { Column } from '../../components/common/Stacks';
-import { column } from '../../components/layout/column';
-import { LONG_LIST } from '../../components/layout/longList';
-import { RewardTiles, useRewardRows } from '../../components/RewardTiles';
-import { useStored } from '../../hooks/useStored';
-import { useWords } from '../../hooks/useWords';
-import { colors } from '../../theme/colors';
-import { space } from '../../theme/metrics';
+import { selectGallery, selectViewingChild } from '#/application/selectors/childView';
+import type { Profile } from '#/application/selectors/family';
+import { Caption } from '#/components/common/Caption';
+import { SectionHeading } from '#/components/common/SectionHeading';
+import { Column } from '#/components/common/Stacks';
+import { column } from '#/components/layout/column';
+import { LONG_LIST } from '#/components/layout/longList';
+import { RewardTiles, useRewardRows } from '#/components/RewardTiles';
+import { useStore } from '#/hooks/useStore';
+import { colors } from '#/theme/colors';
+import { space } from '#/theme/metrics';
 import { ChildBanner } from './components/ChildBanner';
 import { Confetti } from './components/Confetti';
 import { GateSheet } from './components/GateSheet';
@@ -22,7 +22,7 @@ import { useCelebration } from './hooks/useCelebration';
 import { useGateLock } from './hooks/useGateLock';
 
 function ChildView({ profile }: { profile: Profile }) {
-  const t = useWords();
+  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { rows, columns } = useRewardRows(selectGallery(profile));
   const celebrated = useCelebration(profile);
@@ -43,7 +43,7 @@ function ChildView({ profile }: { profile: Profile }) {
       <Column gap="md" style={[column, styles.row]}>
         <Goals running={profile.running} celebrated={celebrated} />
         <SectionHeading title={t('childView.rewards')} />
-        {rows.length === 0 && <Note>{t('childView.noRewards')}</Note>}
+        {rows.length === 0 && <Caption>{t('childView.noRewards')}</Caption>}
       </Column>
     </Column>
   );
@@ -70,7 +70,7 @@ function ChildView({ profile }: { profile: Profile }) {
 }
 
 export function ChildViewScreen() {
-  const profile = useStored(selectViewingChild);
+  const profile = useStore(selectViewingChild);
   return profile ? <ChildView key={profile.child.id} profile={profile} /> : null;
 }
 

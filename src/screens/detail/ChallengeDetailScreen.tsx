@@ -1,28 +1,28 @@
-import { isRunning } from '../../application/rules/standing';
-import type { Owned } from '../../application/selectors/family';
-import { Button } from '../../components/common/Button';
-import { IconButton } from '../../components/common/IconButton';
-import { Column } from '../../components/common/Stacks';
-import { Gone } from '../../components/layout/Gone';
-import { Screen } from '../../components/layout/Screen';
-import type { ScreenProps } from '../../hooks/useStack';
-import { useChallenge } from '../../hooks/useStored';
-import { useWords } from '../../hooks/useWords';
+import { useTranslation } from 'react-i18next';
+import { isRunning } from '#/application/rules/summary';
+import type { ChallengeWithChild } from '#/application/selectors/family';
+import { Button } from '#/components/common/Button';
+import { IconButton } from '#/components/common/IconButton';
+import { Column } from '#/components/common/Stacks';
+import { GoBackIfDeleted } from '#/components/layout/GoBackIfDeleted';
+import { Screen } from '#/components/layout/Screen';
+import type { ScreenProps } from '#/hooks/useStackNavigation';
+import { useChallenge } from '#/hooks/useStore';
 import { DetailHero } from './components/DetailHero';
 import { RewardSection } from './components/RewardSection';
 import { SubjectBars } from './components/SubjectBars';
 import { useChallengeActions } from './hooks/useChallengeActions';
 import { useHeldBriefly } from './hooks/useHeldBriefly';
 
-function Detail({ owned, from }: { owned: Owned; from?: number }) {
-  const t = useWords();
+function Detail({ selection, from }: { selection: ChallengeWithChild; from?: number }) {
+  const { t } = useTranslation();
   const fillFrom = useHeldBriefly(from);
-  const actions = useChallengeActions(owned);
-  const { standing } = owned;
-  const running = isRunning(standing.challenge);
+  const actions = useChallengeActions(selection);
+  const { summary } = selection;
+  const running = isRunning(summary.challenge);
   const rewards = (
     <RewardSection
-      rewards={standing.rewards}
+      rewards={summary.rewards}
       veiled={fillFrom !== undefined}
       onEdit={running ? actions.editRewards : undefined}
     />
@@ -30,7 +30,7 @@ function Detail({ owned, from }: { owned: Owned; from?: number }) {
 
   const enterMarks = (
     <Button
-      kind={standing.reached ? 'outline' : 'primary'}
+      kind={summary.reached ? 'outline' : 'primary'}
       label={t('marks.enter')}
       onPress={actions.enterMarks}
     />
@@ -45,11 +45,11 @@ function Detail({ owned, from }: { owned: Owned; from?: number }) {
       onPress={actions.repeat}
     />
   );
-  const mainAction = standing.reached ? showToChild : enterMarks;
+  const mainAction = summary.reached ? showToChild : enterMarks;
 
   return (
     <Screen
-      title={standing.challenge.title}
+      title={summary.challenge.title}
       action={
         running && (
           <IconButton icon="create-outline" label={t('editor.editTitle')} onPress={actions.edit} />
@@ -57,11 +57,11 @@ function Detail({ owned, from }: { owned: Owned; from?: number }) {
       }
       footer={running ? mainAction : repeat}
     >
-      <DetailHero owned={owned} barPercent={fillFrom} onChangeGoal={actions.changeGoal} />
-      {standing.reached && rewards}
-      {standing.reached && running && enterMarks}
-      <SubjectBars standing={standing} />
-      {!standing.reached && rewards}
+      <DetailHero selection={selection} barPercent={fillFrom} onChangeGoal={actions.changeGoal} />
+      {summary.reached && rewards}
+      {summary.reached && running && enterMarks}
+      <SubjectBars summary={summary} />
+      {!summary.reached && rewards}
       <Column>
         {running ? (
           <>
@@ -79,10 +79,10 @@ function Detail({ owned, from }: { owned: Owned; from?: number }) {
 
 export function ChallengeDetailScreen({ route }: ScreenProps<'ChallengeDetail'>) {
   const { id, moment } = route.params;
-  const owned = useChallenge(id);
-  if (!owned) return <Gone />;
+  const selection = useChallenge(id);
+  if (!selection) return <GoBackIfDeleted />;
   // The key starts the screen afresh, at its top, whenever the status changes.
-  const { status } = owned.standing.challenge;
-  if (status !== 'goal_reached') return <Detail key={status} owned={owned} />;
-  return <Detail key={moment?.savedAt} owned={owned} from={moment?.from} />;
+  const { status } = selection.summary.challenge;
+  if (status !== 'goal_reached') return <Detail key={status} selection={selection} />;
+  return <Detail key={moment?.savedAt} selection={selection} from={moment?.from} />;
 }

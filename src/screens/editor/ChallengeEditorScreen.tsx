@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SaveFooter } from '../../components/layout/SaveFooter';
-import { Screen } from '../../components/layout/Screen';
-import type { ScreenProps } from '../../hooks/useStack';
-import { useWords } from '../../hooks/useWords';
+import { SaveFooter } from '#/components/layout/SaveFooter';
+import { Screen } from '#/components/layout/Screen';
+import type { ScreenProps } from '#/hooks/useStackNavigation';
 import { Basics } from './components/Basics';
 import { EditorDraft, useEditor } from './components/EditorDraft';
 import { GoalAndRewards } from './components/GoalAndRewards';
@@ -14,7 +14,7 @@ function Footer() {
 }
 
 export function ChallengeEditorScreen({ route: { params } }: ScreenProps<'ChallengeEditor'>) {
-  const t = useWords();
+  const { t } = useTranslation();
   return (
     <EditorDraft params={params}>
       <Screen title={t(params.id ? 'editor.editTitle' : 'challenges.new')} footer={<Footer />}>

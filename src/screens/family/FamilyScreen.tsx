@@ -1,21 +1,21 @@
-import { IconButton } from '../../components/common/IconButton';
-import { Screen } from '../../components/layout/Screen';
-import { useAddChild } from '../../hooks/useStarters';
-import { useFamily } from '../../hooks/useStored';
-import { useWords } from '../../hooks/useWords';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '#/components/common/IconButton';
+import { Screen } from '#/components/layout/Screen';
+import { useAddChild } from '#/hooks/useAddChild';
+import { useFamily } from '#/hooks/useStore';
 import { ChildGrid } from './components/ChildGrid';
-import { Highlight } from './components/Highlight';
+import { NextRewardCard } from './components/NextRewardCard';
 import { Welcome } from './components/Welcome';
 
 export function FamilyScreen() {
-  const t = useWords();
+  const { t } = useTranslation();
   const family = useFamily();
   const addChild = useAddChild();
   const empty = family.length === 0;
 
   return (
     <Screen
-      icon="people"
+      tab="Family"
       title={t('tabs.Family')}
       action={
         !empty && (
@@ -27,7 +27,7 @@ export function FamilyScreen() {
         <Welcome onAddChild={addChild} />
       ) : (
         <>
-          <Highlight family={family} />
+          <NextRewardCard family={family} />
           <ChildGrid family={family} />
         </>
       )}

@@ -1,38 +1,38 @@
+import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import type { Standing } from '../../application/rules/standing';
-import { selectProfile, selectResults } from '../../application/selectors/family';
-import { CardButton } from '../../components/common/Card';
-import { Invitation } from '../../components/common/Invitation';
-import { Note } from '../../components/common/Note';
-import { Column, Row } from '../../components/common/Stacks';
-import { Text } from '../../components/common/Text';
-import { Gone } from '../../components/layout/Gone';
-import { LONG_LIST } from '../../components/layout/longList';
-import { Screen } from '../../components/layout/Screen';
-import type { ScreenProps } from '../../hooks/useStack';
-import { useRecords } from '../../hooks/useStored';
-import { useWords } from '../../hooks/useWords';
-import { dotted, sayDate, sayPercent, spoken } from '../../i18n/phrases';
-import { ScoreChart } from './components/ScoreChart';
+import type { ChallengeSummary } from '#/application/rules/summary';
+import { selectProfile, selectResults } from '#/application/selectors/family';
+import { Caption } from '#/components/common/Caption';
+import { CardButton } from '#/components/common/Card';
+import { EmptyView } from '#/components/common/EmptyView';
+import { Column, Row } from '#/components/common/Stacks';
+import { Text } from '#/components/common/Text';
+import { GoBackIfDeleted } from '#/components/layout/GoBackIfDeleted';
+import { LONG_LIST } from '#/components/layout/longList';
+import { Screen } from '#/components/layout/Screen';
+import { LineChart } from '#/components/LineChart';
+import type { ScreenProps } from '#/hooks/useStackNavigation';
+import { useRecords } from '#/hooks/useStore';
+import { joinWithDots, formatDate, formatPercent, joinWithCommas } from '#/i18n/format';
 
 export function HistoryScreen({ navigation, route }: ScreenProps<'History'>) {
-  const t = useWords();
+  const { t } = useTranslation();
   const profile = selectProfile(useRecords(), route.params.childId);
-  if (!profile) return <Gone />;
+  if (!profile) return <GoBackIfDeleted />;
   const results = selectResults(profile);
 
-  function renderRow({ item: { challenge, marked, score, date } }: { item: Standing }) {
-    const about = dotted(sayDate(t, date), t(`category.${challenge.category}`));
-    const result = marked > 0 ? sayPercent(t, score) : t('history.noMarks');
+  function renderRow({ item: { challenge, marked, average, date } }: { item: ChallengeSummary }) {
+    const about = joinWithDots(formatDate(t, date), t(`category.${challenge.category}`));
+    const result = marked > 0 ? formatPercent(t, average) : t('history.noMarks');
     return (
       <CardButton
-        label={spoken(challenge.title, about, result)}
+        label={joinWithCommas(challenge.title, about, result)}
         onPress={() => navigation.navigate('ChallengeDetail', { id: challenge.id })}
       >
         <Row>
           <Column gap="none" grow>
             <Text variant="label">{challenge.title}</Text>
-            <Note>{about}</Note>
+            <Caption>{about}</Caption>
           </Column>
           <Text variant={marked > 0 ? 'title' : 'caption'}>{result}</Text>
         </Row>
@@ -49,9 +49,9 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>) {
           data={profile.finished}
           keyExtractor={({ challenge }) => challenge.id}
           renderItem={renderRow}
-          ListHeaderComponent={results.length > 0 ? <ScoreChart newestFirst={results} /> : null}
+          ListHeaderComponent={results.length > 0 ? <LineChart newestFirst={results} /> : null}
           ListEmptyComponent={
-            <Invitation
+            <EmptyView
               icon="stats-chart-outline"
               title={t('challenges.noPastTitle')}
               body={t('challenges.noPastBody')}

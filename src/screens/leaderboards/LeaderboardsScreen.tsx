@@ -1,21 +1,21 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { hasRankedBoards } from '../../application/rules/plan';
+import { hasRankedBoards } from '#/application/rules/plan';
 import {
   selectBoardCategories,
   selectSubjectBoards,
   type BoardFilter,
-} from '../../application/selectors/boards';
-import { Chip } from '../../components/common/Chip';
-import { Invitation } from '../../components/common/Invitation';
-import { Segments } from '../../components/common/Segments';
-import { Column, Row } from '../../components/common/Stacks';
-import { FirstStep } from '../../components/FirstStep';
-import { LONG_LIST } from '../../components/layout/longList';
-import { Screen } from '../../components/layout/Screen';
-import { usePlan } from '../../hooks/usePlan';
-import { useFamily } from '../../hooks/useStored';
-import { useWords } from '../../hooks/useWords';
+} from '#/application/selectors/boards';
+import { Chip } from '#/components/common/Chip';
+import { EmptyView } from '#/components/common/EmptyView';
+import { SegmentedTabs } from '#/components/common/SegmentedTabs';
+import { Column, Row } from '#/components/common/Stacks';
+import { LONG_LIST } from '#/components/layout/longList';
+import { Screen } from '#/components/layout/Screen';
+import { NoChildrenView } from '#/components/NoChildrenView';
+import { usePlan } from '#/hooks/usePlan';
+import { useFamily } from '#/hooks/useStore';
 import { BoardOffer } from './components/BoardOffer';
 import { FamilyBoard } from './components/FamilyBoard';
 import { PersonalBoard } from './components/PersonalBoard';
@@ -24,7 +24,7 @@ import { SubjectBoard } from './components/SubjectBoard';
 const BOARDS = ['personal', 'family', 'subjects'] as const;
 
 export function LeaderboardsScreen() {
-  const t = useWords();
+  const { t } = useTranslation();
   const family = useFamily();
   const plan = usePlan();
   const [board, setBoard] = useState<(typeof BOARDS)[number]>('personal');
@@ -36,7 +36,7 @@ export function LeaderboardsScreen() {
 
   const top = (
     <Column gap="md">
-      <Segments
+      <SegmentedTabs
         options={BOARDS.map((value) => ({
           value,
           label: t(`boards.${value}`),
@@ -65,11 +65,11 @@ export function LeaderboardsScreen() {
 
   function rest() {
     if (offered) return <BoardOffer board={offered} />;
-    if (family.length === 0) return <FirstStep />;
+    if (family.length === 0) return <NoChildrenView />;
     if (board === 'personal') return <PersonalBoard family={family} filter={filter} />;
     if (!ready)
       return (
-        <Invitation
+        <EmptyView
           icon="trophy-outline"
           title={t('boards.emptyTitle')}
           body={t('boards.emptyBody')}
@@ -79,7 +79,7 @@ export function LeaderboardsScreen() {
   }
 
   return (
-    <Screen icon="trophy" title={t('tabs.Leaderboards')}>
+    <Screen tab="Leaderboards" title={t('tabs.Leaderboards')}>
       {(scroll) => (
         <FlatList
           {...scroll}

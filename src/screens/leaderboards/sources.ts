@@ -1,35 +1,36 @@
 import type { TFunction } from 'i18next';
-import { isRunning, type Standing } from '../../application/rules/standing';
-import type { Improvement, SubjectPlacing } from '../../application/selectors/boards';
-import { dotted, sayDate, sayMarked, sayPercent, spoken } from '../../i18n/phrases';
+import { isRunning, type ChallengeSummary } from '#/application/rules/summary';
+import type { Improvement, SubjectEntry } from '#/application/selectors/boards';
+import { joinWithDots, formatDate, formatMarked, joinWithCommas } from '#/i18n/format';
 
-function sayWhen(t: TFunction, standing: Standing): string {
-  return isRunning(standing.challenge) ? t('boards.ongoing') : sayDate(t, standing.date);
+function formatWhen(t: TFunction, summary: ChallengeSummary): string {
+  return isRunning(summary.challenge) ? t('boards.ongoing') : formatDate(t, summary.date);
 }
 
-export function sayScoreSource(t: TFunction, standing: Standing): string {
-  const partly = standing.marked < standing.subjects.length;
-  return dotted(standing.challenge.title, partly && sayMarked(t, standing), sayWhen(t, standing));
+export function formatAverageSource(t: TFunction, summary: ChallengeSummary): string {
+  const partly = summary.marked < summary.subjects.length;
+  return joinWithDots(
+    summary.challenge.title,
+    partly && formatMarked(t, summary),
+    formatWhen(t, summary),
+  );
 }
 
-export function sayImprovementSource(
+export function formatImprovementSource(
   t: TFunction,
-  { value, standing, previous }: Improvement,
+  { value, summary, previous }: Improvement,
 ): string {
   const change = value === 0 ? 'same' : value > 0 ? 'up' : 'down';
-  const from = t(`boards.${change}`, { score: previous.score, title: previous.challenge.title });
-  return spoken(standing.challenge.title, from);
+  const from = t(`boards.${change}`, {
+    average: previous.average,
+    title: previous.challenge.title,
+  });
+  return joinWithCommas(summary.challenge.title, from);
 }
 
-export const saySubjectSource = (t: TFunction, { standing, line }: SubjectPlacing) =>
-  dotted(
+export const formatSubjectSource = (t: TFunction, { summary, line }: SubjectEntry) =>
+  joinWithDots(
     `${line.entry?.mark} / ${line.subject.maxMark}`,
-    standing.challenge.title,
-    sayWhen(t, standing),
+    summary.challenge.title,
+    formatWhen(t, summary),
   );
-
-/** A rise or a fall, with its sign. */
-export function sayChange(t: TFunction, change: number): string {
-  const sign = change > 0 ? '+' : change < 0 ? '−' : '';
-  return sayPercent(t, sign + Math.abs(change));
-}

@@ -1,21 +1,21 @@
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { needOf } from '../../application/rules/need';
-import { Button } from '../../components/common/Button';
-import { HeroCard } from '../../components/common/Card';
-import { Note } from '../../components/common/Note';
-import { Gone } from '../../components/layout/Gone';
-import { SaveFooter } from '../../components/layout/SaveFooter';
-import { Screen } from '../../components/layout/Screen';
-import { ScoreHero } from '../../components/ScoreHero';
-import { useKeyboardHeight, useKeyboardOpen } from '../../hooks/useKeyboard';
-import { useRoom } from '../../hooks/useRoom';
-import { useStack, type ScreenProps } from '../../hooks/useStack';
-import { useChallenge } from '../../hooks/useStored';
-import { useWords } from '../../hooks/useWords';
-import { dotted } from '../../i18n/phrases';
+import { needOf } from '#/application/rules/need';
+import { Button } from '#/components/common/Button';
+import { Caption } from '#/components/common/Caption';
+import { HeroCard } from '#/components/common/Card';
+import { GoBackIfDeleted } from '#/components/layout/GoBackIfDeleted';
+import { SaveFooter } from '#/components/layout/SaveFooter';
+import { Screen } from '#/components/layout/Screen';
+import { ProgressHero } from '#/components/ProgressHero';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useKeyboardHeight, useKeyboardOpen } from '#/hooks/useKeyboard';
+import { useStackNavigation, type ScreenProps } from '#/hooks/useStackNavigation';
+import { useChallenge } from '#/hooks/useStore';
+import { joinWithDots } from '#/i18n/format';
 import { MarkRows } from './components/MarkRows';
 import { MarksDraft, useMarksDraft } from './components/MarksDraft';
-import { Outlook } from './components/Outlook';
+import { SavePreview } from './components/SavePreview';
 
 /** Below these heights, in units of text, the preview shrinks and then pins only its figures. */
 const ROOMY_HEIGHT = 700;
@@ -26,18 +26,18 @@ function Preview({ low, compact }: { low: boolean; compact: boolean }) {
   const { after, child } = useMarksDraft();
   const keyboardOpen = useKeyboardOpen();
   const top = !low && !keyboardOpen && (
-    <Note color="onBrown">{dotted(child.name, after.challenge.title)}</Note>
+    <Caption color="onBrown">{joinWithDots(child.name, after.challenge.title)}</Caption>
   );
   return (
-    <ScoreHero standing={after} compact={compact || keyboardOpen} top={top}>
-      {!low && <Outlook />}
-    </ScoreHero>
+    <ProgressHero summary={after} compact={compact || keyboardOpen} top={top}>
+      {!low && <SavePreview />}
+    </ProgressHero>
   );
 }
 
 function GoalOffer() {
-  const t = useWords();
-  const navigation = useStack();
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const { after } = useMarksDraft();
   const { id } = after.challenge;
 
@@ -57,15 +57,15 @@ function Footer() {
 }
 
 export function EnterMarksScreen({ route }: ScreenProps<'EnterMarks'>) {
-  const t = useWords();
-  const owned = useChallenge(route.params.id);
-  const { textHeight, zoom } = useRoom();
+  const { t } = useTranslation();
+  const selection = useChallenge(route.params.id);
+  const { textHeight, zoom } = useBreakpoints();
   const aboveKeyboard = textHeight - useKeyboardHeight() / zoom;
   const low = textHeight < LOW_HEIGHT || aboveKeyboard < LOW_ABOVE_KEYBOARD;
-  if (!owned) return <Gone />;
+  if (!selection) return <GoBackIfDeleted />;
 
   return (
-    <MarksDraft owned={owned}>
+    <MarksDraft selection={selection}>
       <Screen
         title={t('marks.enter')}
         pinned={<Preview low={low} compact={textHeight < ROOMY_HEIGHT} />}
@@ -74,7 +74,7 @@ export function EnterMarksScreen({ route }: ScreenProps<'EnterMarks'>) {
         <MarkRows />
         {low && (
           <HeroCard>
-            <Outlook />
+            <SavePreview />
           </HeroCard>
         )}
         <GoalOffer />

@@ -1,19 +1,19 @@
 import { useEffect } from 'react';
-import { TRUSTED_DAYS } from '../../application/rules/plan';
-import { Button } from '../../components/common/Button';
-import { ErrorLine } from '../../components/common/Field';
-import { Screen } from '../../components/layout/Screen';
-import { useMembership } from '../../hooks/useMembership';
-import type { ScreenProps } from '../../hooks/useStack';
-import { useWords } from '../../hooks/useWords';
-import { Pitch } from './components/Pitch';
+import { useTranslation } from 'react-i18next';
+import { TRUSTED_DAYS } from '#/application/rules/plan';
+import { Button } from '#/components/common/Button';
+import { ErrorText } from '#/components/common/Field';
+import { Screen } from '#/components/layout/Screen';
+import type { ScreenProps } from '#/hooks/useStackNavigation';
+import { useSubscription } from '#/hooks/useSubscription';
 import { PlanTable } from './components/PlanTable';
+import { PremiumHeader } from './components/PremiumHeader';
 import { Price } from './components/Price';
 
 export function PremiumScreen({ navigation, route }: ScreenProps<'Premium'>) {
-  const t = useWords();
+  const { t } = useTranslation();
   const { reason } = route.params;
-  const { member, unconfirmed, pending, error, subscribe, restore, manage } = useMembership();
+  const { member, unconfirmed, pending, error, subscribe, restore, manage } = useSubscription();
   const busy = pending !== undefined;
 
   // The screen that met the limit carries on once it has focus again.
@@ -23,7 +23,7 @@ export function PremiumScreen({ navigation, route }: ScreenProps<'Premium'>) {
 
   const footer = (
     <>
-      <ErrorLine>{error}</ErrorLine>
+      <ErrorText>{error}</ErrorText>
       {member ? (
         <Button
           kind="outline"
@@ -54,8 +54,8 @@ export function PremiumScreen({ navigation, route }: ScreenProps<'Premium'>) {
 
   return (
     <Screen title={t('premium.title')} footer={footer} adFree>
-      <Pitch member={member} reason={reason} />
-      {unconfirmed && <ErrorLine>{t('premium.unconfirmed', { days: TRUSTED_DAYS })}</ErrorLine>}
+      <PremiumHeader member={member} reason={reason} />
+      {unconfirmed && <ErrorText>{t('premium.unconfirmed', { days: TRUSTED_DAYS })}</ErrorText>}
       <Price />
       <PlanTable />
     </Screen>

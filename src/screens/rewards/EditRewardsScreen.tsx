@@ -1,44 +1,44 @@
 import { useState } from 'react';
-import { readRewardsForm, rewardRowsOf } from '../../application/forms/rewardsForm';
-import { problemsOf } from '../../application/problems';
-import type { Standing } from '../../application/rules/standing';
-import { Note } from '../../components/common/Note';
-import { Gone } from '../../components/layout/Gone';
-import { SaveFooter } from '../../components/layout/SaveFooter';
-import { Screen } from '../../components/layout/Screen';
-import { RewardFields } from '../../components/RewardFields';
-import { useForm } from '../../hooks/useForm';
-import { useNotify } from '../../hooks/useOverlays';
-import { useStack, type ScreenProps } from '../../hooks/useStack';
-import { useChallenge } from '../../hooks/useStored';
-import { useWords } from '../../hooks/useWords';
+import { useTranslation } from 'react-i18next';
+import { fieldErrorsOf } from '#/application/fieldErrors';
+import { readRewardsForm, rewardRowsOf } from '#/application/forms/rewardsForm';
+import type { ChallengeSummary } from '#/application/rules/summary';
+import { Caption } from '#/components/common/Caption';
+import { GoBackIfDeleted } from '#/components/layout/GoBackIfDeleted';
+import { SaveFooter } from '#/components/layout/SaveFooter';
+import { Screen } from '#/components/layout/Screen';
+import { RewardFields } from '#/components/RewardFields';
+import { useForm } from '#/hooks/useForm';
+import { useShowToast } from '#/hooks/useOverlays';
+import { useStackNavigation, type ScreenProps } from '#/hooks/useStackNavigation';
+import { useChallenge } from '#/hooks/useStore';
 
-function RewardsForm({ standing }: { standing: Standing }) {
-  const t = useWords();
-  const navigation = useStack();
-  const notify = useNotify();
-  const [start] = useState(() => rewardRowsOf(standing.rewards));
+function RewardsForm({ summary }: { summary: ChallengeSummary }) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const showToast = useShowToast();
+  const [start] = useState(() => rewardRowsOf(summary.rewards));
   const [rows, setRows] = useState(start);
   const form = useForm({
     changed: JSON.stringify(rows) !== JSON.stringify(start),
-    problems: problemsOf(readRewardsForm(rows, standing)),
+    fieldErrors: fieldErrorsOf(readRewardsForm(rows, summary)),
   });
 
   const save = () =>
-    form.submit({ type: 'rewards/save', id: standing.challenge.id, rewards: rows }, () => {
+    form.submit({ type: 'rewards/save', id: summary.challenge.id, rewards: rows }, () => {
       navigation.goBack();
-      notify(t('rewards.saved'));
+      showToast(t('rewards.saved'));
     });
 
   return (
     <Screen title={t('rewards.edit')} footer={<SaveFooter error={form.error} onSave={save} />}>
       <RewardFields rows={rows} onChange={setRows} field={form.field} />
-      {standing.reached && <Note>{t('rewards.unlockAtOnce')}</Note>}
+      {summary.reached && <Caption>{t('rewards.unlockAtOnce')}</Caption>}
     </Screen>
   );
 }
 
 export function EditRewardsScreen({ route }: ScreenProps<'EditRewards'>) {
-  const owned = useChallenge(route.params.id);
-  return owned ? <RewardsForm standing={owned.standing} /> : <Gone />;
+  const selection = useChallenge(route.params.id);
+  return selection ? <RewardsForm summary={selection.summary} /> : <GoBackIfDeleted />;
 }

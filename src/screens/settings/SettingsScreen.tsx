@@ -1,40 +1,27 @@
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { ErrorLine } from '../../components/common/Field';
-import { Icon } from '../../components/common/Glyph';
-import { ListRow } from '../../components/common/ListRow';
-import { Note } from '../../components/common/Note';
-import { Screen } from '../../components/layout/Screen';
-import { useBackup } from '../../hooks/useBackup';
-import { useMembership } from '../../hooks/useMembership';
-import { useStack } from '../../hooks/useStack';
-import { useWords } from '../../hooks/useWords';
-import { colors } from '../../theme/colors';
+import { ErrorText } from '#/components/common/Field';
+import { Icon } from '#/components/common/Icon';
+import { ListRow } from '#/components/common/ListRow';
+import { Screen } from '#/components/layout/Screen';
+import { useStackNavigation } from '#/hooks/useStackNavigation';
+import { useSubscription } from '#/hooks/useSubscription';
+import { colors } from '#/theme/colors';
+import { BackupRows } from './components/BackupRows';
 import { LanguageRow } from './components/LanguageRow';
 import { RowGroup } from './components/RowGroup';
 
 export function SettingsScreen() {
-  const t = useWords();
-  const navigation = useStack();
-  const backup = useBackup();
-  const { member, pending, error, restore, manage } = useMembership();
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { member, pending, error, restore, manage } = useSubscription();
   const busy = pending !== undefined;
   const spinner = <ActivityIndicator aria-label={t('common.loading')} color={colors.brown} />;
 
   return (
-    <Screen icon="settings" title={t('tabs.Settings')}>
-      <RowGroup title={t('settings.backup')} after={<Note>{t('settings.privacy')}</Note>}>
-        <ListRow
-          leading={<Icon name="share-outline" />}
-          title={t('backup.save')}
-          onPress={backup.save}
-        />
-        <ListRow
-          leading={<Icon name="download-outline" />}
-          title={t('backup.restore')}
-          onPress={backup.restore}
-        />
-      </RowGroup>
-      <RowGroup title={t('settings.plan')} after={<ErrorLine>{error}</ErrorLine>}>
+    <Screen tab="Settings" title={t('tabs.Settings')}>
+      <BackupRows />
+      <RowGroup title={t('settings.plan')} after={<ErrorText>{error}</ErrorText>}>
         <ListRow
           leading={<Icon name="sparkles-outline" />}
           title={t('premium.title')}

@@ -1,4 +1,4 @@
-import type { PickedFile } from '../../application/formats/backup';
+import type { PickedFile } from '#/application/formats/backup';
 
 export interface BackupFiles {
   /** Hands the file to the parent. Whether they kept it is not known. */

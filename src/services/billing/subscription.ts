@@ -1,4 +1,4 @@
-import { fail, ok, type Result } from '../../application/result';
+import { fail, ok, type Result } from '#/application/result';
 import type { Store } from '../storage/store';
 import { BillingRefusal, type Billing } from './billing';
 

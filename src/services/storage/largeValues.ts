@@ -1,4 +1,4 @@
-import { isLargerThan } from '../../application/formats/envelope';
+import { isLargerThan } from '#/application/formats/envelope';
 import type { KeyValueStore } from './keyValueStore';
 
 export interface PrivateFiles {
@@ -8,7 +8,7 @@ export interface PrivateFiles {
   remove: (name: string) => Promise<void>;
 }
 
-const LARGEST_INLINE_BYTES = 1.5 * 1024 * 1024;
+const MAX_INLINE_BYTES = 1.5 * 1024 * 1024;
 const POINTER = 'file:';
 
 /**
@@ -38,7 +38,7 @@ export function withLargeValues(
       return value?.startsWith(POINTER) ? files.read(value.slice(POINTER.length)) : value;
     },
     async set(key, value) {
-      const name = isLargerThan(value, LARGEST_INLINE_BYTES) ? prefixOf(key) + newId() : undefined;
+      const name = isLargerThan(value, MAX_INLINE_BYTES) ? prefixOf(key) + newId() : undefined;
       if (name) await files.write(name, value);
       await inline.set(key, name ? POINTER + name : value);
       await removeOlderFiles(key, name);

@@ -1,11 +1,11 @@
-import type { Action, Refusal } from '../../application/actions';
-import { readDocument, writeDocument } from '../../application/formats/document';
-import { isLargerThan } from '../../application/formats/envelope';
-import type { Flaw } from '../../application/formats/flaws';
-import { LARGEST_FILE_BYTES } from '../../application/ranges';
-import { EMPTY_STATE, type State } from '../../application/records';
-import { reduce } from '../../application/reducer';
-import { fail, ok, type Result } from '../../application/result';
+import type { Action, ActionError } from '#/application/actions';
+import { readDocument, writeDocument } from '#/application/formats/document';
+import { isLargerThan } from '#/application/formats/envelope';
+import type { LoadError } from '#/application/formats/loadError';
+import { MAX_FILE_BYTES } from '#/application/ranges';
+import { EMPTY_STATE, type State } from '#/application/records';
+import { reduce } from '#/application/reducer';
+import { fail, ok, type Result } from '#/application/result';
 import type { KeyValueStore } from './keyValueStore';
 
 export const DOCUMENT_KEY = 'study-rewards';
@@ -13,10 +13,10 @@ export const DOCUMENT_KEY = 'study-rewards';
 export interface Snapshot extends State {
   loaded: boolean;
   /** Set while the stored value cannot be used; the records are empty then. */
-  flaw?: Flaw;
+  loadError?: LoadError;
 }
 
-export type SaveFailure = Refusal | { kind: 'unreadable' | 'tooLarge' | 'writeFailed' };
+export type SaveFailure = ActionError | { kind: 'unreadable' | 'tooLarge' | 'writeFailed' };
 type SaveResult = Result<State, SaveFailure>;
 
 /** Holds the state, and shows a change only once storage has taken it. */
@@ -27,12 +27,12 @@ export function createStore(storage: KeyValueStore, newId: () => string) {
   let queue: Promise<unknown> = Promise.resolve();
   const listeners = new Set<() => void>();
 
-  function publish({ records, settings }: State, flaw?: Flaw) {
-    snapshot = { records, settings, loaded: true, flaw };
+  function publish({ records, settings }: State, loadError?: LoadError) {
+    snapshot = { records, settings, loaded: true, loadError };
     listeners.forEach((listener) => listener());
   }
 
-  function inTurn<Value>(task: () => Promise<Value>): Promise<Value> {
+  function enqueue<Value>(task: () => Promise<Value>): Promise<Value> {
     const result = queue.then(task);
     queue = result.catch(() => undefined);
     return result;
@@ -41,28 +41,28 @@ export function createStore(storage: KeyValueStore, newId: () => string) {
   async function read() {
     const text = await storage.get(DOCUMENT_KEY).catch(() => undefined);
     // On iOS the read after a failed one gives null, which is no fresh install.
-    if (text === undefined || (text === null && snapshot.flaw?.cause === 'unreadable')) {
+    if (text === undefined || (text === null && snapshot.loadError?.cause === 'unreadable')) {
       return publish(EMPTY_STATE, { cause: 'unreadable' });
     }
-    if (text === storedText && snapshot.loaded && !snapshot.flaw) return;
+    if (text === storedText && snapshot.loaded && !snapshot.loadError) return;
     storedText = text;
     const document = text === null ? ok(EMPTY_STATE) : readDocument(text);
     return document.ok ? publish(document.value) : publish(EMPTY_STATE, document.error);
   }
 
   async function save(action: Action, overwriteUnreadable: boolean): Promise<SaveResult> {
-    const wasUnreadable = snapshot.flaw !== undefined;
+    const wasUnreadable = snapshot.loadError !== undefined;
     // The action must build on what another tab stored, or on a value that can be read by now.
     if (!snapshot.loaded || storage.watch || wasUnreadable) await read();
-    if (snapshot.flaw && !overwriteUnreadable) return fail({ kind: 'unreadable' });
+    if (snapshot.loadError && !overwriteUnreadable) return fail({ kind: 'unreadable' });
 
     const outcome = reduce(snapshot, action, { now: new Date(), newId });
     if (!outcome.ok || outcome.value === snapshot) return outcome;
     const text = writeDocument(outcome.value);
-    if (isLargerThan(text, LARGEST_FILE_BYTES)) return fail({ kind: 'tooLarge' });
+    if (isLargerThan(text, MAX_FILE_BYTES)) return fail({ kind: 'tooLarge' });
 
     try {
-      if (overwriteUnreadable && (wasUnreadable || snapshot.flaw) && storedText !== null) {
+      if (overwriteUnreadable && (wasUnreadable || snapshot.loadError) && storedText !== null) {
         await storage.set(`${DOCUMENT_KEY}-unreadable-${Date.now()}`, storedText);
       }
       await storage.set(DOCUMENT_KEY, text);
@@ -74,7 +74,7 @@ export function createStore(storage: KeyValueStore, newId: () => string) {
     return outcome;
   }
 
-  const load = () => inTurn(read);
+  const load = () => enqueue(read);
   storage.watch?.(load);
 
   return {
@@ -84,10 +84,10 @@ export function createStore(storage: KeyValueStore, newId: () => string) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    dispatch: (action: Action) => inTurn(() => save(action, false)),
+    dispatch: (action: Action) => enqueue(() => save(action, false)),
     /** For a restore or a fresh start that the parent confirmed: the one write over an unreadable value. */
     replaceRecords: (records: State['records']) =>
-      inTurn(() => save({ type: 'records/replace', records }, true)),
+      enqueue(() => save({ type: 'records/replace', records }, true)),
   };
 }
 

@@ -1,29 +1,40 @@
 import { memo } from 'react';
-import type { Standing } from '../../../application/rules/standing';
-import { useStack } from '../../../hooks/useStack';
-import { useWords } from '../../../hooks/useWords';
-import { dotted, sayDate, sayMarked, sayPercent, sayPoints, spoken } from '../../../i18n/phrases';
-import { Bar } from '../../../components/common/Bar';
-import { CardButton } from '../../../components/common/Card';
-import { Note } from '../../../components/common/Note';
-import { Pill } from '../../../components/common/Pill';
-import { Column, Row } from '../../../components/common/Stacks';
-import { Text } from '../../../components/common/Text';
+import { useTranslation } from 'react-i18next';
+import type { ChallengeSummary } from '#/application/rules/summary';
+import { Badge } from '#/components/common/Badge';
+import { Caption } from '#/components/common/Caption';
+import { CardButton } from '#/components/common/Card';
+import { ProgressBar } from '#/components/common/ProgressBar';
+import { Column, Row } from '#/components/common/Stacks';
+import { Text } from '#/components/common/Text';
+import { useStackNavigation } from '#/hooks/useStackNavigation';
+import {
+  joinWithDots,
+  formatDate,
+  formatMarked,
+  formatPercent,
+  formatPoints,
+  joinWithCommas,
+} from '#/i18n/format';
 
-export const ChallengeCard = memo(function ChallengeCard({ standing }: { standing: Standing }) {
-  const t = useWords();
-  const navigation = useStack();
-  const { id, title, category, status } = standing.challenge;
-  const about = dotted(
+export const ChallengeCard = memo(function ChallengeCard({
+  summary,
+}: {
+  summary: ChallengeSummary;
+}) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { id, title, category, status } = summary.challenge;
+  const about = joinWithDots(
     t(`category.${category}`),
-    status === 'finished' ? sayDate(t, standing.date) : sayMarked(t, standing),
+    status === 'finished' ? formatDate(t, summary.date) : formatMarked(t, summary),
   );
-  const points = sayPoints(t, standing);
-  const percent = sayPercent(t, standing.progress);
+  const points = formatPoints(t, summary);
+  const percent = formatPercent(t, summary.progress);
 
   return (
     <CardButton
-      label={spoken(title, t(`status.${status}`), about, points, percent)}
+      label={joinWithCommas(title, t(`status.${status}`), about, points, percent)}
       onPress={() =>
         navigation.navigate(status === 'draft' ? 'ChallengeEditor' : 'ChallengeDetail', { id })
       }
@@ -31,14 +42,14 @@ export const ChallengeCard = memo(function ChallengeCard({ standing }: { standin
       <Column gap="none">
         <Row spread>
           <Text variant="label">{title}</Text>
-          <Pill text={t(`status.${status}`)} reached={status === 'goal_reached'} />
+          <Badge text={t(`status.${status}`)} reached={status === 'goal_reached'} />
         </Row>
-        <Note>{about}</Note>
+        <Caption>{about}</Caption>
       </Column>
-      <Bar percent={standing.progress} tone={standing.reached ? 'reached' : 'brown'} />
+      <ProgressBar percent={summary.progress} tone={summary.reached ? 'reached' : 'brown'} />
       <Row spread>
-        <Note>{points}</Note>
-        <Note>{percent}</Note>
+        <Caption>{points}</Caption>
+        <Caption>{percent}</Caption>
       </Row>
     </CardButton>
   );

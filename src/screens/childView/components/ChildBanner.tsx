@@ -1,15 +1,15 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Profile } from '../../../application/selectors/family';
-import { HeroCard } from '../../../components/common/Card';
-import { IconButton } from '../../../components/common/IconButton';
-import { Column } from '../../../components/common/Stacks';
-import { Text } from '../../../components/common/Text';
-import { column } from '../../../components/layout/column';
-import { LevelBadge } from '../../../components/LevelBadge';
-import { Portrait } from '../../../components/Portrait';
-import { useWords } from '../../../hooks/useWords';
-import { space } from '../../../theme/metrics';
+import type { Profile } from '#/application/selectors/family';
+import { Avatar } from '#/components/Avatar';
+import { HeroCard } from '#/components/common/Card';
+import { IconButton } from '#/components/common/IconButton';
+import { Column } from '#/components/common/Stacks';
+import { Text } from '#/components/common/Text';
+import { column } from '#/components/layout/column';
+import { LevelBadge } from '#/components/LevelBadge';
+import { space } from '#/theme/metrics';
 
 export function ChildBanner({
   profile: { child, level, xp },
@@ -18,7 +18,7 @@ export function ChildBanner({
   profile: Profile;
   onExit: () => void;
 }) {
-  const t = useWords();
+  const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
     <HeroCard style={[styles.banner, { paddingTop: top + space.xl }]}>
@@ -31,7 +31,7 @@ export function ChildBanner({
         />
       </View>
       <Column style={[column, styles.centred]}>
-        <Portrait avatarId={child.avatarId} size={128} />
+        <Avatar avatarId={child.avatarId} size={128} />
         <Text variant="display" color="onBrown" heading={1} center>
           {child.name}
         </Text>

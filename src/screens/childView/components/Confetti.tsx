@@ -7,9 +7,9 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { useReducedMotion } from '../../../hooks/useReducedMotion';
-import { confettiColors } from '../../../theme/colors';
-import { motion } from '../../../theme/metrics';
+import { useReducedMotion } from '#/hooks/useReducedMotion';
+import { confettiColors } from '#/theme/colors';
+import { motion } from '#/theme/metrics';
 
 const PIECES = 36;
 const FALL_MS = 3200;
@@ -39,7 +39,7 @@ function Piece({ left, lead, sway, color, time, drop }: PieceProps) {
   );
 }
 
-function Shower() {
+function ConfettiPieces() {
   const { height } = useWindowDimensions();
   const [pieces] = useState(scatter);
   const time = useSharedValue(0);
@@ -66,7 +66,7 @@ export function Confetti() {
     return () => timers.forEach(clearTimeout);
   }, []);
 
-  return falling && !reducedMotion ? <Shower /> : null;
+  return falling && !reducedMotion ? <ConfettiPieces /> : null;
 }
 
 const styles = StyleSheet.create({

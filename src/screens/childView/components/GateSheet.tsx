@@ -1,15 +1,15 @@
 import { useRef, useState } from 'react';
-import { drawQuestion, GATE_TRIES } from '../../../application/rules/gate';
-import { Button } from '../../../components/common/Button';
-import { Field } from '../../../components/common/Field';
-import { Sheet } from '../../../components/common/Sheet';
-import { Text } from '../../../components/common/Text';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { sayFailure } from '../../../hooks/useDispatch';
-import { useServices } from '../../../hooks/useServices';
-import { useStored } from '../../../hooks/useStored';
-import { useWords } from '../../../hooks/useWords';
-import { sayProblem } from '../../../i18n/phrases';
+import { useTranslation } from 'react-i18next';
+import { drawQuestion, GATE_TRIES } from '#/application/rules/gate';
+import { BottomSheet } from '#/components/common/BottomSheet';
+import { Button } from '#/components/common/Button';
+import { Field } from '#/components/common/Field';
+import { Text } from '#/components/common/Text';
+import { useAnnouncement } from '#/hooks/useAnnouncement';
+import { formatFailure } from '#/hooks/useDispatch';
+import { useServices } from '#/hooks/useServices';
+import { useStore } from '#/hooks/useStore';
+import { formatFieldError } from '#/i18n/format';
 
 /** The grown-up question. A right answer closes Child View, and this sheet with it. */
 export function GateSheet({
@@ -19,9 +19,9 @@ export function GateSheet({
   secondsLocked: number;
   onClose: () => void;
 }) {
-  const t = useWords();
+  const { t } = useTranslation();
   const { store } = useServices();
-  const misses = useStored(({ settings }) => settings.childViewMisses);
+  const misses = useStore(({ settings }) => settings.childViewMisses);
   const [question, setQuestion] = useState(() => drawQuestion(Math.random));
   const [answer, setAnswer] = useState('');
   const [error, setError] = useState<string>();
@@ -37,19 +37,19 @@ export function GateSheet({
       setAnswer('');
       return setError(undefined);
     }
-    const problem = result.error.kind === 'invalid' && result.error.problems.get('answer');
-    setError(problem ? sayProblem(t, problem) : sayFailure(t, result.error));
+    const fieldError = result.error.kind === 'invalid' && result.error.fieldErrors.get('answer');
+    setError(fieldError ? formatFieldError(t, fieldError) : formatFailure(t, result.error));
   }
 
   const asked = `${question.a} × ${question.b}`;
   useAnnouncement(asked);
-  const missed = misses > 0 ? t('childView.wrong', { count: GATE_TRIES - misses }) : undefined;
+  const missed = misses > 0 ? t('gate.wrong', { count: GATE_TRIES - misses }) : undefined;
 
   return (
-    <Sheet title={t('childView.gateTitle')} onClose={onClose}>
+    <BottomSheet title={t('gate.title')} onClose={onClose}>
       {secondsLocked > 0 ? (
         <Text variant="label" color="error" role="timer">
-          {t('childView.locked', { count: secondsLocked })}
+          {t('gate.locked', { count: secondsLocked })}
         </Text>
       ) : (
         <>
@@ -57,7 +57,7 @@ export function GateSheet({
             {asked}
           </Text>
           <Field
-            label={t('childView.answer')}
+            label={t('gate.answer')}
             value={answer}
             error={error ?? missed}
             onChangeText={setAnswer}
@@ -68,7 +68,7 @@ export function GateSheet({
           />
         </>
       )}
-      <Button label={t('childView.check')} onPress={check} disabled={secondsLocked > 0} />
-    </Sheet>
+      <Button label={t('gate.check')} onPress={check} disabled={secondsLocked > 0} />
+    </BottomSheet>
   );
 }

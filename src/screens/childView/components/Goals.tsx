@@ -1,29 +1,29 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Challenge } from '../../../application/records';
-import type { Standing } from '../../../application/rules/standing';
-import { Bar } from '../../../components/common/Bar';
-import { Card } from '../../../components/common/Card';
-import { Emoji } from '../../../components/common/Glyph';
-import { Note } from '../../../components/common/Note';
-import { Pill } from '../../../components/common/Pill';
-import { Column, Row } from '../../../components/common/Stacks';
-import { Text } from '../../../components/common/Text';
-import { useWords } from '../../../hooks/useWords';
-import { sayPoints, spoken } from '../../../i18n/phrases';
-import { colors } from '../../../theme/colors';
+import type { Challenge } from '#/application/records';
+import type { ChallengeSummary } from '#/application/rules/summary';
+import { Badge } from '#/components/common/Badge';
+import { Caption } from '#/components/common/Caption';
+import { Card } from '#/components/common/Card';
+import { Emoji } from '#/components/common/Icon';
+import { ProgressBar } from '#/components/common/ProgressBar';
+import { Column, Row } from '#/components/common/Stacks';
+import { Text } from '#/components/common/Text';
+import { formatPoints, joinWithCommas } from '#/i18n/format';
+import { colors } from '#/theme/colors';
 
-const MOST_NAMED = 5;
+const MAX_NAMED = 5;
 
 interface Props {
-  running: Standing[];
+  running: ChallengeSummary[];
   celebrated: Challenge[];
 }
 
 /** The still message for newly reached goals, and a bar for each running challenge. */
 export function Goals({ running, celebrated }: Props) {
-  const t = useWords();
-  const named = celebrated.slice(0, MOST_NAMED).map((goal) => goal.title);
-  const titles = spoken(...named, celebrated.length > MOST_NAMED && '…');
+  const { t } = useTranslation();
+  const named = celebrated.slice(0, MAX_NAMED).map((goal) => goal.title);
+  const titles = joinWithCommas(...named, celebrated.length > MAX_NAMED && '…');
   return (
     <>
       {celebrated.length > 0 && (
@@ -41,19 +41,19 @@ export function Goals({ running, celebrated }: Props) {
           </Row>
         </Card>
       )}
-      {running.map((standing) => (
-        <Card key={standing.challenge.id}>
+      {running.map((summary) => (
+        <Card key={summary.challenge.id}>
           <Row spread>
-            <Text variant="label">{standing.challenge.title}</Text>
-            {standing.reached && <Pill text={t('status.goal_reached')} reached />}
+            <Text variant="label">{summary.challenge.title}</Text>
+            {summary.reached && <Badge text={t('status.goal_reached')} reached />}
           </Row>
-          <Bar
-            percent={standing.progress}
-            tone={standing.reached ? 'reached' : 'brown'}
+          <ProgressBar
+            percent={summary.progress}
+            tone={summary.reached ? 'reached' : 'brown'}
             height={16}
-            speech={{ label: standing.challenge.title, value: sayPoints(t, standing) }}
+            accessibility={{ label: summary.challenge.title, value: formatPoints(t, summary) }}
           />
-          <Note>{sayPoints(t, standing)}</Note>
+          <Caption>{formatPoints(t, summary)}</Caption>
         </Card>
       ))}
       {running.length === 0 && (

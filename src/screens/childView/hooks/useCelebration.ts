@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { selectUncelebrated } from '../../../application/selectors/childView';
-import type { Profile } from '../../../application/selectors/family';
-import { useServices } from '../../../hooks/useServices';
+import { selectUncelebrated } from '#/application/selectors/childView';
+import type { Profile } from '#/application/selectors/family';
+import { useServices } from '#/hooks/useServices';
 
 /** The goals that this visit celebrates. They are stored as celebrated at once, so it happens once. */
 export function useCelebration(profile: Profile) {

@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
-import { lockTimeLeft } from '../../../application/rules/gate';
-import { useServices } from '../../../hooks/useServices';
-import { useStored } from '../../../hooks/useStored';
+import { lockTimeLeft } from '#/application/rules/gate';
+import { useServices } from '#/hooks/useServices';
+import { useStore } from '#/hooks/useStore';
 
 const TICK_MS = 250;
 
 /** Seconds until the question unlocks. It counts elapsed time too, which no change of clock stretches. */
 export function useGateLock(): number {
   const { store } = useServices();
-  const childViewLockUntil = useStored(({ settings }) => settings.childViewLockUntil);
+  const childViewLockUntil = useStore(({ settings }) => settings.childViewLockUntil);
   const [seconds, setSeconds] = useState(0);
 
   useEffect(() => {

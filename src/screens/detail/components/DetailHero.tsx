@@ -1,54 +1,56 @@
-import { needOf } from '../../../application/rules/need';
-import type { Owned } from '../../../application/selectors/family';
-import { Button } from '../../../components/common/Button';
-import { Icon } from '../../../components/common/Glyph';
-import { Note } from '../../../components/common/Note';
-import { Row } from '../../../components/common/Stacks';
-import { Text } from '../../../components/common/Text';
-import { NeedLine } from '../../../components/NeedLine';
-import { Portrait } from '../../../components/Portrait';
-import { ScoreHero } from '../../../components/ScoreHero';
-import { useWords } from '../../../hooks/useWords';
-import { dotted, sayDate } from '../../../i18n/phrases';
+import { useTranslation } from 'react-i18next';
+import { needOf } from '#/application/rules/need';
+import type { ChallengeWithChild } from '#/application/selectors/family';
+import { Avatar } from '#/components/Avatar';
+import { Button } from '#/components/common/Button';
+import { Caption } from '#/components/common/Caption';
+import { Icon } from '#/components/common/Icon';
+import { Row } from '#/components/common/Stacks';
+import { Text } from '#/components/common/Text';
+import { GoalHint } from '#/components/GoalHint';
+import { ProgressHero } from '#/components/ProgressHero';
+import { joinWithDots, formatDate } from '#/i18n/format';
 
 interface Props {
-  owned: Owned;
+  selection: ChallengeWithChild;
   barPercent?: number;
   onChangeGoal: () => void;
 }
 
-export function DetailHero({ owned: { profile, standing }, barPercent, onChangeGoal }: Props) {
-  const t = useWords();
+export function DetailHero({ selection: { profile, summary }, barPercent, onChangeGoal }: Props) {
+  const { t } = useTranslation();
   const { child } = profile;
-  const { category, status } = standing.challenge;
+  const { category, status } = summary.challenge;
   const finished = status === 'finished';
 
   const owner = (
     <Row>
-      <Portrait avatarId={child.avatarId} size={36} />
-      <Note color="onBrown" grow>
-        {dotted(child.name, t(`category.${category}`))}
-      </Note>
+      <Avatar avatarId={child.avatarId} size={36} />
+      <Caption color="onBrown" grow>
+        {joinWithDots(child.name, t(`category.${category}`))}
+      </Caption>
     </Row>
   );
 
   return (
-    <ScoreHero standing={standing} barPercent={barPercent} top={owner}>
-      {standing.reached && (
+    <ProgressHero summary={summary} barPercent={barPercent} top={owner}>
+      {summary.reached && (
         <Row aria-live="polite">
           <Icon name="trophy" color="gold" />
           <Text variant="label" color="gold" grow>
-            {dotted(t('status.goal_reached'), t('detail.cheer', { name: child.name }))}
+            {joinWithDots(t('status.goal_reached'), t('detail.cheer', { name: child.name }))}
           </Text>
         </Row>
       )}
       {finished && (
-        <Note color="onBrown">{t('detail.finishedOn', { date: sayDate(t, standing.date) })}</Note>
+        <Caption color="onBrown">
+          {t('detail.finishedOn', { date: formatDate(t, summary.date) })}
+        </Caption>
       )}
-      {status === 'active' && <NeedLine standing={standing} />}
-      {status === 'active' && needOf(standing).kind === 'outOfReach' && (
+      {status === 'active' && <GoalHint summary={summary} />}
+      {status === 'active' && needOf(summary).kind === 'outOfReach' && (
         <Button kind="onBrown" label={t('need.changeGoal')} onPress={onChangeGoal} />
       )}
-    </ScoreHero>
+    </ProgressHero>
   );
 }

@@ -1,10 +1,10 @@
-import type { Reward } from '../../../application/records';
-import { Button } from '../../../components/common/Button';
-import { Note } from '../../../components/common/Note';
-import { SectionHeading } from '../../../components/common/SectionHeading';
-import { Column } from '../../../components/common/Stacks';
-import { RewardTiles, useRewardRows } from '../../../components/RewardTiles';
-import { useWords } from '../../../hooks/useWords';
+import { useTranslation } from 'react-i18next';
+import type { Reward } from '#/application/records';
+import { Button } from '#/components/common/Button';
+import { Caption } from '#/components/common/Caption';
+import { SectionHeading } from '#/components/common/SectionHeading';
+import { Column } from '#/components/common/Stacks';
+import { RewardTiles, useRewardRows } from '#/components/RewardTiles';
 
 interface Props {
   rewards: Reward[];
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function RewardSection({ rewards, veiled, onEdit }: Props) {
-  const t = useWords();
+  const { t } = useTranslation();
   const { rows, columns } = useRewardRows(rewards);
   if (rewards.length === 0 && !onEdit) return null;
   return (
@@ -21,7 +21,7 @@ export function RewardSection({ rewards, veiled, onEdit }: Props) {
       <SectionHeading title={t('rewards.list')}>
         {onEdit && <Button kind="link" label={t('rewards.edit')} onPress={onEdit} />}
       </SectionHeading>
-      {rewards.length === 0 && <Note>{t('rewards.none')}</Note>}
+      {rewards.length === 0 && <Caption>{t('rewards.none')}</Caption>}
       {rows.map((row, index) => (
         <RewardTiles key={index} rewards={row} columns={columns} veiled={veiled} />
       ))}

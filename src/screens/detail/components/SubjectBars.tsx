@@ -1,15 +1,15 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Standing } from '../../../application/rules/standing';
-import { Bar } from '../../../components/common/Bar';
-import { Card } from '../../../components/common/Card';
-import { Note } from '../../../components/common/Note';
-import { Column, Row } from '../../../components/common/Stacks';
-import { Text } from '../../../components/common/Text';
-import { useWords } from '../../../hooks/useWords';
-import { wordingFor } from '../../../i18n/phrases';
+import type { ChallengeSummary } from '#/application/rules/summary';
+import { Caption } from '#/components/common/Caption';
+import { Card } from '#/components/common/Card';
+import { ProgressBar } from '#/components/common/ProgressBar';
+import { Column, Row } from '#/components/common/Stacks';
+import { Text } from '#/components/common/Text';
+import { wordingFor } from '#/i18n/format';
 
-export function SubjectBars({ standing: { challenge, lines } }: { standing: Standing }) {
-  const t = useWords();
+export function SubjectBars({ summary: { challenge, lines } }: { summary: ChallengeSummary }) {
+  const { t } = useTranslation();
   return (
     <Card style={styles.card}>
       {lines.map(({ subject, entry, points }) => {
@@ -21,16 +21,16 @@ export function SubjectBars({ standing: { challenge, lines } }: { standing: Stan
             <Row spread>
               <Text variant="label">{subject.name}</Text>
               <Row gap="md" style={styles.figures}>
-                <Note>{mark}</Note>
+                <Caption>{mark}</Caption>
                 <Text variant="label" style={styles.points}>
                   {entry ? points : '–'}
                 </Text>
               </Row>
             </Row>
-            <Bar
+            <ProgressBar
               percent={points}
               height={6}
-              speech={{ label: subject.name, value: t('common.points', { count: points }) }}
+              accessibility={{ label: subject.name, value: t('common.points', { count: points }) }}
             />
           </Column>
         );

@@ -1,27 +1,27 @@
-import { unmarkedSubjects } from '../../../application/rules/standing';
-import type { Owned } from '../../../application/selectors/family';
-import { useAskToDelete } from '../../../hooks/useAskToDelete';
-import { useDispatch } from '../../../hooks/useDispatch';
-import { usePrompt } from '../../../hooks/useOverlays';
-import { useStack } from '../../../hooks/useStack';
-import { useNewChallenge } from '../../../hooks/useStarters';
-import { useWords } from '../../../hooks/useWords';
-import { spoken } from '../../../i18n/phrases';
+import { useTranslation } from 'react-i18next';
+import { unmarkedSubjects } from '#/application/rules/summary';
+import type { ChallengeWithChild } from '#/application/selectors/family';
+import { useAskToDelete } from '#/hooks/useAskToDelete';
+import { useDispatch } from '#/hooks/useDispatch';
+import { useNewChallenge } from '#/hooks/useNewChallenge';
+import { usePrompt } from '#/hooks/useOverlays';
+import { useStackNavigation } from '#/hooks/useStackNavigation';
+import { joinWithCommas } from '#/i18n/format';
 
-export function useChallengeActions(owned: Owned) {
-  const { profile, standing } = owned;
-  const t = useWords();
-  const navigation = useStack();
+export function useChallengeActions(selection: ChallengeWithChild) {
+  const { profile, summary } = selection;
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const prompt = usePrompt();
   const dispatch = useDispatch();
   const askToDelete = useAskToDelete();
   const newChallenge = useNewChallenge();
-  const { id } = standing.challenge;
+  const { id } = summary.challenge;
 
   function finish() {
-    const names = unmarkedSubjects(standing).map((subject) => subject.name);
+    const names = unmarkedSubjects(summary).map((subject) => subject.name);
     const unmarked =
-      names.length > 0 ? [t('detail.finishUnmarked', { names: spoken(...names) })] : [];
+      names.length > 0 ? [t('detail.finishUnmarked', { names: joinWithCommas(...names) })] : [];
     prompt({
       title: t('detail.finishTitle'),
       lines: [...unmarked, t('detail.finishBody')],
@@ -44,6 +44,6 @@ export function useChallengeActions(owned: Owned) {
     repeat: () => newChallenge({ repeatId: id }),
     reopen: () => dispatch({ type: 'challenge/reopen', id }),
     finish,
-    remove: () => askToDelete(owned, () => dispatch({ type: 'challenge/delete', id })),
+    remove: () => askToDelete(selection, () => dispatch({ type: 'challenge/delete', id })),
   };
 }

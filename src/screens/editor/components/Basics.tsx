@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Field } from '../../../components/common/Field';
-import { Column } from '../../../components/common/Stacks';
-import { useWords } from '../../../hooks/useWords';
-import { space } from '../../../theme/metrics';
+import { Field } from '#/components/common/Field';
+import { Column } from '#/components/common/Stacks';
+import { space } from '#/theme/metrics';
 import { CategoryChoice } from './CategoryChoice';
 import { ChildChoice } from './ChildChoice';
 import { useEditor } from './EditorDraft';
@@ -10,7 +10,7 @@ import { SubjectsHeading } from './SubjectsHeading';
 
 /** The editor above its subjects. */
 export function Basics() {
-  const t = useWords();
+  const { t } = useTranslation();
   const { form, field, update, childFixed } = useEditor();
   const { error, focusSignal } = field('title');
   return (

@@ -1,8 +1,8 @@
-import { CATEGORIES, type Category } from '../../../application/catalogue';
-import { Chip } from '../../../components/common/Chip';
-import { Column, Row } from '../../../components/common/Stacks';
-import { Text } from '../../../components/common/Text';
-import { useWords } from '../../../hooks/useWords';
+import { useTranslation } from 'react-i18next';
+import { CATEGORIES, type Category } from '#/application/catalogue';
+import { Chip } from '#/components/common/Chip';
+import { Column, Row } from '#/components/common/Stacks';
+import { Text } from '#/components/common/Text';
 
 export function CategoryChoice({
   value,
@@ -11,7 +11,7 @@ export function CategoryChoice({
   value: Category;
   onChange: (category: Category) => void;
 }) {
-  const t = useWords();
+  const { t } = useTranslation();
   return (
     <Column gap="xs">
       <Text variant="label">{t('editor.category')}</Text>

@@ -1,10 +1,10 @@
-import { ChildHeading } from '../../../components/ChildHeading';
-import { Chip } from '../../../components/common/Chip';
-import { Note } from '../../../components/common/Note';
-import { Column, Row } from '../../../components/common/Stacks';
-import { Portrait } from '../../../components/Portrait';
-import { useFamily } from '../../../hooks/useStored';
-import { useWords } from '../../../hooks/useWords';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '#/components/Avatar';
+import { ChildHeading } from '#/components/ChildHeading';
+import { Caption } from '#/components/common/Caption';
+import { Chip } from '#/components/common/Chip';
+import { Column, Row } from '#/components/common/Stacks';
+import { useFamily } from '#/hooks/useStore';
 
 interface Props {
   value: string;
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function ChildChoice({ value, fixed, onChange }: Props) {
-  const t = useWords();
+  const { t } = useTranslation();
   const children = useFamily().map(({ child }) => child);
   const chosen = children.find((child) => child.id === value);
 
@@ -21,7 +21,7 @@ export function ChildChoice({ value, fixed, onChange }: Props) {
     return (
       <Column gap="xs">
         <ChildHeading child={chosen} />
-        {children.length > 1 && <Note>{t('problem.childFixed')}</Note>}
+        {children.length > 1 && <Caption>{t('fieldError.childFixed')}</Caption>}
       </Column>
     );
   }
@@ -32,7 +32,7 @@ export function ChildChoice({ value, fixed, onChange }: Props) {
           key={child.id}
           role="radio"
           label={child.name}
-          leading={<Portrait avatarId={child.avatarId} size={28} />}
+          leading={<Avatar avatarId={child.avatarId} size={28} />}
           selected={child === chosen}
           onPress={() => onChange(child.id)}
         />

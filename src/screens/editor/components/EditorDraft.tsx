@@ -1,8 +1,8 @@
 import { createContext } from 'react';
 import type { ReactNode } from 'react';
-import type { Profile } from '../../../application/selectors/family';
-import { Gone } from '../../../components/layout/Gone';
-import { useProvided } from '../../../hooks/useProvided';
+import type { Profile } from '#/application/selectors/family';
+import { GoBackIfDeleted } from '#/components/layout/GoBackIfDeleted';
+import { useRequiredContext } from '#/hooks/useRequiredContext';
 import { useChallengeDraft, type Draft, type EditorParams } from '../hooks/useChallengeDraft';
 
 const EditorContext = createContext<(Draft & { profile: Profile }) | undefined>(undefined);
@@ -14,8 +14,8 @@ export function EditorDraft({ params, children }: { params: EditorParams; childr
   return profile ? (
     <EditorContext value={{ ...draft, profile }}>{children}</EditorContext>
   ) : (
-    <Gone />
+    <GoBackIfDeleted />
   );
 }
 
-export const useEditor = () => useProvided(EditorContext);
+export const useEditor = () => useRequiredContext(EditorContext);

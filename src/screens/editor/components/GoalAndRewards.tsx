@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { selectLastTotal } from '../../../application/selectors/suggestions';
-import { Button } from '../../../components/common/Button';
-import { Column } from '../../../components/common/Stacks';
-import { RewardFields } from '../../../components/RewardFields';
-import { useWords } from '../../../hooks/useWords';
+import { useTranslation } from 'react-i18next';
+import { selectLastTotal } from '#/application/selectors/suggestions';
+import { Button } from '#/components/common/Button';
+import { Column } from '#/components/common/Stacks';
+import { RewardFields } from '#/components/RewardFields';
 import { useEditor } from './EditorDraft';
 import { GoalField } from './GoalField';
 import { SubjectAdder } from './SubjectAdder';
@@ -11,7 +11,7 @@ import { SubjectAdder } from './SubjectAdder';
 /** The editor below its subjects. */
 export function GoalAndRewards({ focusGoal }: { focusGoal: boolean }) {
   const { form, profile, field, update, addSubject, changeRewards, remove } = useEditor();
-  const t = useWords();
+  const { t } = useTranslation();
   const [arrival] = useState(focusGoal ? {} : undefined);
   const { error, focusSignal } = field('goalPoint');
   return (

@@ -1,13 +1,13 @@
-import type { Category } from '../../../application/catalogue';
-import { explainGoal, gradeGoals } from '../../../application/rules/goal';
-import { Chip } from '../../../components/common/Chip';
-import { ErrorLine, Field } from '../../../components/common/Field';
-import { Note } from '../../../components/common/Note';
-import { Column, Row } from '../../../components/common/Stacks';
-import { Text } from '../../../components/common/Text';
-import type { FieldState } from '../../../hooks/useForm';
-import { useWords } from '../../../hooks/useWords';
-import { sayPercent, wordingFor } from '../../../i18n/phrases';
+import { useTranslation } from 'react-i18next';
+import type { Category } from '#/application/catalogue';
+import { explainGoal, gradeGoals } from '#/application/rules/goal';
+import { Caption } from '#/components/common/Caption';
+import { Chip } from '#/components/common/Chip';
+import { ErrorText, Field } from '#/components/common/Field';
+import { Column, Row } from '#/components/common/Stacks';
+import { Text } from '#/components/common/Text';
+import type { FieldState } from '#/hooks/useForm';
+import { formatPercent, listWordingFor, wordingFor } from '#/i18n/format';
 
 interface Props extends FieldState {
   value: string;
@@ -26,14 +26,14 @@ export function GoalField({
   lastTotal,
   onChange,
 }: Props) {
-  const t = useWords();
-  const words = wordingFor(category);
+  const { t } = useTranslation();
+  const words = listWordingFor(category);
   const meaning = explainGoal(value, subjectCount);
 
   const presets = gradeGoals(subjectCount).map(({ percent, goal }) => ({
     goal,
     label: t('editor.gradeChip', { percent }),
-    text: sayPercent(t, percent),
+    text: formatPercent(t, percent),
   }));
   const lastTime = (goal: number) => t('editor.lastTime', { total: goal });
   const chips = lastTotal
@@ -56,7 +56,9 @@ export function GoalField({
           {t(`${words}.goal`, meaning)}
         </Text>
       )}
-      {meaning?.reachable === false && <ErrorLine>{t(`${words}.unreachable`, meaning)}</ErrorLine>}
+      {meaning?.reachable === false && (
+        <ErrorText>{t(`${wordingFor(category)}.unreachable`, meaning)}</ErrorText>
+      )}
       {chips.length > 0 && (
         <Row wrap>
           {chips.map(({ goal, label, text }) => (
@@ -70,7 +72,7 @@ export function GoalField({
           ))}
         </Row>
       )}
-      <Note>{t(`${words}.worth`)}</Note>
+      <Caption>{t(`${words}.worth`)}</Caption>
     </Column>
   );
 }

@@ -1,15 +1,15 @@
 import { memo } from 'react';
-import type { Category } from '../../../application/catalogue';
-import type { SubjectRow } from '../../../application/forms/challengeForm';
-import type { Profile } from '../../../application/selectors/family';
-import { selectSubjectNames, withoutTaken } from '../../../application/selectors/suggestions';
-import { Chip } from '../../../components/common/Chip';
-import { ErrorLine } from '../../../components/common/Field';
-import { Column, Row } from '../../../components/common/Stacks';
-import { useLanguage } from '../../../hooks/useLanguage';
-import { useWithinLimit } from '../../../hooks/usePremiumOffer';
-import { useWords } from '../../../hooks/useWords';
-import { wordingFor } from '../../../i18n/phrases';
+import { useTranslation } from 'react-i18next';
+import type { Category } from '#/application/catalogue';
+import type { SubjectRow } from '#/application/forms/challengeForm';
+import type { Profile } from '#/application/selectors/family';
+import { selectSubjectNames, withoutTaken } from '#/application/selectors/suggestions';
+import { Chip } from '#/components/common/Chip';
+import { ErrorText } from '#/components/common/Field';
+import { Column, Row } from '#/components/common/Stacks';
+import { useLanguage } from '#/hooks/useLanguage';
+import { useWithinLimit } from '#/hooks/usePremiumOffer';
+import { listWordingFor } from '#/i18n/format';
 
 interface Props {
   profile: Profile;
@@ -20,7 +20,7 @@ interface Props {
 }
 
 const NameChip = memo(function NameChip({ name, onAdd }: { name: string; onAdd: Props['onAdd'] }) {
-  const t = useWords();
+  const { t } = useTranslation();
   return (
     <Chip label={t('editor.addNamed', { name })} text={`+ ${name}`} onPress={() => onAdd(name)} />
   );
@@ -28,12 +28,12 @@ const NameChip = memo(function NameChip({ name, onAdd }: { name: string; onAdd: 
 
 /** The quick-add chips, and one for a subject of any name. */
 export function SubjectAdder({ profile, category, rows, error, onAdd }: Props) {
-  const t = useWords();
+  const { t } = useTranslation();
   const language = useLanguage();
   const withinLimit = useWithinLimit('subjects', rows.length);
   const names = selectSubjectNames(profile, category, language);
   const add = (name: string) => withinLimit(() => onAdd(name));
-  const addAny = t(`${wordingFor(category)}.add`);
+  const addAny = t(`${listWordingFor(category)}.add`);
 
   return (
     <Column>
@@ -43,7 +43,7 @@ export function SubjectAdder({ profile, category, rows, error, onAdd }: Props) {
         ))}
         <Chip label={addAny} text={`+ ${addAny}`} onPress={() => add('')} />
       </Row>
-      <ErrorLine>{error}</ErrorLine>
+      <ErrorText>{error}</ErrorText>
     </Column>
   );
 }

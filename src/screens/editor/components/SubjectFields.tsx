@@ -1,17 +1,17 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
-import type { Category } from '../../../application/catalogue';
-import type { SubjectRow } from '../../../application/forms/challengeForm';
-import type { SubjectLine } from '../../../application/rules/standing';
-import { ErrorLine, Input } from '../../../components/common/Field';
-import { IconButton } from '../../../components/common/IconButton';
-import { Column, Row } from '../../../components/common/Stacks';
-import { usePrompt } from '../../../hooks/useOverlays';
-import { useRoom } from '../../../hooks/useRoom';
-import { useWords } from '../../../hooks/useWords';
-import { wordingFor } from '../../../i18n/phrases';
-import { space } from '../../../theme/metrics';
+import type { Category } from '#/application/catalogue';
+import type { SubjectRow } from '#/application/forms/challengeForm';
+import type { SubjectLine } from '#/application/rules/summary';
+import { ErrorText, Input } from '#/components/common/Field';
+import { IconButton } from '#/components/common/IconButton';
+import { Column, Row } from '#/components/common/Stacks';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { usePrompt } from '#/hooks/useOverlays';
+import { listWordingFor } from '#/i18n/format';
+import { space } from '#/theme/metrics';
 
 interface Props {
   row: SubjectRow;
@@ -32,11 +32,11 @@ const HOLD_TO_DRAG_MS = 150;
 
 export const SubjectFields = memo(function SubjectFields(props: Props) {
   const { row, index, count, line, onChange } = props;
-  const t = useWords();
+  const { t } = useTranslation();
   const prompt = usePrompt();
   const drag = useReorderableDrag();
-  const { cramped, zoom } = useRoom();
-  const words = wordingFor(props.category);
+  const { cramped, zoom } = useBreakpoints();
+  const words = listWordingFor(props.category);
   const number = index + 1;
   const name = row.name.trim() || t(`${words}.unnamed`, { number });
 
@@ -114,8 +114,8 @@ export const SubjectFields = memo(function SubjectFields(props: Props) {
           onPress={askToRemove}
         />
       </Row>
-      <ErrorLine>{props.nameError}</ErrorLine>
-      <ErrorLine>{props.maxError}</ErrorLine>
+      <ErrorText>{props.nameError}</ErrorText>
+      <ErrorText>{props.maxError}</ErrorText>
     </Column>
   );
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { fieldErrorsOf } from '#/application/fieldErrors';
 import {
   blankForm,
   formOf,
@@ -6,38 +7,33 @@ import {
   newSubjectRow,
   readChallengeForm,
   relocksOnSave,
-  repeatFormOf,
   type ChallengeForm,
   type SubjectRow,
-} from '../../../application/forms/challengeForm';
-import type { RewardRow } from '../../../application/forms/rewardsForm';
-import { problemsOf } from '../../../application/problems';
-import {
-  selectChallenge,
-  selectFamily,
-  selectProfile,
-} from '../../../application/selectors/family';
-import { useAskToDelete } from '../../../hooks/useAskToDelete';
-import { useForm } from '../../../hooks/useForm';
-import { useServices } from '../../../hooks/useServices';
-import { useStack, type ScreenProps } from '../../../hooks/useStack';
-import { useRecords } from '../../../hooks/useStored';
+} from '#/application/forms/challengeForm';
+import { repeatFormOf } from '#/application/forms/repeatForm';
+import type { RewardRow } from '#/application/forms/rewardsForm';
+import { selectChallenge, selectFamily, selectProfile } from '#/application/selectors/family';
+import { useAskToDelete } from '#/hooks/useAskToDelete';
+import { useForm } from '#/hooks/useForm';
+import { useServices } from '#/hooks/useServices';
+import { useStackNavigation, type ScreenProps } from '#/hooks/useStackNavigation';
+import { useRecords } from '#/hooks/useStore';
 
 export type EditorParams = ScreenProps<'ChallengeEditor'>['route']['params'];
 
 /** The editor's form, and everything that changes or saves it. */
 export function useChallengeDraft({ id, repeatId }: EditorParams) {
-  const navigation = useStack();
+  const navigation = useStackNavigation();
   const { newId } = useServices();
   const records = useRecords();
   const askToDelete = useAskToDelete();
-  const owned = selectChallenge(records, id);
-  const stored = owned?.standing;
-  const restoredDraft = stored?.challenge.status === 'draft' ? owned : undefined;
+  const selection = selectChallenge(records, id);
+  const stored = selection?.summary;
+  const restoredDraft = stored?.challenge.status === 'draft' ? selection : undefined;
   const [openedAt] = useState(() => new Date());
 
   const [start] = useState(() => {
-    const repeated = selectChallenge(records, repeatId)?.standing;
+    const repeated = selectChallenge(records, repeatId);
     if (repeated) return repeatFormOf(repeated, newId);
     return stored ? formOf(stored) : blankForm(newId(), selectFamily(records)[0]?.child.id ?? '');
   });
@@ -46,7 +42,7 @@ export function useChallengeDraft({ id, repeatId }: EditorParams) {
 
   const { field, submit, error } = useForm({
     changed: JSON.stringify(form) !== JSON.stringify(start),
-    problems: problemsOf(readChallengeForm(form, stored, openedAt)),
+    fieldErrors: fieldErrorsOf(readChallengeForm(form, stored, openedAt)),
   });
 
   function changeSubjects(change: (rows: SubjectRow[]) => SubjectRow[]) {

@@ -1,21 +1,21 @@
+import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
-import type { Profile } from '../../../application/selectors/family';
-import { Card } from '../../../components/common/Card';
-import { IconButton } from '../../../components/common/IconButton';
-import { Note } from '../../../components/common/Note';
-import { Row } from '../../../components/common/Stacks';
-import { Tap } from '../../../components/common/Tap';
-import { Text } from '../../../components/common/Text';
-import { LevelBadge } from '../../../components/LevelBadge';
-import { Portrait } from '../../../components/Portrait';
-import { useDispatch } from '../../../hooks/useDispatch';
-import { useStack } from '../../../hooks/useStack';
-import { useWords } from '../../../hooks/useWords';
-import { space } from '../../../theme/metrics';
+import type { Profile } from '#/application/selectors/family';
+import { Avatar } from '#/components/Avatar';
+import { Caption } from '#/components/common/Caption';
+import { Card } from '#/components/common/Card';
+import { IconButton } from '#/components/common/IconButton';
+import { PressableBase } from '#/components/common/PressableBase';
+import { Row } from '#/components/common/Stacks';
+import { Text } from '#/components/common/Text';
+import { LevelBadge } from '#/components/LevelBadge';
+import { useDispatch } from '#/hooks/useDispatch';
+import { useStackNavigation } from '#/hooks/useStackNavigation';
+import { space } from '#/theme/metrics';
 
 export function ChildCard({ profile: { child, level, running } }: { profile: Profile }) {
-  const t = useWords();
-  const navigation = useStack();
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const dispatch = useDispatch();
   const { id, name } = child;
   const edit = () => navigation.navigate('ChildForm', { id });
@@ -24,19 +24,19 @@ export function ChildCard({ profile: { child, level, running } }: { profile: Pro
     // The long press is a shortcut to the Edit button, so the card itself is no control.
     <Pressable accessible={false} tabIndex={-1} onLongPress={edit} style={styles.fill}>
       <Card style={[styles.fill, styles.card]}>
-        <Tap
+        <PressableBase
           label={t('family.openView', { name })}
           onPress={() => dispatch({ type: 'childView/open', id })}
           onLongPress={edit}
-          style={styles.portrait}
+          style={styles.avatar}
         >
-          <Portrait avatarId={child.avatarId} size={92} />
+          <Avatar avatarId={child.avatarId} size={92} />
           <Text variant="label" center>
             {name}
           </Text>
-        </Tap>
+        </PressableBase>
         <LevelBadge level={level} />
-        <Note center>{t('family.active', { count: running.length })}</Note>
+        <Caption center>{t('family.active', { count: running.length })}</Caption>
         <Row style={styles.actions}>
           <IconButton
             icon="stats-chart-outline"
@@ -53,6 +53,6 @@ export function ChildCard({ profile: { child, level, running } }: { profile: Pro
 const styles = StyleSheet.create({
   fill: { flexGrow: 1, cursor: 'auto' },
   card: { paddingHorizontal: 12 },
-  portrait: { alignItems: 'center', gap: space.sm },
+  avatar: { alignItems: 'center', gap: space.sm },
   actions: { justifyContent: 'center', marginTop: 'auto' },
 });

@@ -1,20 +1,20 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Profile } from '../../../application/selectors/family';
-import { Note } from '../../../components/common/Note';
-import { SectionHeading } from '../../../components/common/SectionHeading';
-import { useRoom } from '../../../hooks/useRoom';
-import { useUsage } from '../../../hooks/useUsage';
-import { useWords } from '../../../hooks/useWords';
-import { dotted } from '../../../i18n/phrases';
+import type { Profile } from '#/application/selectors/family';
+import { Caption } from '#/components/common/Caption';
+import { SectionHeading } from '#/components/common/SectionHeading';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useUsage } from '#/hooks/useUsage';
+import { joinWithDots } from '#/i18n/format';
 import { ChildCard } from './ChildCard';
 
 export function ChildGrid({ family }: { family: Profile[] }) {
-  const t = useWords();
-  const { cramped } = useRoom();
+  const { t } = useTranslation();
+  const { cramped } = useBreakpoints();
   const usage = useUsage('children', family.length);
   return (
     <>
-      <SectionHeading title={dotted(t('family.children'), usage)} />
+      <SectionHeading title={joinWithDots(t('family.children'), usage)} />
       <View style={styles.grid}>
         {family.map((profile) => (
           <View
@@ -25,7 +25,7 @@ export function ChildGrid({ family }: { family: Profile[] }) {
           </View>
         ))}
       </View>
-      <Note center>{t('family.avatarHint')}</Note>
+      <Caption center>{t('family.avatarHint')}</Caption>
     </>
   );
 }

@@ -1,21 +1,21 @@
-import type { Flaw } from '../../../application/formats/flaws';
-import { Button } from '../../../components/common/Button';
-import { Card } from '../../../components/common/Card';
-import { Note } from '../../../components/common/Note';
-import { Text } from '../../../components/common/Text';
-import { useNotify } from '../../../hooks/useOverlays';
-import { useServices } from '../../../hooks/useServices';
-import { useWords } from '../../../hooks/useWords';
-import { sayFlaw } from '../../../i18n/phrases';
+import { useTranslation } from 'react-i18next';
+import type { LoadError } from '#/application/formats/loadError';
+import { Button } from '#/components/common/Button';
+import { Caption } from '#/components/common/Caption';
+import { Card } from '#/components/common/Card';
+import { Text } from '#/components/common/Text';
+import { useShowToast } from '#/hooks/useOverlays';
+import { useServices } from '#/hooks/useServices';
+import { formatLoadError } from '#/i18n/formatLoadError';
 
-export function UnreadableNotice({ flaw }: { flaw: Flaw }) {
-  const t = useWords();
+export function UnreadableNotice({ loadError }: { loadError: LoadError }) {
+  const { t } = useTranslation();
   const { store } = useServices();
-  const notify = useNotify();
+  const showToast = useShowToast();
 
   async function tryAgain() {
     await store.load();
-    if (store.getSnapshot().flaw) notify(t('unreadable.stillUnreadable'), 'error');
+    if (store.getSnapshot().loadError) showToast(t('unreadable.stillUnreadable'), 'error');
   }
 
   return (
@@ -24,7 +24,7 @@ export function UnreadableNotice({ flaw }: { flaw: Flaw }) {
         {t('unreadable.title')}
       </Text>
       <Text>{t('unreadable.untouched')}</Text>
-      <Note>{sayFlaw(t, flaw)}</Note>
+      <Caption>{formatLoadError(t, loadError)}</Caption>
       <Button label={t('common.tryAgain')} onPress={tryAgain} />
     </Card>
   );

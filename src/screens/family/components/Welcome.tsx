@@ -1,13 +1,13 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/common/Button';
-import { HeroCard } from '../../../components/common/Card';
-import { Icon } from '../../../components/common/Glyph';
-import { Note } from '../../../components/common/Note';
-import { Column, Row } from '../../../components/common/Stacks';
-import { Text } from '../../../components/common/Text';
-import { useBackup } from '../../../hooks/useBackup';
-import { useStored } from '../../../hooks/useStored';
-import { useWords } from '../../../hooks/useWords';
+import { Button } from '#/components/common/Button';
+import { Caption } from '#/components/common/Caption';
+import { HeroCard } from '#/components/common/Card';
+import { Icon } from '#/components/common/Icon';
+import { Column, Row } from '#/components/common/Stacks';
+import { Text } from '#/components/common/Text';
+import { useBackup } from '#/hooks/useBackup';
+import { useStore } from '#/hooks/useStore';
 import { UnreadableNotice } from './UnreadableNotice';
 
 const STEPS = [
@@ -18,14 +18,14 @@ const STEPS = [
 
 /** The first run: the idea in three steps, or a notice where stored records cannot be read. */
 export function Welcome({ onAddChild }: { onAddChild: () => void }) {
-  const t = useWords();
-  const flaw = useStored((snapshot) => snapshot.flaw);
+  const { t } = useTranslation();
+  const loadError = useStore((snapshot) => snapshot.loadError);
   const backup = useBackup();
 
   return (
     <>
-      {flaw ? (
-        <UnreadableNotice flaw={flaw} />
+      {loadError ? (
+        <UnreadableNotice loadError={loadError} />
       ) : (
         <HeroCard style={styles.hero}>
           <Text variant="title" color="onBrown" heading={2}>
@@ -43,13 +43,13 @@ export function Welcome({ onAddChild }: { onAddChild: () => void }) {
       )}
       <Column>
         <Button
-          kind={flaw ? 'outline' : 'primary'}
+          kind={loadError ? 'outline' : 'primary'}
           label={t('family.addChild')}
           onPress={onAddChild}
         />
         <Button kind="outline" label={t('backup.restore')} onPress={backup.restore} />
       </Column>
-      <Note center>{t('family.welcomeBody')}</Note>
+      <Caption center>{t('family.welcomeBody')}</Caption>
     </>
   );
 }

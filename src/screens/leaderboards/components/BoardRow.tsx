@@ -1,30 +1,30 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Standing } from '../../../application/rules/standing';
-import { Emoji } from '../../../components/common/Glyph';
-import { Note } from '../../../components/common/Note';
-import { Column, Row } from '../../../components/common/Stacks';
-import { Tap } from '../../../components/common/Tap';
-import { Text } from '../../../components/common/Text';
-import { Portrait } from '../../../components/Portrait';
-import { useRoom } from '../../../hooks/useRoom';
-import { useStack } from '../../../hooks/useStack';
-import { useWords } from '../../../hooks/useWords';
-import { spoken } from '../../../i18n/phrases';
+import type { ChallengeSummary } from '#/application/rules/summary';
+import { Avatar } from '#/components/Avatar';
+import { Caption } from '#/components/common/Caption';
+import { Emoji } from '#/components/common/Icon';
+import { PressableBase } from '#/components/common/PressableBase';
+import { Column, Row } from '#/components/common/Stacks';
+import { Text } from '#/components/common/Text';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useStackNavigation } from '#/hooks/useStackNavigation';
+import { joinWithCommas } from '#/i18n/format';
 
 interface Props {
   title: string;
   source: string;
   /** The number, and the challenge that the row opens. A row without one only explains itself. */
-  result?: { figure: string; standing: Standing };
+  result?: { figure: string; summary: ChallengeSummary };
   /** The child and their place, on a board that ranks. */
   avatarId?: string;
   place?: { rank: number; crowned: boolean };
 }
 
 export function BoardRow({ title, source, result, avatarId, place }: Props) {
-  const t = useWords();
-  const navigation = useStack();
-  const { narrow, cramped } = useRoom();
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { narrow, cramped } = useBreakpoints();
 
   const content = (
     <Column gap="none">
@@ -38,10 +38,10 @@ export function BoardRow({ title, source, result, avatarId, place }: Props) {
             )}
           </View>
         )}
-        {avatarId && !cramped && <Portrait avatarId={avatarId} size={40} />}
+        {avatarId && !cramped && <Avatar avatarId={avatarId} size={40} />}
         <Column gap="none" grow>
           <Text variant="label">{title}</Text>
-          {!narrow && <Note>{source}</Note>}
+          {!narrow && <Caption>{source}</Caption>}
         </Column>
         {result && (
           <Text variant="title" style={styles.figure}>
@@ -49,19 +49,23 @@ export function BoardRow({ title, source, result, avatarId, place }: Props) {
           </Text>
         )}
       </Row>
-      {narrow && <Note>{source}</Note>}
+      {narrow && <Caption>{source}</Caption>}
     </Column>
   );
   if (!result) return content;
   const inReadingOrder = narrow ? [result.figure, source] : [source, result.figure];
 
   return (
-    <Tap
-      label={spoken(place && t('boards.rank', { rank: place.rank }), title, ...inReadingOrder)}
-      onPress={() => navigation.navigate('ChallengeDetail', { id: result.standing.challenge.id })}
+    <PressableBase
+      label={joinWithCommas(
+        place && t('boards.rank', { rank: place.rank }),
+        title,
+        ...inReadingOrder,
+      )}
+      onPress={() => navigation.navigate('ChallengeDetail', { id: result.summary.challenge.id })}
     >
       {content}
-    </Tap>
+    </PressableBase>
   );
 }
 

@@ -1,16 +1,16 @@
-import { selectPersonalBests, type BoardFilter } from '../../../application/selectors/boards';
-import type { Profile } from '../../../application/selectors/family';
-import { ChildHeading } from '../../../components/ChildHeading';
-import { Card } from '../../../components/common/Card';
-import { Note } from '../../../components/common/Note';
-import { Column } from '../../../components/common/Stacks';
-import { useWords } from '../../../hooks/useWords';
-import { sayPercent } from '../../../i18n/phrases';
-import { sayChange, sayImprovementSource, sayScoreSource } from '../sources';
+import { useTranslation } from 'react-i18next';
+import { selectPersonalBests, type BoardFilter } from '#/application/selectors/boards';
+import type { Profile } from '#/application/selectors/family';
+import { ChildHeading } from '#/components/ChildHeading';
+import { Caption } from '#/components/common/Caption';
+import { Card } from '#/components/common/Card';
+import { Column } from '#/components/common/Stacks';
+import { formatChange, formatPercent } from '#/i18n/format';
+import { formatImprovementSource, formatAverageSource } from '../sources';
 import { BoardRow } from './BoardRow';
 
 export function PersonalBoard({ family, filter }: { family: Profile[]; filter: BoardFilter }) {
-  const t = useWords();
+  const { t } = useTranslation();
   return (
     <Column gap="md">
       {selectPersonalBests(family, filter).map(({ child, best, improvement }) => (
@@ -18,24 +18,24 @@ export function PersonalBoard({ family, filter }: { family: Profile[]; filter: B
           <ChildHeading child={child} />
           <BoardRow
             title={t('boards.personal')}
-            source={best ? sayScoreSource(t, best.standing) : t('boards.noMarks')}
-            result={best && { figure: sayPercent(t, best.value), standing: best.standing }}
+            source={best ? formatAverageSource(t, best.summary) : t('boards.noMarks')}
+            result={best && { figure: formatPercent(t, best.value), summary: best.summary }}
           />
           <BoardRow
             title={t('boards.mostImproved')}
             source={
-              improvement ? sayImprovementSource(t, improvement) : t('boards.notEnoughHistory')
+              improvement ? formatImprovementSource(t, improvement) : t('boards.notEnoughHistory')
             }
             result={
               improvement && {
-                figure: sayChange(t, improvement.value),
-                standing: improvement.standing,
+                figure: formatChange(t, improvement.value),
+                summary: improvement.summary,
               }
             }
           />
         </Card>
       ))}
-      <Note>{t('boards.scoreNote')}</Note>
+      <Caption>{t('boards.averageNote')}</Caption>
     </Column>
   );
 }

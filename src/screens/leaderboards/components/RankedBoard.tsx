@@ -1,32 +1,32 @@
 import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Child } from '../../../application/records';
-import type { Ranked } from '../../../application/rules/ranking';
-import type { Placing } from '../../../application/selectors/boards';
-import { Card } from '../../../components/common/Card';
-import { SectionHeading } from '../../../components/common/SectionHeading';
-import { Column } from '../../../components/common/Stacks';
-import { useWords } from '../../../hooks/useWords';
-import { sayPercent } from '../../../i18n/phrases';
+import type { Child } from '#/application/records';
+import type { Ranked } from '#/application/rules/ranking';
+import type { LeaderboardEntry } from '#/application/selectors/boards';
+import { Card } from '#/components/common/Card';
+import { SectionHeading } from '#/components/common/SectionHeading';
+import { Column } from '#/components/common/Stacks';
+import { formatPercent } from '#/i18n/format';
 import { BoardRow } from './BoardRow';
 
-interface Props<Entry extends Placing> {
+interface Props<Entry extends LeaderboardEntry> {
   title: string;
   rows: Ranked<Entry>[];
   sourceOf: (t: TFunction, row: Entry) => string;
   figureOf?: (t: TFunction, value: number) => string;
   /** Children who have no place, and why. */
-  unplaced?: { children: Child[]; reason: string };
+  unranked?: { children: Child[]; reason: string };
 }
 
-export function RankedBoard<Entry extends Placing>({
+export function RankedBoard<Entry extends LeaderboardEntry>({
   title,
   rows,
   sourceOf,
-  figureOf = sayPercent,
-  unplaced,
+  figureOf = formatPercent,
+  unranked,
 }: Props<Entry>) {
-  const t = useWords();
+  const { t } = useTranslation();
   return (
     <Column>
       <SectionHeading title={title} />
@@ -38,15 +38,15 @@ export function RankedBoard<Entry extends Placing>({
             avatarId={row.child.avatarId}
             place={row}
             source={sourceOf(t, row)}
-            result={{ figure: figureOf(t, row.value), standing: row.standing }}
+            result={{ figure: figureOf(t, row.value), summary: row.summary }}
           />
         ))}
-        {unplaced?.children.map((child) => (
+        {unranked?.children.map((child) => (
           <BoardRow
             key={child.id}
             title={child.name}
             avatarId={child.avatarId}
-            source={unplaced.reason}
+            source={unranked.reason}
           />
         ))}
       </Card>

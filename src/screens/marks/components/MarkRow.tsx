@@ -1,17 +1,17 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { countsUp, type Category } from '../../../application/catalogue';
-import type { Subject } from '../../../application/records';
-import { stepTally } from '../../../application/rules/numbers';
-import { ErrorLine, Input, type Focusable } from '../../../components/common/Field';
-import { IconButton } from '../../../components/common/IconButton';
-import { Note } from '../../../components/common/Note';
-import { Column, Row } from '../../../components/common/Stacks';
-import { Text } from '../../../components/common/Text';
-import type { FieldState } from '../../../hooks/useForm';
-import { useRoom } from '../../../hooks/useRoom';
-import { useWords } from '../../../hooks/useWords';
-import { wordingFor } from '../../../i18n/phrases';
+import { isHabit, type Category } from '#/application/catalogue';
+import type { Subject } from '#/application/records';
+import { stepCount } from '#/application/rules/numbers';
+import { Caption } from '#/components/common/Caption';
+import { ErrorText, Input, type Focusable } from '#/components/common/Field';
+import { IconButton } from '#/components/common/IconButton';
+import { Column, Row } from '#/components/common/Stacks';
+import { Text } from '#/components/common/Text';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
+import type { FieldState } from '#/hooks/useForm';
+import { wordingFor } from '#/i18n/format';
 
 interface Props extends FieldState {
   subject: Subject;
@@ -31,26 +31,26 @@ interface Props extends FieldState {
 export const MarkRow = memo(function MarkRow(props: Props) {
   const { subject, category, text, points, index, last, stacked, error, register, onEdit, onNext } =
     props;
-  const t = useWords();
-  const { zoom, wordZoom } = useRoom();
+  const { t } = useTranslation();
+  const { zoom, wordZoom } = useBreakpoints();
   const { id, name, maxMark } = subject;
   const words = wordingFor(category);
-  const tallied = countsUp(category);
-  const step = (by: 1 | -1) => onEdit(id, stepTally(text, by, maxMark));
+  const habit = isHabit(category);
+  const step = (by: 1 | -1) => onEdit(id, stepCount(text, by, maxMark));
 
   const naming = (
-    <Column gap="none" grow={!stacked && !tallied}>
+    <Column gap="none" grow={!stacked && !habit}>
       <Text variant="label">{name}</Text>
-      <Note>{t(`${words}.outOf`, { max: maxMark })}</Note>
+      <Caption>{t(`${words}.outOf`, { max: maxMark })}</Caption>
     </Column>
   );
 
   return (
     <Column gap="xs">
-      {(stacked || tallied) && naming}
+      {(stacked || habit) && naming}
       <Row wrap={stacked}>
-        {!stacked && !tallied && naming}
-        {tallied && (
+        {!stacked && !habit && naming}
+        {habit && (
           <IconButton icon="remove" label={t('marks.oneLess', { name })} onPress={() => step(-1)} />
         )}
         <Input
@@ -69,19 +69,19 @@ export const MarkRow = memo(function MarkRow(props: Props) {
           autoFocus={props.autoFocus}
           style={[styles.input, { width: 26 + 48 * zoom }]}
         />
-        {tallied && (
+        {habit && (
           <IconButton icon="add" label={t('marks.oneMore', { name })} onPress={() => step(1)} />
         )}
         <Text
           variant="tag"
           color="brown"
-          grow={tallied && !stacked}
-          style={[styles.points, !tallied && !stacked && { width: 70 * wordZoom }]}
+          grow={habit && !stacked}
+          style={[styles.points, !habit && !stacked && { width: 70 * wordZoom }]}
         >
           {points === undefined || error ? '–' : t('common.points', { count: points })}
         </Text>
       </Row>
-      <ErrorLine>{error}</ErrorLine>
+      <ErrorText>{error}</ErrorText>
     </Column>
   );
 });

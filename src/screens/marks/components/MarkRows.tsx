@@ -1,30 +1,30 @@
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { countsUp } from '../../../application/catalogue';
-import { markText } from '../../../application/forms/marksForm';
-import { rowField } from '../../../application/problems';
-import { Card } from '../../../components/common/Card';
-import type { Focusable } from '../../../components/common/Field';
-import { SectionHeading } from '../../../components/common/SectionHeading';
-import { longestWord } from '../../../components/longestWord';
-import { useRoom } from '../../../hooks/useRoom';
-import { useWords } from '../../../hooks/useWords';
+import { isHabit } from '#/application/catalogue';
+import { rowField } from '#/application/fieldErrors';
+import { markText } from '#/application/forms/marksForm';
+import { Card } from '#/components/common/Card';
+import type { Focusable } from '#/components/common/Field';
+import { SectionHeading } from '#/components/common/SectionHeading';
+import { longestWord } from '#/components/longestWord';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { MarkRow } from './MarkRow';
 import { useMarksDraft } from './MarksDraft';
 
 const LONGEST_WORD_BESIDE = { narrow: 8, wide: 14 };
 
 export function MarkRows() {
-  const { standing, after, edits, field, edit } = useMarksDraft();
-  const { challenge, lines } = standing;
-  const t = useWords();
+  const { summary, after, edits, field, edit } = useMarksDraft();
+  const { challenge, lines } = summary;
+  const { t } = useTranslation();
   const inputs = useRef<(Focusable | null)[]>([]);
-  const { narrow, tight } = useRoom();
-  const names = standing.subjects.map((subject) => subject.name);
+  const { narrow, tight } = useBreakpoints();
+  const names = summary.subjects.map((subject) => subject.name);
   const stacked = tight || longestWord(names) > LONGEST_WORD_BESIDE[narrow ? 'narrow' : 'wide'];
-  const tallied = countsUp(challenge.category);
+  const habit = isHabit(challenge.category);
   // A tally is mostly stepped, so the keyboard stays away until it is asked for.
-  const firstEmpty = tallied ? -1 : lines.findIndex((line) => !line.entry);
+  const firstEmpty = habit ? -1 : lines.findIndex((line) => !line.entry);
 
   const register = (index: number, input: Focusable | null) => {
     inputs.current[index] = input;
@@ -37,7 +37,7 @@ export function MarkRows() {
 
   return (
     <Card style={styles.card}>
-      {tallied && <SectionHeading title={t('marks.doneSoFar')} />}
+      {habit && <SectionHeading title={t('marks.doneSoFar')} />}
       {lines.map((line, index) => {
         const previewed = after.lines[index];
         return (

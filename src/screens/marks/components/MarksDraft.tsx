@@ -1,39 +1,39 @@
 import { createContext } from 'react';
 import { useState, type ReactNode } from 'react';
-import { previewMarks, type MarkEdits } from '../../../application/forms/marksForm';
-import type { Owned } from '../../../application/selectors/family';
-import { useForm } from '../../../hooks/useForm';
-import { useNotify } from '../../../hooks/useOverlays';
-import { useProvided } from '../../../hooks/useProvided';
-import { useStack } from '../../../hooks/useStack';
-import { useWords } from '../../../hooks/useWords';
+import { useTranslation } from 'react-i18next';
+import { previewMarks, type MarkEdits } from '#/application/forms/marksForm';
+import type { ChallengeWithChild } from '#/application/selectors/family';
+import { useForm } from '#/hooks/useForm';
+import { useShowToast } from '#/hooks/useOverlays';
+import { useRequiredContext } from '#/hooks/useRequiredContext';
+import { useStackNavigation } from '#/hooks/useStackNavigation';
 
-function useDraft({ profile, standing }: Owned) {
-  const t = useWords();
-  const navigation = useStack();
-  const notify = useNotify();
+function useDraft({ profile, summary }: ChallengeWithChild) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const showToast = useShowToast();
   const [edits, setEdits] = useState<MarkEdits>(() => new Map());
-  const { after, problems, changed, effects } = previewMarks(standing, edits, profile.xp);
+  const { after, fieldErrors, changed, effects } = previewMarks(summary, edits, profile.xp);
   const { field, error, submit } = useForm({
-    changed: changed || problems.size > 0,
-    problems,
+    changed: changed || fieldErrors.size > 0,
+    fieldErrors,
     eager: true,
   });
-  const { id } = standing.challenge;
+  const { id } = summary.challenge;
 
   function showSaved() {
     if (effects.reachesGoal)
       return navigation.popTo('ChallengeDetail', {
         id,
-        moment: { savedAt: Date.now(), from: standing.progress },
+        moment: { savedAt: Date.now(), from: summary.progress },
       });
     navigation.goBack();
-    if (changed) notify(t('marks.saved'));
+    if (changed) showToast(t('marks.saved'));
   }
 
   return {
     child: profile.child,
-    standing,
+    summary,
     edits,
     after,
     effects,
@@ -47,8 +47,14 @@ function useDraft({ profile, standing }: Owned) {
 const DraftContext = createContext<ReturnType<typeof useDraft> | undefined>(undefined);
 
 /** Holds the typed marks, so that a keystroke redraws only the parts that read them. */
-export function MarksDraft({ owned, children }: { owned: Owned; children: ReactNode }) {
-  return <DraftContext value={useDraft(owned)}>{children}</DraftContext>;
+export function MarksDraft({
+  selection,
+  children,
+}: {
+  selection: ChallengeWithChild;
+  children: ReactNode;
+}) {
+  return <DraftContext value={useDraft(selection)}>{children}</DraftContext>;
 }
 
-export const useMarksDraft = () => useProvided(DraftContext);
+export const useMarksDraft = () => useRequiredContext(DraftContext);

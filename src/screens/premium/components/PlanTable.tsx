@@ -1,17 +1,17 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FREE_LIMITS } from '../../../application/rules/plan';
-import { Card } from '../../../components/common/Card';
-import { Note } from '../../../components/common/Note';
-import { Row } from '../../../components/common/Stacks';
-import { Text } from '../../../components/common/Text';
-import { useRoom } from '../../../hooks/useRoom';
-import { useWords } from '../../../hooks/useWords';
+import { FREE_LIMITS } from '#/application/rules/plan';
+import { Caption } from '#/components/common/Caption';
+import { Card } from '#/components/common/Card';
+import { Row } from '#/components/common/Stacks';
+import { Text } from '#/components/common/Text';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 
 const LIMITED = ['children', 'challenges', 'subjects', 'rewards'] as const;
 
 export function PlanTable() {
-  const t = useWords();
-  const { tight } = useRoom();
+  const { t } = useTranslation();
+  const { tight } = useBreakpoints();
   const rows = [
     ...LIMITED.map((limit) => ({
       feature: t(`premium.feature.${limit}`),
@@ -27,7 +27,7 @@ export function PlanTable() {
       <Text variant="tag" style={tight ? styles.wholeLine : styles.feature}>
         {feature}
       </Text>
-      <Note style={styles.free}>{free}</Note>
+      <Caption style={styles.free}>{free}</Caption>
       <Text variant="tag" color="brown" style={styles.premium}>
         {premium}
       </Text>

@@ -1,18 +1,18 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Button } from '../../../components/common/Button';
-import { ErrorLine } from '../../../components/common/Field';
-import { Note } from '../../../components/common/Note';
-import { Column } from '../../../components/common/Stacks';
-import { Text } from '../../../components/common/Text';
-import { useServices } from '../../../hooks/useServices';
-import { useWords } from '../../../hooks/useWords';
-import type { BillingResult } from '../../../services/billing/subscription';
-import { colors } from '../../../theme/colors';
+import { Button } from '#/components/common/Button';
+import { Caption } from '#/components/common/Caption';
+import { ErrorText } from '#/components/common/Field';
+import { Column } from '#/components/common/Stacks';
+import { Text } from '#/components/common/Text';
+import { useServices } from '#/hooks/useServices';
+import type { BillingResult } from '#/services/billing/subscription';
+import { colors } from '#/theme/colors';
 
 /** The store's price with the terms beside it, as both stores ask. */
 export function Price() {
-  const t = useWords();
+  const { t } = useTranslation();
   const { subscription } = useServices();
   const [price, setPrice] = useState<BillingResult<string>>();
 
@@ -36,7 +36,7 @@ export function Price() {
       )}
       {price?.ok === false && (
         <>
-          <ErrorLine>{t(`premium.failure.${price.error}`)}</ErrorLine>
+          <ErrorText>{t(`premium.failure.${price.error}`)}</ErrorText>
           <Button kind="link" label={t('common.tryAgain')} onPress={() => setPrice(undefined)} />
         </>
       )}
@@ -45,7 +45,7 @@ export function Price() {
           {t('premium.noPayment')}
         </Text>
       )}
-      <Note center>{t('premium.terms')}</Note>
+      <Caption center>{t('premium.terms')}</Caption>
     </Column>
   );
 }

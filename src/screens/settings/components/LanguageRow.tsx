@@ -1,17 +1,17 @@
-import { LANGUAGES } from '../../../application/catalogue';
-import { Icon } from '../../../components/common/Glyph';
-import { ListRow } from '../../../components/common/ListRow';
-import { useDispatch } from '../../../hooks/useDispatch';
-import { usePrompt } from '../../../hooks/useOverlays';
-import { useStored } from '../../../hooks/useStored';
-import { useWords } from '../../../hooks/useWords';
-import { LANGUAGE_NAMES } from '../../../i18n/languages';
+import { useTranslation } from 'react-i18next';
+import { LANGUAGES } from '#/application/catalogue';
+import { Icon } from '#/components/common/Icon';
+import { ListRow } from '#/components/common/ListRow';
+import { useDispatch } from '#/hooks/useDispatch';
+import { usePrompt } from '#/hooks/useOverlays';
+import { useStore } from '#/hooks/useStore';
+import { LANGUAGE_NAMES } from '#/i18n/languages';
 
 export function LanguageRow() {
-  const t = useWords();
+  const { t } = useTranslation();
   const prompt = usePrompt();
   const dispatch = useDispatch();
-  const chosen = useStored(({ settings }) => settings.language);
+  const chosen = useStore(({ settings }) => settings.language);
   const names = { system: t('settings.systemLanguage'), ...LANGUAGE_NAMES };
 
   const choose = () =>

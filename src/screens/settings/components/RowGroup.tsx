@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../../components/common/Card';
-import { SectionHeading } from '../../../components/common/SectionHeading';
-import { Column } from '../../../components/common/Stacks';
-import { space } from '../../../theme/metrics';
+import { Card } from '#/components/common/Card';
+import { SectionHeading } from '#/components/common/SectionHeading';
+import { Column } from '#/components/common/Stacks';
+import { space } from '#/theme/metrics';
 
 export const RowGroup = ({
   title,

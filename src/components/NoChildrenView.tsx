@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { useAddChild } from '#/hooks/useAddChild';
+import { Button } from './common/Button';
+import { EmptyView } from './common/EmptyView';
+
+/** What a tab shows until there is a child. */
+export function NoChildrenView() {
+  const { t } = useTranslation();
+  const addChild = useAddChild();
+  return (
+    <EmptyView
+      icon="people-outline"
+      title={t('challenges.noChildTitle')}
+      body={t('challenges.noChildBody')}
+    >
+      <Button label={t('family.addChild')} onPress={addChild} />
+    </EmptyView>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { motion, MIN_TOUCH_SIZE } from '#/theme/metrics';
+import { AnimatedPressable, useAnimatedTransform } from './animation';
+import { isDoubleTap } from './doubleTap';
+
+export interface PressableBaseProps extends Pick<
+  PressableProps,
+  'onLongPress' | 'delayLongPress' | 'disabled' | 'aria-busy'
+> {
+  label: string;
+  onPress: () => void;
+  /** Whether a press may replace what is on screen. */
+  movesOn?: boolean;
+  role?: 'button' | 'radio' | 'tab';
+  selected?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+const SELECTED_ATTRIBUTE = { button: 'aria-pressed', radio: 'aria-checked', tab: 'aria-selected' };
+
+/** The base of every control: it has a role, a name and a thumb's size, and shows a press. */
+export function PressableBase({
+  label,
+  role = 'button',
+  selected,
+  style,
+  onPress,
+  movesOn = false,
+  ...rest
+}: PressableBaseProps) {
+  const [pressed, setPressed] = useState(false);
+  const shrink = useAnimatedTransform('scale', pressed ? motion.pressScale : 1, motion.pressMs);
+  return (
+    <AnimatedPressable
+      {...rest}
+      {...{ [SELECTED_ATTRIBUTE[role]]: selected }}
+      role={role}
+      aria-label={label}
+      accessibilityState={role === 'button' ? { selected } : undefined}
+      onPress={(event) => isDoubleTap(event, movesOn) || onPress()}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
+      style={[styles.target, style, shrink, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
+  pressed: { opacity: 0.85 },
+});

@@ -1,0 +1,72 @@
+import type { TFunction } from 'i18next';
+import { isHabit, type Category } from '#/application/catalogue';
+import type { FieldError } from '#/application/fieldErrors';
+import type { ChallengeSummary } from '#/application/rules/summary';
+
+/** Joins short facts on one line. */
+export const joinWithDots = (...parts: (string | false | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
+
+/** Joins the parts of a spoken name. */
+export const joinWithCommas = (...parts: (string | false | undefined)[]) =>
+  parts.filter(Boolean).join(', ');
+
+/** The group of strings that speaks of subjects and marks, or of tasks and targets. */
+export const wordingFor = (category: Category) => (isHabit(category) ? 'habit' : 'school');
+
+/** The same choice for the editor's list. */
+export const listWordingFor = (category: Category) =>
+  isHabit(category) ? 'taskList' : 'subjectList';
+
+export const formatNumber = (value: number) => value.toLocaleString('en-US');
+
+/** Month names come from the locale files, as `Intl` may give Sinhala's lunar months. */
+export function formatDate(t: TFunction, time: number | string): string {
+  const date = new Date(time);
+  const month = t('common.months').split(',')[date.getMonth()] ?? '';
+  return t('common.date', { day: date.getDate(), month, year: String(date.getFullYear()) });
+}
+
+export const formatFieldError = (t: TFunction, { code, min = 0, max = 0 }: FieldError) =>
+  t(`fieldError.${code}`, { min, max });
+
+export const formatPoints = (t: TFunction, { total, challenge }: ChallengeSummary) =>
+  t(total > challenge.goalPoint ? 'figures.pointsPast' : 'figures.pointsOf', {
+    total,
+    goal: challenge.goalPoint,
+  });
+
+/** "3 of 9 marked", for challenges that have marks and not tallies. */
+export const formatMarked = (t: TFunction, { challenge, marked, subjects }: ChallengeSummary) =>
+  isHabit(challenge.category)
+    ? undefined
+    : t('figures.marked', { marked, subjects: subjects.length });
+
+export const formatPercent = (t: TFunction, value: number | string) =>
+  t('common.percent', { value });
+
+/** A rise or a fall, with its sign. */
+export function formatChange(t: TFunction, change: number): string {
+  const sign = change > 0 ? '+' : change < 0 ? '−' : '';
+  return formatPercent(t, sign + Math.abs(change));
+}
+
+/** "77% of goal". */
+export const formatProgress = (t: TFunction, { progress }: ChallengeSummary) =>
+  t('figures.progress', { value: progress });
+
+/** "so far, 3 of 9", while papers are still to come. */
+export const formatSoFar = (
+  t: TFunction,
+  { challenge, partial, marked, subjects }: ChallengeSummary,
+) =>
+  partial && !isHabit(challenge.category)
+    ? t('figures.soFar', { marked, subjects: subjects.length })
+    : undefined;
+
+/** "Average 85% so far, 3 of 9", once there is a mark. */
+export function formatAverage(t: TFunction, summary: ChallengeSummary): string | undefined {
+  if (summary.marked === 0) return undefined;
+  const average = t('figures.averageOf', { value: summary.average });
+  return [average, formatSoFar(t, summary)].filter(Boolean).join(' ');
+}

@@ -1,0 +1,46 @@
+export const boards = {
+  challenges: {
+    active: 'Active',
+    past: 'Past',
+    new: 'New challenge',
+    noChildTitle: 'Add a child first',
+    noChildBody: 'Every challenge belongs to a child.',
+    noActiveTitle: 'No active challenge',
+    noActiveBody:
+      'Marks go into a challenge. Start one for a term test, an exam, reading or chores.',
+    noPastTitle: 'Nothing finished yet',
+    noPastBody: 'A challenge moves here when you mark it as finished.',
+  },
+  history: {
+    chart: 'Scores from oldest to newest: first {{first}}%, last {{last}}%, best {{best}}%',
+    noMarks: 'No marks',
+  },
+  boards: {
+    personal: 'Personal best',
+    personalShort: 'Personal',
+    family: 'Family board',
+    familyShort: 'Family',
+    subjects: 'Subject boards',
+    subjectsShort: 'Subject',
+    all: 'All',
+    topScorer: 'Top scorer',
+    mostImproved: 'Most improved',
+    rank: 'Rank {{rank}}',
+    ongoing: 'ongoing',
+    up: 'up from {{average}}% in {{title}}',
+    down: 'down from {{average}}% in {{title}}',
+    same: 'the same as in {{title}}',
+    notEnoughHistory: 'Not enough history',
+    noMarks: 'No marks yet',
+    noActiveMarks: 'No marks in an active challenge',
+    averageNote:
+      'A score is the share of all possible points, so an easy goal gives no edge. A subject with no mark counts as 0.',
+    oneChild: 'Add another child to see them side by side.',
+    emptyTitle: 'No scores yet',
+    emptyBody: 'Enter a mark in a challenge, and the boards begin.',
+    familyOffer:
+      'See your children side by side: the top scorer now, and who has improved the most.',
+    subjectsOffer: 'See each child’s best percentage in Maths, Science and every other subject.',
+    seePremium: 'See Premium',
+  },
+} as const;

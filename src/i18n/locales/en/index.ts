@@ -1,0 +1,19 @@
+import { boards } from './boards';
+import { common } from './common';
+import { editor } from './editor';
+import { family } from './family';
+import { gate } from './gate';
+import { marks } from './marks';
+import { premium } from './premium';
+import { storage } from './storage';
+
+export const en = {
+  ...boards,
+  ...common,
+  ...editor,
+  ...family,
+  ...gate,
+  ...marks,
+  ...premium,
+  ...storage,
+};

@@ -1,0 +1,62 @@
+export const storage = {
+  failure: {
+    invalid: 'Not saved yet. Check the fields in red.',
+    missing: 'Not saved: this has been deleted.',
+    readOnly: 'Not saved: this challenge is finished.',
+    locked: 'Wait until the lock ends.',
+    unreadable: 'Not saved: your saved records can’t be read. See the notice in Family.',
+    tooLarge: 'Not saved: the records would pass {{size}} MB. Delete some old challenges first.',
+    writeFailed: 'Not saved: this phone’s storage may be full. Free some space and try again.',
+  },
+  loadError: {
+    tooLarge: 'It is larger than {{size}} MB.',
+    unreadable: 'Its text could not be read.',
+    notJson: 'It is cut short, damaged or another kind of file.',
+    notOurs: 'It was not made by this app.',
+    newer: 'It comes from a newer version. Update the app to open it.',
+    badValue: 'A value is missing or not allowed ({{where}}).',
+    duplicateId: 'Two records have the same id ({{where}}).',
+    orphan: 'A record belongs to one that is missing ({{where}}).',
+    markAboveMax: 'A mark is above its max mark ({{where}}).',
+    noSubjects: 'A challenge has no subjects ({{where}}).',
+  },
+  unreadable: {
+    title: 'Your saved records can’t be opened',
+    untouched: 'The saved data has been left untouched.',
+    stillUnreadable: 'The records still can’t be opened.',
+    afreshTitle: 'Start afresh?',
+    afreshBody:
+      'The app starts with no records. If the old data can be read at all, a copy of it is kept aside on this phone.',
+    afresh: 'Start afresh',
+  },
+  backup: {
+    save: 'Save backup',
+    saveFailed: 'The backup could not be made. Try again.',
+    restore: 'Restore backup',
+    pickFailed: 'The file could not be opened. Try again.',
+    invalid: "This file isn't a valid backup",
+    confirmTitle: 'Restore this backup?',
+    inFile: 'Backup of {{date}}: {{children}}, {{challenges}}.',
+    onPhone: 'On this phone now: {{children}}, {{challenges}}.',
+    children_one: '{{count}} child',
+    children_other: '{{count}} children',
+    challenges_one: '{{count}} challenge',
+    challenges_other: '{{count}} challenges',
+    warning: 'The backup replaces all the records on this phone.',
+    replace: 'Replace all data',
+    restored: 'Backup restored',
+    title: 'Backup',
+    privacy: 'Your records are only on this phone. Save a backup to keep them safe.',
+  },
+  deletion: {
+    childTitle: 'Delete {{name}}?',
+    childBody_one:
+      'This also deletes {{count}} challenge, with all marks and rewards. It can’t be undone.',
+    childBody_other:
+      'This also deletes {{count}} challenges, with all marks and rewards. It can’t be undone.',
+    childAlone: 'This can’t be undone.',
+    challengeTitle: 'Delete “{{title}}”?',
+    challengeBody:
+      'Its marks and rewards are deleted too, and {{name}} loses {{xp}} XP. This can’t be undone.',
+  },
+} as const;
