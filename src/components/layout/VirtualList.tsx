@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { space } from '#/theme/metrics';
+import { createRowLayout } from './rowLayout';
+
+type OwnProps = 'data' | 'keyExtractor' | 'renderItem' | 'ListHeaderComponent';
+
+interface Props<Item> extends Omit<FlatListProps<Item>, OwnProps> {
+  data: Item[];
+  keyExtractor: (item: Item, index: number) => string;
+  renderRow: (item: Item) => ReactNode;
+  /** A usual row's height, in English at the usual text size. */
+  estimatedRowHeight: number;
+  header?: ReactNode;
+  /** The space below the header and below each row. */
+  gap?: number;
+}
+
+/**
+ * A list of any length that mounts only the rows near the viewport. Left to itself a FlatList
+ * cannot scroll past the rows that it has measured, and it loses its place by one `gap` a row, so
+ * this one tells it where every row lies and keeps the space inside the rows.
+ */
+export function VirtualList<Item>({
+  data,
+  keyExtractor,
+  renderRow,
+  estimatedRowHeight,
+  header,
+  gap = space.md,
+  contentContainerStyle,
+  ...rest
+}: Props<Item>) {
+  const { wordZoom, textHeight } = useBreakpoints();
+  const [layout] = useState(createRowLayout);
+  const keys = data.map(keyExtractor);
+  const estimate = estimatedRowHeight * wordZoom + gap;
+  const spaced = { paddingBottom: gap };
+
+  return (
+    <FlatList
+      initialNumToRender={Math.ceil(textHeight / (estimatedRowHeight + gap))}
+      windowSize={3}
+      {...rest}
+      data={data}
+      keyExtractor={keyExtractor}
+      getItemLayout={(_, index) => layout.layoutOf(keys, estimate, index)}
+      contentContainerStyle={[contentContainerStyle, styles.gapless]}
+      ListHeaderComponent={
+        <View
+          style={header ? spaced : undefined}
+          onLayout={({ nativeEvent }) => layout.measureHeader(nativeEvent.layout.height)}
+        >
+          {header}
+        </View>
+      }
+      renderItem={({ item, index }) => (
+        <View
+          style={spaced}
+          onLayout={({ nativeEvent }) =>
+            layout.measureRow(keyExtractor(item, index), nativeEvent.layout.height)
+          }
+        >
+          {renderRow(item)}
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ gapless: { gap: 0 } });
