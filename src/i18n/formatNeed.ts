@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { needOf } from '#/application/rules/need';
 import type { ChallengeSummary } from '#/application/rules/summary';
-import { wordingFor } from './format';
+import { formatPercent, wordingFor } from './format';
 
 export function formatNeed(t: TFunction, summary: ChallengeSummary): string {
   const need = needOf(summary);
@@ -11,8 +11,15 @@ export function formatNeed(t: TFunction, summary: ChallengeSummary): string {
       return t('need.reached');
     case 'keepCounting':
       return t('need.keepCounting', { toGo });
-    case 'spread':
-      return t(summary.marked > 0 ? 'need.spread' : 'need.spreadAll', { toGo, ...need });
+    case 'spread': {
+      const each =
+        'mark' in need.each ? t('need.markOutOf', need.each) : formatPercent(t, need.each.percent);
+      return t(summary.marked > 0 ? 'need.spread' : 'need.spreadAll', {
+        toGo,
+        open: need.open,
+        each,
+      });
+    }
     case 'outOfReach':
       if (summary.marked === 0)
         return t(`${wordingFor(summary.challenge.category)}.unreachable`, {

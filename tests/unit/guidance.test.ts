@@ -23,9 +23,25 @@ describe('what is still needed', () => {
     [
       { goal: 675, subjects: subjectsNamed(9) },
       { 'Paper 1': 80, 'Paper 2': 80, 'Paper 3': 80 },
-      '435 to go: about 73 in each of the other 6',
+      '435 to go: 73 out of 100 in each of the other 6',
     ],
-    [{ goal: 150, subjects: two }, {}, '150 to go: about 75 in each subject'],
+    [{ goal: 150, subjects: two }, {}, '150 to go: 75% in each subject'],
+    [
+      { goal: 150, subjects: subjectsNamed(2, 200) },
+      {},
+      '150 to go: 150 out of 200 in each subject',
+    ],
+    [
+      { goal: 146, subjects: subjectsNamed(2, 25) },
+      {},
+      '146 to go: 18.3 out of 25 in each subject',
+    ],
+    [
+      { goal: 225, subjects: { Maths: 50, ...subjectsNamed(2, 200) } },
+      { Maths: 40 },
+      '145 to go: 146 out of 200 in each of the other 2',
+    ],
+    [{ goal: 150, subjects: two }, { Maths: 50 }, '100 to go: 49.8 out of 50 in History does it'],
     [{ goal: 150, subjects: two }, { Maths: 64 }, '86 to go: 42.8 out of 50 in History does it'],
     [
       { goal: 150, subjects: two },

@@ -3,18 +3,28 @@ import type { Subject } from '../records';
 import { POINTS_PER_SUBJECT, smallestMarkFor } from './points';
 import type { ChallengeSummary } from './summary';
 
+export type MarkNeeded = { mark: number; max: number } | { percent: number };
+
+/** What gives these points over some papers: a mark if they share a max, and else a percentage. */
+export function markNeededInEach(points: number, maxMarks: number[]): MarkNeeded {
+  const percent = Math.ceil(points / maxMarks.length);
+  const [max, ...others] = new Set(maxMarks);
+  if (max === undefined || others.length > 0) return { percent };
+  return { mark: Math.ceil((percent * max * 10) / POINTS_PER_SUBJECT) / 10, max };
+}
+
 /** What it still takes to reach the goal. */
 export type Need =
   | { kind: 'reached' }
   | { kind: 'outOfReach'; open: number; bestTotal: number }
   | { kind: 'lastSubject'; subject: Subject; mark: number }
-  | { kind: 'spread'; open: number; each: number }
+  | { kind: 'spread'; open: number; each: MarkNeeded }
   | { kind: 'keepCounting' };
 
 export function needOf({ challenge, lines, total, toGo, reached }: ChallengeSummary): Need {
   if (reached) return { kind: 'reached' };
 
-  // A mark is final once its paper is back, while a tally can grow until it meets its target.
+  // A mark is final once its paper is back, while a count can grow until it meets its target.
   const habit = isHabit(challenge.category);
   const open = lines.filter((line) => (habit ? line.points < POINTS_PER_SUBJECT : !line.entry));
   const room = open.reduce((sum, line) => sum + POINTS_PER_SUBJECT - line.points, 0);
@@ -26,5 +36,8 @@ export function needOf({ challenge, lines, total, toGo, reached }: ChallengeSumm
     return { kind: 'lastSubject', subject: last.subject, mark: habit ? Math.ceil(mark) : mark };
   }
   if (habit) return { kind: 'keepCounting' };
-  return { kind: 'spread', open: open.length, each: Math.ceil(toGo / open.length) };
+  const maxMarks = open.map(({ subject }) => subject.maxMark);
+  return { kind: 'spread', open: open.length, each: markNeededInEach(toGo, maxMarks) };
 }
+
+export const isOutOfReach = (summary: ChallengeSummary) => needOf(summary).kind === 'outOfReach';

@@ -49,14 +49,15 @@ export const marks = {
   need: {
     afterMarked: '{{marked}}. {{need}}',
     reached: 'Goal reached. Well done!',
-    spread: '{{toGo}} to go: about {{each}} in each of the other {{open}}',
-    spreadAll: '{{toGo}} to go: about {{each}} in each subject',
+    spread: '{{toGo}} to go: {{each}} in each of the other {{open}}',
+    spreadAll: '{{toGo}} to go: {{each}} in each subject',
     lastSubject: '{{toGo}} to go: {{mark}} out of {{max}} in {{name}} does it',
     keepCounting: '{{toGo}} to go. Every step counts.',
     outOfReach:
       '{{toGo}} to go, but what is left can only bring the total to {{bestTotal}}. The effort still counts.',
     short: '{{toGo}} short of the goal this time. The effort still counts.',
     changeGoal: 'Change the goal',
+    markOutOf: '{{mark}} out of {{max}}',
   },
   detail: {
     showToChild: 'Show to child',

@@ -52,14 +52,15 @@ export const marks: Translation<typeof english> = {
   need: {
     afterMarked: '{{marked}}. {{need}}',
     reached: 'ඉලක්කය ජයගත්තා. නියමයි!',
-    spread: 'තව පොයින්ට් {{toGo}}යි: ඉතිරි විෂයයන් {{open}}න් {{each}} බැගින් පමණ',
-    spreadAll: 'තව පොයින්ට් {{toGo}}යි: හැම විෂයයකින්ම {{each}} බැගින් පමණ',
+    spread: 'තව පොයින්ට් {{toGo}}යි: ඉතිරි විෂයයන් {{open}}ට {{each}} බැගින්',
+    spreadAll: 'තව පොයින්ට් {{toGo}}යි: හැම විෂයයකටම {{each}} බැගින්',
     lastSubject: 'තව පොයින්ට් {{toGo}}යි: {{name}} සඳහා ලකුණු {{max}}න් {{mark}}ක් ගත්තොත් හරි',
     keepCounting: 'තව පොයින්ට් {{toGo}}යි. හැම පියවරක්ම වටිනවා.',
     outOfReach:
       'තව පොයින්ට් {{toGo}}ක් ඕනෑ, ඒත් ඉතිරි ඒවායින් එකතුව ගෙන යන්න පුළුවන් {{bestTotal}} දක්වා පමණයි. ගත්ත උත්සාහය වටිනවා.',
     short: 'මෙවර ඉලක්කයට පොයින්ට් {{toGo}}ක් මදි වුණා. ඒත් ගත්ත උත්සාහය වටිනවා.',
     changeGoal: 'ඉලක්කය වෙනස් කරන්න',
+    markOutOf: 'ලකුණු {{max}}න් {{mark}}',
   },
   detail: {
     showToChild: 'දරුවාට පෙන්වන්න',

@@ -52,14 +52,15 @@ export const marks: Translation<typeof english> = {
   need: {
     afterMarked: '{{marked}}. {{need}}',
     reached: 'இலக்கை அடைந்தாயிற்று. வாழ்த்துகள்!',
-    spread: 'இன்னும் {{toGo}} தேவை: மீதி {{open}} பாடங்களில் தலா சுமார் {{each}}',
-    spreadAll: 'இன்னும் {{toGo}} தேவை: ஒவ்வொரு பாடத்திலும் சுமார் {{each}}',
+    spread: 'இன்னும் {{toGo}} தேவை: மீதி {{open}} பாடங்களில் தலா {{each}}',
+    spreadAll: 'இன்னும் {{toGo}} தேவை: ஒவ்வொரு பாடத்திலும் {{each}}',
     lastSubject: 'இன்னும் {{toGo}} தேவை: {{name}} பாடத்தில் {{max}} க்கு {{mark}} எடுத்தால் போதும்',
     keepCounting: 'இன்னும் {{toGo}} தேவை. சிறு துளி பெரு வெள்ளம்.',
     outOfReach:
       'இன்னும் {{toGo}} தேவை. ஆனால் மீதியைச் சேர்த்தாலும் மொத்தம் {{bestTotal}} வரையே வரும். எடுத்த முயற்சி வீண் போகாது.',
     short: 'இம்முறை இலக்குக்கு {{toGo}} குறைவு. எடுத்த முயற்சி வீண் போகாது.',
     changeGoal: 'இலக்கை மாற்று',
+    markOutOf: '{{max}} க்கு {{mark}}',
   },
   detail: {
     showToChild: 'பிள்ளைக்குக் காட்டு',
