@@ -1,12 +1,13 @@
 import type { TFunction } from 'i18next';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '#/application/actions';
 import { MAX_FILE_MB } from '#/application/ranges';
+import type { LimitError } from '#/application/rules/plan';
 import type { SaveFailure } from '#/services/storage/store';
 import { useShowToast } from './useOverlays';
 import { usePremiumOffer } from './usePremiumOffer';
 import { useServices } from './useServices';
+import { useSingleFlight } from './useSingleFlight';
 
 export const formatFailure = (t: TFunction, failure: SaveFailure) =>
   failure.kind === 'limit'
@@ -22,21 +23,17 @@ export function useDispatch(onFailure?: (failure: SaveFailure) => void) {
   const { store } = useServices();
   const showToast = useShowToast();
   const offerPremium = usePremiumOffer();
-  const saving = useRef(false);
+  const singleFlight = useSingleFlight();
 
-  async function save(action: Action, onSaved?: () => void) {
-    if (saving.current) return;
-    saving.current = true;
-    const result = await store.dispatch(action);
-    saving.current = false;
+  return async function dispatch(action: Action, onSaved?: () => void) {
+    const result = await singleFlight(() => store.dispatch(action));
+    if (!result) return;
     if (result.ok) onSaved?.();
-    else if (result.error.kind === 'limit') return result.error.limit;
-    else if (onFailure) onFailure(result.error);
+    else if (result.error.kind === 'limit') {
+      const { limit, category, excess }: LimitError = result.error;
+      const startsNext = 'nextId' in action;
+      offerPremium(limit, () => dispatch(action, onSaved), { category, excess, startsNext });
+    } else if (onFailure) onFailure(result.error);
     else showToast(formatFailure(t, result.error), 'error');
-  }
-
-  return async (action: Action, onSaved?: () => void) => {
-    const limit = await save(action, onSaved);
-    if (limit) offerPremium(limit, () => save(action, onSaved));
   };
 }

@@ -2,24 +2,34 @@ import type { Outcome } from '../actions';
 import { groupByChallenge, type ChallengeRecords } from '../challengeRecords';
 import type { State } from '../records';
 import { fail } from '../result';
-import { addsPastLimit, familyUsage, hasRoom, planAt, type Limit } from '../rules/plan';
+import {
+  excessRows,
+  familyUsage,
+  hasRoom,
+  LIMITED_LISTS,
+  planAt,
+  type LimitError,
+} from '../rules/plan';
 import { isRunning } from '../rules/summary';
 import { commitChallenges } from './commit';
 
-function brokenLimit(state: State, after: ChallengeRecords, now: Date): Limit | undefined {
+function findLimitError(state: State, after: ChallengeRecords, now: Date): LimitError | undefined {
   const plan = planAt(state.settings, now.getTime());
   const before = groupByChallenge(state.records).get(after.challenge.id);
   const takesSlot = isRunning(after.challenge) && !(before && isRunning(before.challenge));
-  if (takesSlot && !hasRoom(plan, 'challenges', familyUsage(state.records).challenges)) {
-    return 'challenges';
-  }
-  return (['subjects', 'rewards'] as const).find((list) =>
-    addsPastLimit(plan, list, before?.[list] ?? [], after[list]),
-  );
+  const excess = {
+    subjects: excessRows(plan, 'subjects', before?.subjects ?? [], after.subjects),
+    rewards: excessRows(plan, 'rewards', before?.rewards ?? [], after.rewards),
+  };
+  const limit =
+    takesSlot && !hasRoom(plan, 'challenges', familyUsage(state.records).challenges)
+      ? 'challenges'
+      : LIMITED_LISTS.find((list) => excess[list] > 0);
+  return limit && { kind: 'limit', limit, category: after.challenge.category, excess };
 }
 
 /** Every change that can add a challenge, a subject or a reward passes the plan's limits here. */
 export function commitWithinPlan(state: State, after: ChallengeRecords, now: Date): Outcome {
-  const limit = brokenLimit(state, after, now);
-  return limit ? fail({ kind: 'limit', limit }) : commitChallenges(state, [after], now);
+  const error = findLimitError(state, after, now);
+  return error ? fail(error) : commitChallenges(state, [after], now);
 }

@@ -1,8 +1,22 @@
+import type { Category } from '../catalogue';
 import type { Records, Settings } from '../records';
 import { isRunning } from './summary';
 
 export const FREE_LIMITS = { children: 2, challenges: 3, subjects: 8, rewards: 3 } as const;
 export type Limit = keyof typeof FREE_LIMITS;
+
+/** The lists that are limited within each challenge. */
+export const LIMITED_LISTS = ['subjects', 'rewards'] as const;
+
+/** An addition that the free plan refused. */
+export interface LimitError {
+  kind: 'limit';
+  limit: Limit;
+  /** The refused challenge's category, as reading and chores call their subjects tasks. */
+  category?: Category;
+  /** How many rows must go from each of its lists. */
+  excess?: Record<(typeof LIMITED_LISTS)[number], number>;
+}
 
 export type Plan = 'free' | 'premium';
 
@@ -29,15 +43,20 @@ export const familyUsage = (records: Records) => ({
   challenges: records.challenges.filter(isRunning).length,
 });
 
-/** Whether a list's edit brings in a new row and leaves the list past its limit. */
-export function addsPastLimit(
+/** How many challenges must be finished before the free plan has room for another. */
+export const challengesToFinish = (records: Records) =>
+  Math.max(familyUsage(records).challenges + 1 - FREE_LIMITS.challenges, 0);
+
+/** How many rows an edited list has past its limit. An edit that brings in no new row has none. */
+export function excessRows(
   plan: Plan,
   limit: Limit,
   before: { id: string }[],
   after: { id: string }[],
 ) {
   const known = new Set(before.map((row) => row.id));
-  return after.some((row) => !known.has(row.id)) && !hasRoom(plan, limit, after.length - 1);
+  if (plan === 'premium' || after.every((row) => known.has(row.id))) return 0;
+  return Math.max(after.length - FREE_LIMITS[limit], 0);
 }
 
 export const showsAds = (plan: Plan, settings: Settings) =>

@@ -54,7 +54,7 @@ export function PremiumScreen({ navigation, route }: ScreenProps<'Premium'>) {
 
   return (
     <Screen title={t('premium.title')} footer={footer} adFree>
-      <PremiumHeader member={member} reason={reason} />
+      <PremiumHeader member={member} params={route.params} />
       {unconfirmed && <ErrorText>{t('premium.unconfirmed', { days: TRUSTED_DAYS })}</ErrorText>}
       <Price />
       <PlanTable />

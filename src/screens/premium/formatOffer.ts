@@ -1,0 +1,43 @@
+import type { TFunction } from 'i18next';
+import { isHabit } from '#/application/catalogue';
+import type { Records } from '#/application/records';
+import {
+  challengesToFinish,
+  FREE_LIMITS,
+  LIMITED_LISTS,
+  type Limit,
+} from '#/application/rules/plan';
+import type { PremiumParams } from '#/hooks/usePremiumOffer';
+
+/** Names each limit that led to the Premium screen, and what it takes to stay within it. */
+export function formatOffer(t: TFunction, params: PremiumParams, records: Records) {
+  const { reason, category, excess, startsNext } = params;
+  if (!reason) return { title: t('premium.offerTitle'), body: t('premium.offerBody') };
+  if (reason === 'boards')
+    return { title: t('premium.reason.boards'), body: t('premium.why.boards') };
+
+  const rows = {
+    subjects: category && isHabit(category) ? 'tasks' : 'subjects',
+    rewards: 'rewards',
+  } as const;
+  const wordFor = (limit: Limit) => (limit === 'subjects' ? rows.subjects : limit);
+  const why = (limit: Limit) => t(`premium.why.${wordFor(limit)}`, { limit: FREE_LIMITS[limit] });
+  const list = LIMITED_LISTS.find((name) => name === reason);
+
+  const lines: string[] = [why(reason)];
+  if (reason === 'challenges')
+    lines.push(t('premium.toFinish', { count: challengesToFinish(records) }));
+  for (const name of LIMITED_LISTS) {
+    if (!excess?.[name]) continue;
+    if (name !== reason) lines.push(why(name));
+    const extra = t(`premium.rows.${rows[name]}`, { count: excess[name] });
+    lines.push(t(startsNext ? 'premium.toLeaveOut' : 'premium.toRemove', { extra }));
+  }
+  if (list) lines.push(t(startsNext ? 'premium.finishThenRepeat' : 'premium.kept'));
+
+  const title =
+    list && excess
+      ? t(`premium.keepAll.${rows[list]}`, { total: FREE_LIMITS[list] + excess[list] })
+      : t(`premium.reason.${wordFor(reason)}`);
+  return { title, body: lines.join(' ') };
+}
