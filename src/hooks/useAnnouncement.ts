@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
-/** Has VoiceOver speak a text when it changes. Android and browsers do so for `aria-live`. */
+/** Has TalkBack or VoiceOver speak a text. A browser ignores this, and needs a live region. */
+export const announce = (text: string) => AccessibilityInfo.announceForAccessibility(text);
+
+/** Announces a text each time that it changes. */
 export function useAnnouncement(text: string | undefined) {
   useEffect(() => {
-    if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+    if (text) announce(text);
   }, [text]);
 }

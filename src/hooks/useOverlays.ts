@@ -1,4 +1,5 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
+import { useRequiredContext } from './useRequiredContext';
 
 interface Choice {
   label: string;
@@ -18,13 +19,29 @@ export interface Prompt {
   dismissLabel?: string;
 }
 
-export const PromptContext = createContext<(prompt: Prompt) => void>(() => undefined);
-export const ShowToastContext = createContext<(message: string, tone?: 'error') => void>(
-  () => undefined,
-);
+export interface ToastMessage {
+  text: string;
+  tone?: 'error';
+  /** A button, such as Undo. Pressing it also dismisses the toast. */
+  action?: { label: string; onPress: () => void };
+  durationMs?: number;
+}
+
+export interface OverlayControls {
+  showPrompt: (prompt: Prompt) => void;
+  showToast: (toast: ToastMessage) => () => void;
+}
+
+export const OverlayControlsContext = createContext<OverlayControls | undefined>(undefined);
+export const CurrentToastContext = createContext<ToastMessage | undefined>(undefined);
 
 /** Asks a question in a bottom sheet. */
-export const usePrompt = () => use(PromptContext);
+export const usePrompt = () => useRequiredContext(OverlayControlsContext).showPrompt;
 
-/** Shows a toast. */
-export const useShowToast = () => use(ShowToastContext);
+/** Shows a toast with a button. The function that it returns dismisses that toast and no other. */
+export const useShowActionToast = () => useRequiredContext(OverlayControlsContext).showToast;
+
+export function useShowToast() {
+  const { showToast } = useRequiredContext(OverlayControlsContext);
+  return (text: string, tone?: 'error'): void => void showToast({ text, tone });
+}

@@ -6,6 +6,8 @@ import { familyOf, TEXT_ZOOM } from './fonts';
 export type Variant =
   'display' | 'title' | 'body' | 'label' | 'caption' | 'tag' | 'section' | 'tab';
 
+type TypeStyle = TextStyle & { fontSize: number };
+
 /** Sinhala and Tamil clip under a line height of about 1.4, and a name may be in either. */
 const LINE_HEIGHT = 1.45;
 
@@ -16,8 +18,8 @@ export const MAX_FONT_SCALE: Partial<Record<Variant, number>> = {
   tab: 1,
 };
 
-function stylesFor(language: Language): Record<Variant, TextStyle> {
-  const style = (size: number, weight: Weight, maxFontScale = Infinity): TextStyle => {
+function stylesFor(language: Language): Record<Variant, TypeStyle> {
+  const style = (size: number, weight: Weight, maxFontScale = Infinity): TypeStyle => {
     const fontSize = size * Math.min(TEXT_ZOOM, maxFontScale);
     return {
       fontFamily: familyOf(weight, language),
@@ -43,6 +45,6 @@ function stylesFor(language: Language): Record<Variant, TextStyle> {
   });
 }
 
-const made: Partial<Record<Language, Record<Variant, TextStyle>>> = {};
+const made: Partial<Record<Language, Record<Variant, TypeStyle>>> = {};
 
 export const typeStylesFor = (language: Language) => (made[language] ??= stylesFor(language));

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { writeDocument } from '#/application/formats/document';
 import { DOCUMENT_KEY } from '#/services/storage/store';
+import { centreOf, quickTaps, spaceOutClicks } from './taps';
 
 /** A parent's hands on the app. Controls are found by role and name only. */
 export function appOn(page) {
@@ -24,6 +25,7 @@ export function appOn(page) {
 
     /** Opens the app on a fresh install, a family's records, or any stored text. */
     async open(seed) {
+      await spaceOutClicks(page);
       if (seed !== undefined) {
         await page.goto('/metadata.json');
         const text = typeof seed === 'string' ? seed : writeDocument(seed.state);
@@ -34,6 +36,12 @@ export function appOn(page) {
       }
       await page.goto('/');
       await expect(page.getByRole('main')).toBeVisible();
+    },
+
+    /** Two taps 150 ms apart where this control is now, by 'mouse' or 'touch'. */
+    async doubleTap(control, by) {
+      const point = await centreOf(control);
+      await quickTaps(page, [point, point], by);
     },
 
     async addChild(name, avatar = 1) {

@@ -1,54 +1,85 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardOpen } from '#/hooks/useKeyboard';
 import { colors } from '#/theme/colors';
 import { motion, radius, space, MAX_CONTENT_WIDTH } from '#/theme/metrics';
 import { AnimatedView, useAnimatedTransform } from './animation';
 import { Button } from './Button';
-import { Text } from './Text';
+import { isDoubleTap } from './doubleTap';
+import { FitText } from './FitText';
+import { ScrollArea } from './ScrollArea';
 
 interface Props {
   title: string;
   onClose: () => void;
   closeLabel?: string;
+  /** From here on a field in the sheet can take focus. */
+  onShow?: () => void;
+  /** The main actions, which stay in view while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
+const PRESENT_RETRY_MS = 1000;
+
 /** A bottom sheet, open for as long as it is mounted. */
-export function BottomSheet({ title, onClose, closeLabel, children }: Props) {
+export function BottomSheet({ title, onClose, closeLabel, onShow, footer, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const keyboardOpen = useKeyboardOpen();
   const [shown, setShown] = useState(false);
   const rise = useAnimatedTransform('rise', shown ? 0 : space.xl, motion.slideMs);
 
+  // iOS silently refuses a modal while another, such as the file picker, is still leaving.
+  const [attempt, setAttempt] = useState(0);
+  useEffect(() => {
+    if (shown || Platform.OS !== 'ios') return;
+    const timer = setTimeout(() => setAttempt(attempt + 1), PRESENT_RETRY_MS);
+    return () => clearTimeout(timer);
+  }, [attempt, shown]);
+
   return (
     <Modal
+      key={attempt}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onShow={() => setShown(true)}
+      onShow={() => {
+        setShown(true);
+        onShow?.();
+      }}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
           aria-hidden
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={(event) => isDoubleTap(event) || onClose()}
           style={[styles.outside, { minHeight: insets.top + space.lg }]}
         />
         <AnimatedView style={[styles.sheet, rise]}>
-          <ScrollView
+          <ScrollArea
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.sm }]}
+            tabIndex={0}
+            contentContainerStyle={styles.content}
           >
-            <Text variant="title" heading={1}>
+            <FitText variant="title" heading={1}>
               {title}
-            </Text>
+            </FitText>
             {children}
+          </ScrollArea>
+          <View
+            style={[
+              styles.footer,
+              { paddingBottom: (keyboardOpen ? 0 : insets.bottom) + space.xs },
+            ]}
+          >
+            {footer}
             <Button kind="link" label={closeLabel ?? t('common.cancel')} onPress={onClose} />
-          </ScrollView>
+          </View>
         </AnimatedView>
       </KeyboardAvoidingView>
     </Modal>
@@ -67,5 +98,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  content: { padding: space.lg, gap: 12 },
+  content: { padding: space.lg, paddingBottom: space.sm, gap: 12 },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.sm },
 });

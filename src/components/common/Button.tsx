@@ -29,7 +29,6 @@ export function Button({ label, onPress, kind = 'primary', icon, disabled, busy 
     <PressableBase
       label={label}
       onPress={onPress}
-      movesOn
       disabled={disabled}
       aria-busy={busy}
       style={[styles.button, styles[kind], disabled && styles.disabled]}

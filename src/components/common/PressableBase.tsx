@@ -10,8 +10,8 @@ export interface PressableBaseProps extends Pick<
 > {
   label: string;
   onPress: () => void;
-  /** Whether a press may replace what is on screen. */
-  movesOn?: boolean;
+  /** Counts every quick tap, as +1 must. Any other control ignores the second of a double tap. */
+  repeatable?: boolean;
   role?: 'button' | 'radio' | 'tab';
   selected?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -27,7 +27,7 @@ export function PressableBase({
   selected,
   style,
   onPress,
-  movesOn = false,
+  repeatable,
   ...rest
 }: PressableBaseProps) {
   const [pressed, setPressed] = useState(false);
@@ -39,7 +39,7 @@ export function PressableBase({
       role={role}
       aria-label={label}
       accessibilityState={role === 'button' ? { selected } : undefined}
-      onPress={(event) => isDoubleTap(event, movesOn) || onPress()}
+      onPress={(event) => isDoubleTap(event, repeatable) || onPress()}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
       style={[styles.target, style, shrink, pressed && styles.pressed]}

@@ -6,10 +6,10 @@ import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { colors } from '#/theme/colors';
 import { space } from '#/theme/metrics';
 import { TAB_ICONS, type TabId } from '#/theme/tabIcons';
+import { FitText } from '../common/FitText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Stacks';
-import { Text } from '../common/Text';
 import { column } from './column';
 
 export interface HeaderProps {
@@ -35,9 +35,9 @@ export function Header({ title, tab, action }: HeaderProps) {
             onPress={() => navigation.goBack()}
           />
         )}
-        <Text variant="title" heading={1} grow>
+        <FitText variant="title" heading={1} grow>
           {title}
-        </Text>
+        </FitText>
         {action}
       </Row>
     </View>

@@ -1,18 +1,14 @@
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardOpen } from '#/hooks/useKeyboard';
 import { colors } from '#/theme/colors';
 import { CONTROL_HEIGHT, space, TABS_HEIGHT } from '#/theme/metrics';
+import { ScrollArea } from '../common/ScrollArea';
 import { AdBanner, useAdShown } from './AdBanner';
 import { column } from './column';
 import { Header, type HeaderProps } from './Header';
+import { Toast } from './Toast';
 
 export type ScrollProps = Pick<
   ScrollViewProps,
@@ -26,12 +22,22 @@ interface Props extends HeaderProps {
   footer?: ReactNode;
   floating?: ReactNode;
   adFree?: boolean;
+  /** Reports the height between the header and the footer, which `pinned` and the content share. */
+  onBodyLayout?: (height: number) => void;
   /** The content, or a function that makes a list to scroll in its place. */
   children: ReactNode | ((scroll: ScrollProps) => ReactNode);
 }
 
 /** A parent screen. It owns the insets, the scrolling, the keyboard and the ad banner. */
-export function Screen({ pinned, footer, floating, adFree, children, ...header }: Props) {
+export function Screen({
+  pinned,
+  footer,
+  floating,
+  adFree,
+  onBodyLayout,
+  children,
+  ...header
+}: Props) {
   const insets = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
   const adShown = useAdShown() && !adFree;
@@ -40,12 +46,15 @@ export function Screen({ pinned, footer, floating, adFree, children, ...header }
   const docked = adShown || Boolean(footer);
   const underContent = (docked ? 0 : bottom) + space.md;
   const underFloating = floating ? CONTROL_HEIGHT + space.lg : 0;
+  const isList = typeof children === 'function';
   const scroll: ScrollProps = {
     keyboardShouldPersistTaps: 'handled',
     tabIndex: 0,
     contentContainerStyle: [
       column,
       styles.content,
+      // A list leaves a gap out when it works out where its rows are, and then draws blanks.
+      !isList && styles.spaced,
       { paddingBottom: underContent + underFloating },
     ],
   };
@@ -53,14 +62,16 @@ export function Screen({ pinned, footer, floating, adFree, children, ...header }
   return (
     <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
       <Header {...header} />
-      {pinned && <View style={[column, styles.pinned]}>{pinned}</View>}
-      <View style={styles.body}>
-        {typeof children === 'function' ? (
-          children(scroll)
-        ) : (
-          <ScrollView {...scroll}>{children}</ScrollView>
-        )}
-        {floating && <View style={[styles.floating, { bottom: underContent }]}>{floating}</View>}
+      <View
+        style={styles.body}
+        onLayout={onBodyLayout && (({ nativeEvent }) => onBodyLayout(nativeEvent.layout.height))}
+      >
+        {pinned && <View style={[column, styles.pinned]}>{pinned}</View>}
+        {isList ? children(scroll) : <ScrollArea {...scroll}>{children}</ScrollArea>}
+        <View style={[column, styles.overlay, { bottom: underContent }]}>
+          <Toast />
+          {floating && <View style={styles.floating}>{floating}</View>}
+        </View>
       </View>
       {docked && (
         <View style={[column, styles.dock, { paddingBottom: bottom + space.sm }]}>
@@ -76,7 +87,9 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   pinned: { paddingTop: space.sm, paddingBottom: space.xs },
   body: { flex: 1 },
-  content: { paddingTop: space.md, gap: space.md },
-  floating: { position: 'absolute', right: space.lg, maxWidth: '85%' },
+  content: { paddingTop: space.md },
+  spaced: { gap: space.md },
+  overlay: { position: 'absolute', alignSelf: 'center', gap: space.sm, pointerEvents: 'box-none' },
+  floating: { alignSelf: 'flex-end', maxWidth: '100%' },
   dock: { paddingTop: space.sm, gap: space.sm },
 });

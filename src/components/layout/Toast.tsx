@@ -1,52 +1,63 @@
+import { useIsFocused } from '@react-navigation/native';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '#/hooks/useAnnouncement';
+import { CurrentToastContext, type ToastMessage } from '#/hooks/useOverlays';
 import { colors } from '#/theme/colors';
-import { radius, shadow, space, MAX_CONTENT_WIDTH } from '#/theme/metrics';
+import { radius, shadow, space } from '#/theme/metrics';
 import { Icon } from '../common/Icon';
+import { PressableBase } from '../common/PressableBase';
 import { Row } from '../common/Stacks';
 import { Text } from '../common/Text';
 
-export interface ToastMessage {
-  text: string;
-  tone?: 'error';
+/** The current toast, on the screen in front. Taps pass through all of it but its button. */
+export function Toast() {
+  const toast = use(CurrentToastContext);
+  return toast && <ToastCard {...toast} />;
 }
 
-/** Clears the tab bar or a footer's button, with the ad banner. */
-const CLEARANCE = 148;
-
-export function Toast({ text, tone }: ToastMessage) {
-  const { bottom } = useSafeAreaInsets();
-  useAnnouncement(text);
+function ToastCard({ text, tone, action }: ToastMessage) {
+  if (!useIsFocused()) return null;
   return (
-    <View style={[styles.place, { bottom: bottom + CLEARANCE }]}>
-      <Row role="alert" aria-live="polite" style={[styles.toast, tone && styles.error]}>
+    <View style={[styles.toast, tone && styles.error]}>
+      <Row role="alert" style={styles.message}>
         <Icon name={tone ? 'alert-circle' : 'checkmark-circle'} color="onBrown" />
         <Text variant="label" color="onBrown">
           {text}
         </Text>
       </Row>
+      {action && (
+        <PressableBase {...action} style={styles.action}>
+          <Text variant="label" color="gold">
+            {action.label}
+          </Text>
+        </PressableBase>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  place: {
-    position: 'absolute',
-    left: space.lg,
-    right: space.lg,
-    flexDirection: 'row',
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
   toast: {
-    flexShrink: 1,
-    maxWidth: MAX_CONTENT_WIDTH,
-    paddingHorizontal: space.md,
-    paddingVertical: 12,
+    maxWidth: '100%',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radius.control,
     backgroundColor: colors.text,
     boxShadow: shadow.raised,
+    pointerEvents: 'box-none',
   },
   error: { backgroundColor: colors.error },
+  message: {
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    paddingVertical: 12,
+    pointerEvents: 'none',
+  },
+  action: {
+    maxWidth: '100%',
+    marginLeft: 'auto',
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+  },
 });

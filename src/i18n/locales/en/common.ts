@@ -6,6 +6,7 @@ export const common = {
     back: 'Back',
     close: 'Close',
     delete: 'Delete',
+    undo: 'Undo',
     tryAgain: 'Try again',
     loading: 'Please wait',
     level: 'Level {{level}}',

@@ -9,6 +9,7 @@ export const common: Translation<typeof english> = {
     back: 'ආපසු',
     close: 'වසන්න',
     delete: 'මකන්න',
+    undo: 'ආපසු ගන්න',
     tryAgain: 'නැවත උත්සාහ කරන්න',
     loading: 'මොහොතක් ඉන්න',
     level: 'මට්ටම {{level}}',

@@ -9,6 +9,7 @@ export const common: Translation<typeof english> = {
     back: 'பின்செல்',
     close: 'மூடு',
     delete: 'அழி',
+    undo: 'மீளப்பெறு',
     tryAgain: 'மீண்டும் முயல்க',
     loading: 'சற்றுப் பொறுங்கள்',
     level: 'நிலை {{level}}',
