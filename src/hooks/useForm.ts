@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '#/application/actions';
@@ -9,53 +8,61 @@ import { formatFailure, useDispatch } from './useDispatch';
 import { useLeaveGuard } from './useLeaveGuard';
 import { usePrompt } from './useOverlays';
 
+/** A field takes focus each time that it gets a new one of these, and answers with its label. */
+export interface FocusSignal {
+  onAnswer?: (label: string) => void;
+}
+
 export interface FieldState {
   error?: string;
-  /** The field takes focus each time that this becomes a new object. */
-  focusSignal?: object;
+  focusSignal?: FocusSignal;
 }
 
 export type FieldLookup = (key: string) => FieldState;
 
-const ALL_CLEAR: FieldLookup = () => ({});
-
-function lookUp(
-  t: TFunction,
-  fieldErrors: FieldErrors,
-  failure: SaveFailure | undefined,
-): FieldLookup {
-  return (key) => {
-    const fieldError = fieldErrors.get(key);
-    const [firstRefused] = failure?.kind === 'invalid' ? failure.fieldErrors.keys() : [];
-    return {
-      error: fieldError && formatFieldError(t, fieldError),
-      focusSignal: key === firstRefused ? failure : undefined,
-    };
-  };
+interface FirstProblem {
+  key: string;
+  focusSignal: FocusSignal;
+  label?: string;
 }
 
+const NO_ERRORS: FieldLookup = () => ({});
+
 interface Options {
-  changed: boolean;
+  /** What the form holds now, as plain data. Leaving asks first once it differs from the start. */
+  values?: unknown;
+  changed?: boolean;
   /** The problems of what is typed now. They show once Save has been refused, or always if `eager`. */
   fieldErrors: FieldErrors;
   eager?: boolean;
 }
 
 /** What every form shares: its errors, saving once, and asking before work or rewards are lost. */
-export function useForm({ changed, fieldErrors, eager }: Options) {
+export function useForm({ values, changed, fieldErrors, eager }: Options) {
   const { t } = useTranslation();
   const [failure, setFailure] = useState<SaveFailure>();
-  const dispatch = useDispatch(setFailure);
-  const leave = useLeaveGuard(changed);
+  const [first, setFirst] = useState<FirstProblem>();
+  const leave = useLeaveGuard(values ?? changed);
   const prompt = usePrompt();
 
-  const refused = failure?.kind === 'invalid';
+  const dispatch = useDispatch((failed) => {
+    setFailure(failed);
+    const [key] = failed.kind === 'invalid' ? failed.fieldErrors.keys() : [];
+    if (key === undefined) return;
+    const onAnswer = (label: string) => setFirst((problem) => problem && { ...problem, label });
+    setFirst({ key, focusSignal: { onAnswer } });
+  });
 
-  const field =
-    (refused || eager) && fieldErrors.size > 0 ? lookUp(t, fieldErrors, failure) : ALL_CLEAR;
+  const lookUp: FieldLookup = (key) => {
+    const fieldError = fieldErrors.get(key);
+    return {
+      error: fieldError && formatFieldError(t, fieldError),
+      focusSignal: first && key === first.key ? first.focusSignal : undefined,
+    };
+  };
 
-  function submit(action: Action, goOn: () => void, relocks = 0) {
-    const save = () => dispatch(action, () => leave(goOn));
+  function submit(action: Action, onSaved: () => void, relocks = 0) {
+    const save = () => dispatch(action, () => leave(onSaved));
     if (relocks === 0 || fieldErrors.size > 0) return save();
     prompt({
       title: t('relock.title'),
@@ -64,6 +71,12 @@ export function useForm({ changed, fieldErrors, eager }: Options) {
     });
   }
 
-  const mended = refused && fieldErrors.size === 0;
-  return { field, submit, error: failure && !mended ? formatFailure(t, failure) : undefined };
+  function formatError() {
+    if (failure && failure.kind !== 'invalid') return formatFailure(t, failure);
+    const reason = first && lookUp(first.key).error;
+    return reason && first.label ? t('common.checkField', { field: first.label }) : reason;
+  }
+
+  const field = (first || eager) && fieldErrors.size > 0 ? lookUp : NO_ERRORS;
+  return { field, submit, error: formatError() };
 }

@@ -1,17 +1,22 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePrompt } from './useOverlays';
 import { useStackNavigation } from './useStackNavigation';
 
-/** Asks before a changed form is left. The returned function leaves without asking. */
-export function useLeaveGuard(changed: boolean) {
+/**
+ * Asks before a form is left with other values than it opened with. The returned function leaves
+ * without asking.
+ */
+export function useLeaveGuard(values: unknown) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const prompt = usePrompt();
   const released = useRef(false);
+  const current = JSON.stringify(values);
+  const [initial] = useState(current);
 
-  usePreventRemove(changed, ({ data }) => {
+  usePreventRemove(current !== initial, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
     if (released.current) return leave();
     prompt({

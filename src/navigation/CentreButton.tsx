@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Gradient } from '#/components/common/Gradient';
 import { Icon } from '#/components/common/Icon';
 import { PressableBase } from '#/components/common/PressableBase';
-import { useStableCallback } from '#/hooks/useStableCallback';
 import { colors } from '#/theme/colors';
 import { radius, shadow, space } from '#/theme/metrics';
 import { useEnterMarks } from './useEnterMarks';
@@ -12,7 +11,7 @@ export const CENTRE_SIZE = 60;
 
 export function CentreButton() {
   const { t } = useTranslation();
-  const enterMarks = useStableCallback(useEnterMarks());
+  const enterMarks = useEnterMarks();
   return (
     <PressableBase label={t('marks.enter')} onPress={enterMarks} style={styles.button}>
       <Gradient tone="hero" style={styles.disc}>

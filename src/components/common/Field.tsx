@@ -1,38 +1,71 @@
-import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import {
+  createContext,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type Ref,
+  type RefObject,
+} from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps, type ViewProps } from 'react-native';
 import { useAnnouncement } from '#/hooks/useAnnouncement';
-import type { FieldState } from '#/hooks/useForm';
+import type { FieldState, FocusSignal } from '#/hooks/useForm';
 import { useLanguage } from '#/hooks/useLanguage';
+import { ScrollAreaContext } from '#/hooks/useScrollArea';
 import { colors } from '#/theme/colors';
 import { CONTROL_HEIGHT, radius, space } from '#/theme/metrics';
 import { typeStylesFor } from '#/theme/type';
-import { focusField } from './focusField';
 import { Icon } from './Icon';
-import { Column, Row } from './Stacks';
 import { Text } from './Text';
 
 export type Focusable = Pick<TextInput, 'focus'>;
 
-interface Props extends TextInputProps, FieldState {
+interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur'>, FieldState {
   label: string;
   ref?: Ref<Focusable>;
 }
 
-/** Each focus signal is answered once, even by a field that is mounted again. */
-const answered = new WeakSet<object>();
+const answered = new WeakSet<FocusSignal>();
 
-/** A field's box alone, for a row that shows its label and error itself. */
-export function Input({ label, error, focusSignal, ref, style, ...rest }: Props) {
+/** Whether this is the signal's first answer: a field that is mounted again must not act twice. */
+function answer(signal: FocusSignal | undefined, label: string) {
+  if (!signal || answered.has(signal)) return false;
+  answered.add(signal);
+  signal.onAnswer?.(label);
+  return true;
+}
+
+const FieldGroupContext = createContext<RefObject<View | null> | undefined>(undefined);
+
+/** An input with its label and error. All of it is kept above the keyboard while it has focus. */
+export function FieldGroup({ style, ...rest }: ViewProps) {
+  const group = useRef<View>(null);
+  return (
+    <FieldGroupContext value={group}>
+      <View {...rest} ref={group} collapsable={false} style={[styles.group, style]} />
+    </FieldGroupContext>
+  );
+}
+
+/** A field's box alone, for a `FieldGroup` that lays out its label and error itself. */
+export function Input({ label, error, focusSignal, ref, style, onChangeText, ...rest }: Props) {
   const input = useRef<TextInput>(null);
-  const [focus, setFocus] = useState<'empty' | 'filled'>();
+  const groupRef = use(FieldGroupContext);
+  const scrollArea = use(ScrollAreaContext);
+  const [focused, setFocused] = useState(false);
+  const [typing, setTyping] = useState(false);
   const { fontFamily, fontSize } = typeStylesFor(useLanguage()).body;
 
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
   useEffect(() => {
-    if (!focusSignal || answered.has(focusSignal) || !input.current) return;
-    answered.add(focusSignal);
-    focusField(input.current);
-  }, [focusSignal]);
+    if (answer(focusSignal, label)) input.current?.focus();
+  }, [focusSignal, label]);
+  // Runs again for a new error, which needs room, and for a refused Save.
+  useEffect(() => {
+    const view = groupRef?.current ?? input.current;
+    if (focused && view) return scrollArea?.keepInView(view);
+  }, [focused, error, focusSignal, groupRef, scrollArea]);
 
   return (
     <TextInput
@@ -43,14 +76,21 @@ export function Input({ label, error, focusSignal, ref, style, ...rest }: Props)
       accessibilityHint={error}
       autoComplete="off"
       placeholderTextColor={colors.fieldBorder}
-      // Android would select the first digit typed into an empty field, at its next layout.
-      selectTextOnFocus={rest.selectTextOnFocus && rest.value !== '' && focus !== 'empty'}
-      onFocus={() => setFocus(rest.value === '' ? 'empty' : 'filled')}
-      onBlur={() => setFocus(undefined)}
+      // Android selects all at the next layout after this turns on, so it stays off until blur.
+      selectTextOnFocus={rest.selectTextOnFocus && rest.value !== '' && !typing}
+      onChangeText={(text) => {
+        setTyping(focused);
+        onChangeText?.(text);
+      }}
+      onFocus={() => setFocused(true)}
+      onBlur={() => {
+        setFocused(false);
+        setTyping(false);
+      }}
       style={[
         styles.input,
         { fontFamily, fontSize },
-        focus && styles.focused,
+        focused && styles.focused,
         Boolean(error) && styles.invalid,
         style,
       ]}
@@ -58,28 +98,44 @@ export function Input({ label, error, focusSignal, ref, style, ...rest }: Props)
   );
 }
 
-export function ErrorText({ children }: { children?: string }) {
+interface ErrorTextProps extends Pick<FieldState, 'focusSignal'> {
+  /** With `focusSignal`, for a problem that has no input: its name in the form's footer. */
+  label?: string;
+  children?: string;
+}
+
+export const ErrorText = (props: ErrorTextProps) =>
+  props.children ? <ErrorLine {...props} /> : null;
+
+function ErrorLine({ label = '', focusSignal, children }: ErrorTextProps) {
+  const line = useRef<View>(null);
+  const scrollArea = use(ScrollAreaContext);
   useAnnouncement(children);
-  if (!children) return null;
+  useEffect(() => {
+    if (line.current && answer(focusSignal, label)) return scrollArea?.keepInView(line.current);
+  }, [focusSignal, label, scrollArea]);
+
   return (
-    <Row gap="xs" role="alert" aria-live="polite">
+    <View ref={line} role="alert" collapsable={false} style={styles.error}>
       <Icon name="alert-circle" color="error" size={16} />
       <Text variant="caption" color="error" grow>
         {children}
       </Text>
-    </Row>
+    </View>
   );
 }
 
 export const Field = (props: Props) => (
-  <Column gap="xs">
+  <FieldGroup>
     <Text variant="label">{props.label}</Text>
     <Input {...props} />
     <ErrorText>{props.error}</ErrorText>
-  </Column>
+  </FieldGroup>
 );
 
 const styles = StyleSheet.create({
+  group: { gap: space.xs },
+  error: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   input: {
     minHeight: CONTROL_HEIGHT,
     minWidth: 0,

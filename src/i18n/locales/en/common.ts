@@ -7,6 +7,7 @@ export const common = {
     close: 'Close',
     delete: 'Delete',
     undo: 'Undo',
+    checkField: 'Not saved yet. Check “{{field}}”.',
     tryAgain: 'Try again',
     loading: 'Please wait',
     level: 'Level {{level}}',

@@ -10,6 +10,7 @@ export const common: Translation<typeof english> = {
     close: 'වසන්න',
     delete: 'මකන්න',
     undo: 'ආපසු ගන්න',
+    checkField: 'තවම සුරැකුණේ නැහැ. “{{field}}” බලන්න.',
     tryAgain: 'නැවත උත්සාහ කරන්න',
     loading: 'මොහොතක් ඉන්න',
     level: 'මට්ටම {{level}}',

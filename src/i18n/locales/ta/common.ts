@@ -10,6 +10,7 @@ export const common: Translation<typeof english> = {
     close: 'மூடு',
     delete: 'அழி',
     undo: 'மீளப்பெறு',
+    checkField: 'சேமிக்கவில்லை. “{{field}}” பாருங்கள்.',
     tryAgain: 'மீண்டும் முயல்க',
     loading: 'சற்றுப் பொறுங்கள்',
     level: 'நிலை {{level}}',
