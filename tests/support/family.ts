@@ -17,6 +17,7 @@ export class Family {
   try(action) {
     const outcome = reduce(this.state, action, {
       now: new Date(this.now),
+      random: () => 0.5,
       newId: () => `id-${++this.ids}`,
     });
     if (outcome.ok) this.state = outcome.value;
