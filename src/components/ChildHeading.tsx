@@ -1,13 +1,21 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Child } from '#/application/records';
 import { Avatar } from './Avatar';
+import { FitText } from './common/FitText';
 import { Row } from './common/Stacks';
-import { Text } from './common/Text';
 
-export const ChildHeading = ({ child }: { child: Child }) => (
-  <Row>
-    <Avatar avatarId={child.avatarId} size={36} />
-    <Text variant="label" heading={2} grow>
-      {child.name}
-    </Text>
+/** A child's picture and name. What stands at the far end moves down before the name has to break. */
+export const ChildHeading = ({ child, children }: { child: Child; children?: ReactNode }) => (
+  <Row spread>
+    <Row style={styles.child}>
+      <Avatar avatarId={child.avatarId} size={36} />
+      <FitText variant="label" heading={2}>
+        {child.name}
+      </FitText>
+    </Row>
+    {children}
   </Row>
 );
+
+const styles = StyleSheet.create({ child: { flexGrow: 1, flexShrink: 1 } });

@@ -1,89 +1,103 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Polyline } from 'react-native-svg';
-import type { ChallengeSummary } from '#/application/rules/summary';
-import { formatDate, formatPercent } from '#/i18n/format';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Polygon, Polyline } from 'react-native-svg';
+import type { Trend } from '#/application/rules/trend';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { formatDate, formatPercent, joinWithCommas } from '#/i18n/format';
 import { colors } from '#/theme/colors';
-import { space } from '#/theme/metrics';
+import { MAX_CONTENT_WIDTH, radius, space } from '#/theme/metrics';
+import { layOutChart } from './chartLayout';
 import { Caption } from './common/Caption';
-import { Card } from './common/Card';
-import { Row } from './common/Stacks';
+import { Column, Row } from './common/Stacks';
 import { Text } from './common/Text';
 
-const WIDTH = 280;
-const HEIGHT = 150;
-const INSET = 8;
-const GRID = [100, 50, 0];
-/** Beyond this many results the dots would merge, and the line stands alone. */
-const MAX_DOTS = 24;
+const PLOT_HEIGHT = 130;
+const DOT_SIZE = 10;
+const LABEL = { width: 26, height: 20 };
+/** The page's gutters and the padding of the card that holds the chart. */
+const SIDE_SPACE = 2 * (space.lg + space.md);
 
-const yOf = (average: number) => INSET + (1 - average / 100) * (HEIGHT - 2 * INSET);
-
-export function LineChart({ newestFirst }: { newestFirst: ChallengeSummary[] }) {
+/** Results over time, oldest at the left. `name` says what the percentages are. */
+export function LineChart({ name, trend }: { name: string; trend: Trend }) {
   const { t } = useTranslation();
-  const results = [...newestFirst].reverse();
-  const [first] = results;
-  const [last] = newestFirst;
-  if (!first || !last) return null;
+  const { zoom } = useBreakpoints();
+  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - SIDE_SPACE;
+  const { results, first, latest, best } = trend;
 
-  const dots = results.map(({ average }, index) => ({
-    x: INSET + (first === last ? 0.5 : index / (results.length - 1)) * (WIDTH - 2 * INSET),
-    y: yOf(average),
-  }));
-  const best = results.reduce((most, { average }) => Math.max(most, average), 0);
-  const few = dots.length <= MAX_DOTS;
+  const labelWidth = LABEL.width * zoom;
+  const top = LABEL.height * zoom + DOT_SIZE;
+  const bottom = top + PLOT_HEIGHT;
+  const points = layOutChart(results, { width, top, bottom, labelWidth });
+  const dots = points.filter(({ hasDot }) => hasDot);
+  const line = points.map(({ x, y }) => `${x},${y}`).join(' ');
 
   return (
-    <Card>
-      <View
-        accessible
-        role="img"
-        aria-label={t('history.chart', { first: first.average, last: last.average, best })}
-        style={styles.chart}
-      >
-        <View style={styles.axis}>
-          {GRID.map((value) => (
-            <Text key={value} variant="tab" color="quiet">
-              {formatPercent(t, value)}
-            </Text>
-          ))}
-        </View>
-        <View style={styles.plot}>
-          <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-            {GRID.map((average) => (
-              <Line
-                key={average}
-                x1={0}
-                x2={WIDTH}
-                y1={yOf(average)}
-                y2={yOf(average)}
-                stroke={colors.page}
-              />
-            ))}
+    <Column>
+      <View>
+        <View
+          accessible
+          role="img"
+          aria-label={t('history.chart', { name, first: first.value, last: latest.value, best })}
+        >
+          <Svg width={width} height={bottom}>
+            <Polygon
+              points={`${points[0]?.x},${bottom} ${line} ${points.at(-1)?.x},${bottom}`}
+              fill={colors.bar}
+            />
             <Polyline
-              points={dots.map(({ x, y }) => `${x},${y}`).join(' ')}
+              points={line}
               fill="none"
               stroke={colors.brown}
-              strokeWidth={few ? 3 : 1.5}
+              strokeWidth={dots.length === points.length ? 2.5 : 1}
               strokeLinejoin="round"
             />
-            {few &&
-              dots.map(({ x, y }) => <Circle key={x} cx={x} cy={y} r={5} fill={colors.brown} />)}
           </Svg>
         </View>
+        {dots.map(({ x, y, value, summary: { challenge, date } }) => (
+          <View
+            key={x}
+            accessible
+            role="img"
+            aria-label={joinWithCommas(
+              challenge.title,
+              formatDate(t, date),
+              formatPercent(t, value),
+            )}
+            style={[
+              styles.marker,
+              { left: x - labelWidth, width: 2 * labelWidth, bottom: bottom - y - DOT_SIZE / 2 },
+            ]}
+          >
+            <Text variant="tag" style={styles.value}>
+              {value}
+            </Text>
+            <View style={styles.dot} />
+          </View>
+        ))}
       </View>
-      {first !== last && (
-        <Row spread>
-          <Caption>{formatDate(t, first.date)}</Caption>
-          <Caption>{formatDate(t, last.date)}</Caption>
+      {results.length === 1 ? (
+        <Caption center>{formatDate(t, latest.summary.date)}</Caption>
+      ) : (
+        <Row style={styles.dates}>
+          <Caption grow>{formatDate(t, first.summary.date)}</Caption>
+          <Caption grow style={styles.lastDate}>
+            {formatDate(t, latest.summary.date)}
+          </Caption>
         </Row>
       )}
-    </Card>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', gap: space.xs },
-  axis: { justifyContent: 'space-between', alignItems: 'flex-end' },
-  plot: { flex: 1, aspectRatio: WIDTH / HEIGHT },
+  marker: { position: 'absolute', alignItems: 'center', gap: 2 },
+  value: { backgroundColor: colors.card, borderRadius: radius.pill },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radius.pill,
+    backgroundColor: colors.brown,
+  },
+  dates: { alignItems: 'flex-start' },
+  lastDate: { textAlign: 'right' },
 });

@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { Limit } from '#/application/rules/plan';
+import type { CategoryFilter } from '#/application/rules/categoryFilter';
+import type { ChallengeList } from '#/application/selectors/challengeList';
+import type { PremiumParams } from '#/hooks/usePremiumOffer';
 import type { TabId } from '#/theme/tabIcons';
 
 export type StackRoutes = {
@@ -11,13 +13,14 @@ export type StackRoutes = {
   ChallengeDetail: { id: string; moment?: { savedAt: number; from: number } };
   EnterMarks: { id: string };
   EditRewards: { id: string };
-  History: { childId: string };
-  Premium: { reason?: Limit | 'boards' };
+  /** With `subject` it is the child's line in that subject. `filter` is the chosen chip. */
+  History: { childId: string; subject?: string; filter?: CategoryFilter };
+  Premium: PremiumParams;
   ChildView: undefined;
 };
 
 export type TabRoutes = Record<Exclude<TabId, 'Challenges'>, undefined> & {
-  Challenges: { list: 'active' | 'past' } | undefined;
+  Challenges: { list: ChallengeList } | undefined;
 };
 
 declare global {

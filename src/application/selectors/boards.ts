@@ -1,107 +1,94 @@
-import { CATEGORIES, type Category } from '../catalogue';
 import type { Child } from '../records';
-import { rank, type Ranked } from '../rules/ranking';
-import { subjectKey } from '../rules/subjectNames';
-import { isRunning, type ChallengeSummary, type SubjectLine } from '../rules/summary';
+import { applyFilter, filterChoiceOf, type CategoryFilter } from '../rules/categoryFilter';
+import { hasResult, highestAverage, personalBestOf } from '../rules/personalBest';
+import { rank } from '../rules/ranking';
+import { isFutureDated, type ChallengeSummary } from '../rules/summary';
+import { averageValue, trendOf, type Change, type ResultValue } from '../rules/trend';
 import type { Profile } from './family';
 
-export type BoardFilter = Category | 'all';
+/** What every board is drawn from. */
+export interface BoardScope {
+  family: Profile[];
+  filter: CategoryFilter;
+  today: number;
+}
 
 /** A child's number on a board, and the challenge that it comes from. */
-export interface LeaderboardEntry {
-  child: Child;
-  value: number;
-  summary: ChallengeSummary;
+export type LeaderboardEntry = ResultValue & { child: Child };
+
+export type Improvement = LeaderboardEntry & Change & { sinceFirst: Change };
+
+export interface Headline {
+  /** `latest` stands in while no one is crowned. */
+  kind: 'topScorer' | 'mostImproved' | 'latest';
+  entry: LeaderboardEntry;
+  tiedWith: Child[];
 }
 
-export type Improvement = LeaderboardEntry & { previous: ChallengeSummary };
-export type SubjectEntry = LeaderboardEntry & { line: SubjectLine };
+const resultsIn = (summaries: ChallengeSummary[], filter: CategoryFilter) =>
+  applyFilter(summaries, filter).filter(hasResult);
 
-export interface Board<Row> {
-  rows: Ranked<Row>[];
-  /** The children who have no number for this board. */
-  unranked: Child[];
+const averageTrend = (summaries: ChallengeSummary[], { filter, today }: BoardScope) =>
+  trendOf(resultsIn(summaries, filter).map(averageValue), today);
+
+function improvementOf({ child, finished }: Profile, scope: BoardScope): Improvement | undefined {
+  const trend = averageTrend(finished, scope);
+  if (!trend?.sinceLast) return undefined;
+  return { child, summary: trend.latest.summary, ...trend.sinceLast, sinceFirst: trend.sinceFirst };
 }
 
-/** The child's challenges that count on a board, newest first. */
-const contenders = ({ challenges }: Profile, filter: BoardFilter) =>
-  challenges.filter(
-    ({ challenge, marked }) =>
-      marked > 0 &&
-      challenge.status !== 'draft' &&
-      (filter === 'all' || challenge.category === filter),
+export const selectBoardFilters = (family: Profile[], chosen: CategoryFilter | undefined) =>
+  filterChoiceOf(
+    family.flatMap(({ challenges }) => challenges),
+    chosen,
   );
 
-function bestOf(child: Child, summaries: ChallengeSummary[]): LeaderboardEntry | undefined {
-  const [summary] = [...summaries].sort((a, b) => b.average - a.average);
-  return summary && { child, value: summary.average, summary };
-}
-
-function improvementOf(profile: Profile, filter: BoardFilter): Improvement | undefined {
-  const [summary, previous] = contenders(profile, filter).filter(
-    ({ challenge }) => challenge.status === 'finished',
-  );
-  if (!summary || !previous) return undefined;
-  return { child: profile.child, value: summary.average - previous.average, summary, previous };
-}
-
-function boardOf<Row extends LeaderboardEntry>(
-  family: Profile[],
-  place: (profile: Profile) => Row | undefined,
-): Board<Row> {
-  const rows = family.flatMap((profile) => place(profile) ?? []);
-  const placed = new Set(rows.map((row) => row.child));
-  const children = family.map((profile) => profile.child);
-  return { rows: rank(rows), unranked: children.filter((child) => !placed.has(child)) };
-}
-
-/** The categories that have anything to show. */
-export function selectBoardCategories(family: Profile[]): Category[] {
-  const summaries = family.flatMap((profile) => contenders(profile, 'all'));
-  const used = new Set(summaries.map(({ challenge }) => challenge.category));
-  return CATEGORIES.filter((category) => used.has(category));
-}
+export const hasBoardResults = (family: Profile[]) =>
+  family.some(({ challenges }) => challenges.some(hasResult));
 
 /** Each child against their own record. */
-export const selectPersonalBests = (family: Profile[], filter: BoardFilter) =>
-  family.map((profile) => ({
+export const selectPersonalBests = (scope: BoardScope) =>
+  scope.family.map((profile) => {
+    const results = resultsIn(profile.challenges, scope.filter);
+    const best = personalBestOf(results);
+    return {
+      child: profile.child,
+      best,
+      improvement: improvementOf(profile, scope),
+      /** A result that would go unseen, as its date keeps it out of the improvement. */
+      misdated: results.find((result) => result !== best && isFutureDated(result, scope.today)),
+    };
+  });
+
+function headlineOf(kind: Headline['kind'], [entry, ...tied]: LeaderboardEntry[]) {
+  return entry && { kind, entry, tiedWith: tied.map(({ child }) => child) };
+}
+
+/** The children against each other. Those with no number for a board follow it, unranked. */
+export function selectFamilyBoard(scope: BoardScope) {
+  const children = scope.family.map((profile) => ({
     child: profile.child,
-    best: bestOf(profile.child, contenders(profile, filter)),
-    improvement: improvementOf(profile, filter),
+    active: highestAverage(resultsIn(profile.running, scope.filter)),
+    latest: averageTrend(profile.challenges, scope)?.latest,
+    improvement: improvementOf(profile, scope),
   }));
-
-export const selectTopScorers = (family: Profile[], filter: BoardFilter) =>
-  boardOf(family, (profile) =>
-    bestOf(
-      profile.child,
-      contenders(profile, filter).filter(({ challenge }) => isRunning(challenge)),
-    ),
+  const topScorers = rank(
+    children.flatMap(({ child, active }) => (active ? { child, ...averageValue(active) } : [])),
   );
+  const mostImproved = rank(children.flatMap(({ improvement }) => improvement ?? []));
+  const newestFirst = children
+    .flatMap(({ child, latest }) => (latest ? { child, ...latest } : []))
+    .sort((a, b) => b.summary.date - a.summary.date);
+  const crowned = (row: { crowned: boolean }) => row.crowned;
 
-export const selectMostImproved = (family: Profile[], filter: BoardFilter) =>
-  boardOf(family, (profile) => improvementOf(profile, filter));
-
-/** One board for each subject, with every child's best; the most contested come first. */
-export function selectSubjectBoards(family: Profile[], filter: BoardFilter) {
-  const boards = new Map<string, { name: string; bests: Map<Child, SubjectEntry> }>();
-
-  const consider = (child: Child, summary: ChallengeSummary, line: SubjectLine) => {
-    const { name } = line.subject;
-    const key = subjectKey(name);
-    const board = boards.get(key) ?? { name, bests: new Map<Child, SubjectEntry>() };
-    boards.set(key, board);
-    const best = board.bests.get(child);
-    if (!best || line.points > best.value) {
-      board.bests.set(child, { child, value: line.points, summary, line });
-    }
+  return {
+    headline:
+      headlineOf('topScorer', topScorers.filter(crowned)) ??
+      headlineOf('mostImproved', mostImproved.filter(crowned)) ??
+      headlineOf('latest', newestFirst.slice(0, 1)),
+    topScorers,
+    withoutActive: children.filter(({ active }) => !active),
+    mostImproved,
+    withoutHistory: children.filter(({ improvement }) => !improvement),
   };
-
-  for (const profile of family) {
-    for (const summary of contenders(profile, filter)) {
-      for (const line of summary.lines) if (line.entry) consider(profile.child, summary, line);
-    }
-  }
-  return [...boards]
-    .map(([key, { name, bests }]) => ({ key, name, rows: rank([...bests.values()]) }))
-    .sort((a, b) => b.rows.length - a.rows.length);
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { FlatList, View, type FlatListProps } from 'react-native';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { space } from '#/theme/metrics';
 import { createRowLayout } from './rowLayout';
@@ -29,7 +29,6 @@ export function VirtualList<Item>({
   estimatedRowHeight,
   header,
   gap = space.md,
-  contentContainerStyle,
   ...rest
 }: Props<Item>) {
   const { wordZoom, textHeight } = useBreakpoints();
@@ -46,7 +45,6 @@ export function VirtualList<Item>({
       data={data}
       keyExtractor={keyExtractor}
       getItemLayout={(_, index) => layout.layoutOf(keys, estimate, index)}
-      contentContainerStyle={[contentContainerStyle, styles.gapless]}
       ListHeaderComponent={
         <View
           style={header ? spaced : undefined}
@@ -68,5 +66,3 @@ export function VirtualList<Item>({
     />
   );
 }
-
-const styles = StyleSheet.create({ gapless: { gap: 0 } });

@@ -1,41 +1,41 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { familyUsage } from '#/application/rules/plan';
-import type { ChallengeSummary } from '#/application/rules/summary';
-import { selectFamily, selectListed, type Profile } from '#/application/selectors/family';
-import { ChildHeading } from '#/components/ChildHeading';
+import { selectChallengeRows } from '#/application/selectors/challengeList';
+import { selectFamily } from '#/application/selectors/family';
 import { Button } from '#/components/common/Button';
 import { Caption } from '#/components/common/Caption';
 import { Chip } from '#/components/common/Chip';
 import { EmptyView } from '#/components/common/EmptyView';
 import { Row } from '#/components/common/Stacks';
-import { LONG_LIST } from '#/components/layout/longList';
 import { Screen } from '#/components/layout/Screen';
+import { VirtualList } from '#/components/layout/VirtualList';
 import { NoChildrenView } from '#/components/NoChildrenView';
 import { useNewChallenge } from '#/hooks/useNewChallenge';
 import { useRecords } from '#/hooks/useStore';
+import { useToday } from '#/hooks/useToday';
 import { useUsage } from '#/hooks/useUsage';
 import { ChallengeCard } from './components/ChallengeCard';
+import { ChildSectionHeading } from './components/ChildSectionHeading';
+import { useChallengeList } from './hooks/useChallengeList';
 
 const LISTS = ['active', 'past'] as const;
 const EMPTY = { active: 'noActive', past: 'noPast' } as const;
-
-/** A child's heading, or one of their challenges. */
-type Item = Profile | ChallengeSummary;
 
 export function ChallengesScreen() {
   const { t } = useTranslation();
   const records = useRecords();
   const family = selectFamily(records);
+  const today = useToday();
   const newChallenge = useNewChallenge();
   const usage = useUsage('challenges', familyUsage(records).challenges);
-  const [list, setList] = useState<(typeof LISTS)[number]>('active');
+  const [list, setList] = useChallengeList(family);
+  const [unfoldedIds, setUnfoldedIds] = useState<string[]>([]);
 
-  const items = family.flatMap((profile): Item[] => {
-    const listed = selectListed(profile, list);
-    return listed.length > 0 ? [profile, ...listed] : [];
-  });
+  const toggleFold = (id: string) =>
+    setUnfoldedIds((ids) =>
+      ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
+    );
 
   const chips = (
     <Row wrap>
@@ -51,7 +51,7 @@ export function ChallengesScreen() {
   );
 
   const hasChild = family.length > 0;
-  const nothing = hasChild ? (
+  const empty = hasChild ? (
     <EmptyView
       icon="flag-outline"
       title={t(`challenges.${EMPTY[list]}Title`)}
@@ -65,7 +65,7 @@ export function ChallengesScreen() {
     <Screen
       tab="Challenges"
       title={t('tabs.Challenges')}
-      action={usage && <Caption>{usage}</Caption>}
+      action={list === 'active' && usage && <Caption>{usage}</Caption>}
       floating={
         hasChild && (
           <Button kind="floating" icon="add" label={t('challenges.new')} onPress={newChallenge} />
@@ -73,18 +73,22 @@ export function ChallengesScreen() {
       }
     >
       {(scroll) => (
-        <FlatList
+        <VirtualList
           {...scroll}
-          {...LONG_LIST}
-          data={items}
-          keyExtractor={(item) =>
-            'child' in item ? `child:${item.child.id}` : `challenge:${item.challenge.id}`
+          data={selectChallengeRows(family, list, unfoldedIds)}
+          keyExtractor={(row) =>
+            'child' in row ? `child:${row.child.id}` : `challenge:${row.challenge.id}`
           }
-          renderItem={({ item }) =>
-            'child' in item ? <ChildHeading child={item.child} /> : <ChallengeCard summary={item} />
+          renderRow={(row) =>
+            'child' in row ? (
+              <ChildSectionHeading {...row} onToggle={() => toggleFold(row.child.id)} />
+            ) : (
+              <ChallengeCard summary={row} today={today} />
+            )
           }
-          ListHeaderComponent={chips}
-          ListEmptyComponent={nothing}
+          estimatedRowHeight={124}
+          header={chips}
+          ListEmptyComponent={empty}
         />
       )}
     </Screen>

@@ -1,60 +1,56 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
-import type { ChallengeSummary } from '#/application/rules/summary';
-import { selectProfile, selectResults } from '#/application/selectors/family';
-import { Caption } from '#/components/common/Caption';
-import { CardButton } from '#/components/common/Card';
+import { subjectNameIn } from '#/application/rules/subjectNames';
+import { selectProfile } from '#/application/selectors/family';
+import { selectHistory } from '#/application/selectors/history';
+import { CategoryChips } from '#/components/CategoryChips';
 import { EmptyView } from '#/components/common/EmptyView';
-import { Column, Row } from '#/components/common/Stacks';
-import { Text } from '#/components/common/Text';
+import { Column } from '#/components/common/Stacks';
 import { GoBackIfDeleted } from '#/components/layout/GoBackIfDeleted';
-import { LONG_LIST } from '#/components/layout/longList';
 import { Screen } from '#/components/layout/Screen';
-import { LineChart } from '#/components/LineChart';
+import { VirtualList } from '#/components/layout/VirtualList';
+import { useLanguage } from '#/hooks/useLanguage';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
 import { useRecords } from '#/hooks/useStore';
-import { joinWithDots, formatDate, formatPercent, joinWithCommas } from '#/i18n/format';
+import { useToday } from '#/hooks/useToday';
+import { HistoryRow } from './components/HistoryRow';
+import { TrendCard } from './components/TrendCard';
 
-export function HistoryScreen({ navigation, route }: ScreenProps<'History'>) {
+/** A child's averages over time, or their line in one subject. */
+export function HistoryScreen({ route }: ScreenProps<'History'>) {
   const { t } = useTranslation();
-  const profile = selectProfile(useRecords(), route.params.childId);
+  const language = useLanguage();
+  const today = useToday();
+  const { childId, subject } = route.params;
+  const [filter, setFilter] = useState(route.params.filter);
+  const profile = selectProfile(useRecords(), childId);
   if (!profile) return <GoBackIfDeleted />;
-  const results = selectResults(profile);
 
-  function renderRow({ item: { challenge, marked, average, date } }: { item: ChallengeSummary }) {
-    const about = joinWithDots(formatDate(t, date), t(`category.${challenge.category}`));
-    const result = marked > 0 ? formatPercent(t, average) : t('history.noMarks');
-    return (
-      <CardButton
-        label={joinWithCommas(challenge.title, about, result)}
-        onPress={() => navigation.navigate('ChallengeDetail', { id: challenge.id })}
-      >
-        <Row>
-          <Column gap="none" grow>
-            <Text variant="label">{challenge.title}</Text>
-            <Caption>{about}</Caption>
-          </Column>
-          <Text variant={marked > 0 ? 'title' : 'caption'}>{result}</Text>
-        </Row>
-      </CardButton>
-    );
-  }
+  const { filters, entries, trend } = selectHistory(profile, { subject, filter, today });
+  const name = subject ? subjectNameIn(language, subject) : t('figures.average');
+  const header = (
+    <Column gap="md">
+      <CategoryChips {...filters} onChange={setFilter} />
+      {trend && <TrendCard name={name} trend={trend} />}
+    </Column>
+  );
+  const empty = subject ? 'boards.empty' : 'challenges.noPast';
 
   return (
     <Screen title={t('family.history', { name: profile.child.name })}>
       {(scroll) => (
-        <FlatList
+        <VirtualList
           {...scroll}
-          {...LONG_LIST}
-          data={profile.finished}
-          keyExtractor={({ challenge }) => challenge.id}
-          renderItem={renderRow}
-          ListHeaderComponent={results.length > 0 ? <LineChart newestFirst={results} /> : null}
+          data={entries}
+          keyExtractor={({ summary, line }) => line?.subject.id ?? summary.challenge.id}
+          renderRow={(entry) => <HistoryRow entry={entry} today={today} />}
+          estimatedRowHeight={84}
+          header={header}
           ListEmptyComponent={
             <EmptyView
               icon="stats-chart-outline"
-              title={t('challenges.noPastTitle')}
-              body={t('challenges.noPastBody')}
+              title={t(`${empty}Title`)}
+              body={t(`${empty}Body`)}
             />
           }
         />

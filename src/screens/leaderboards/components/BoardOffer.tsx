@@ -1,18 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/common/Button';
-import { EmptyView } from '#/components/common/EmptyView';
+import { Caption } from '#/components/common/Caption';
+import { HeroCard } from '#/components/common/Card';
+import { Text } from '#/components/common/Text';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 
-/** What a premium board offers, shown in its place on the free plan. */
+/** What a Premium board answers. On the free plan it takes the place of the board's hero card. */
 export function BoardOffer({ board }: { board: 'family' | 'subjects' }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   return (
-    <EmptyView icon="sparkles" title={t(`boards.${board}`)} body={t(`boards.${board}Offer`)}>
+    <HeroCard>
+      <Text variant="title" color="onBrown" heading={2}>
+        {t(`boards.${board}`)}
+      </Text>
+      <Caption color="onBrown">{t(`boards.${board}Offer`)}</Caption>
       <Button
+        kind="onBrown"
         label={t('boards.seePremium')}
         onPress={() => navigation.navigate('Premium', { reason: 'boards' })}
       />
-    </EmptyView>
+    </HeroCard>
   );
 }

@@ -1,75 +1,83 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ChallengeSummary } from '#/application/rules/summary';
+import type { Place } from '#/application/rules/ranking';
 import { Avatar } from '#/components/Avatar';
 import { Caption } from '#/components/common/Caption';
-import { Emoji } from '#/components/common/Icon';
+import { FitText } from '#/components/common/FitText';
 import { PressableBase } from '#/components/common/PressableBase';
 import { Column, Row } from '#/components/common/Stacks';
 import { Text } from '#/components/common/Text';
+import { FutureDateFlag } from '#/components/FutureDateFlag';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
-import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { joinWithCommas } from '#/i18n/format';
+import { space } from '#/theme/metrics';
 
-interface Props {
+export const CROWN = '👑';
+
+export interface BoardRowProps {
   title: string;
-  source: string;
-  /** The number, and the challenge that the row opens. A row without one only explains itself. */
-  result?: { figure: string; summary: ChallengeSummary };
-  /** The child and their place, on a board that ranks. */
+  figure?: string;
+  /** A line each, below the title. */
+  details: string[];
+  /** The child's picture and place, on a board that ranks. */
   avatarId?: string;
-  place?: { rank: number; crowned: boolean };
+  place?: Place;
+  misdated?: boolean;
+  /** What a screen reader is told last, where the row's own text leaves it to the heading. */
+  hint?: string;
+  /** Without it the row only explains itself. */
+  onPress?: () => void;
 }
 
-export function BoardRow({ title, source, result, avatarId, place }: Props) {
+export function BoardRow({
+  title,
+  figure,
+  details,
+  avatarId,
+  place,
+  misdated,
+  hint,
+  onPress,
+}: BoardRowProps) {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const { narrow, cramped } = useBreakpoints();
+  const { tight } = useBreakpoints();
 
   const content = (
-    <Column gap="none">
-      <Row>
-        {avatarId && (
-          <View style={styles.place}>
-            {place?.crowned ? (
-              <Emoji symbol="👑" size={18} />
-            ) : (
-              <Text variant="label">{place?.rank}</Text>
-            )}
-          </View>
-        )}
-        {avatarId && !cramped && <Avatar avatarId={avatarId} size={40} />}
-        <Column gap="none" grow>
-          <Text variant="label">{title}</Text>
-          {!narrow && <Caption>{source}</Caption>}
-        </Column>
-        {result && (
-          <Text variant="title" style={styles.figure}>
-            {result.figure}
-          </Text>
-        )}
-      </Row>
-      {narrow && <Caption>{source}</Caption>}
-    </Column>
-  );
-  if (!result) return content;
-  const inReadingOrder = narrow ? [result.figure, source] : [source, result.figure];
-
-  return (
-    <PressableBase
-      label={joinWithCommas(
-        place && t('boards.rank', { rank: place.rank }),
-        title,
-        ...inReadingOrder,
+    <>
+      {avatarId && (
+        <Text variant="label" center aria-hidden style={styles.place}>
+          {place?.crowned ? CROWN : place?.rank}
+        </Text>
       )}
-      onPress={() => navigation.navigate('ChallengeDetail', { id: result.summary.challenge.id })}
-    >
+      {avatarId && !tight && <Avatar avatarId={avatarId} size={36} />}
+      <Column gap="none" grow>
+        <Row spread>
+          <FitText variant="label">{title}</FitText>
+          {figure && <Text variant="title">{figure}</Text>}
+        </Row>
+        {details.length > 0 && <Caption>{details.join('\n')}</Caption>}
+        {misdated && <FutureDateFlag />}
+      </Column>
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+
+  const label = joinWithCommas(
+    place && t('boards.rank', { rank: place.rank }),
+    title,
+    figure,
+    ...details,
+    misdated && t('figures.futureDate'),
+    hint,
+  );
+  return (
+    <PressableBase label={label} onPress={onPress} style={styles.row}>
       {content}
     </PressableBase>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { minWidth: 24, alignItems: 'center' },
-  figure: { flexShrink: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  place: { minWidth: 20, flexShrink: 0 },
 });

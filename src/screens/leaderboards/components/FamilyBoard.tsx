@@ -1,36 +1,70 @@
 import { useTranslation } from 'react-i18next';
-import {
-  selectMostImproved,
-  selectTopScorers,
-  type BoardFilter,
-} from '#/application/selectors/boards';
-import type { Profile } from '#/application/selectors/family';
+import type { Child } from '#/application/records';
+import { selectFamilyBoard, type BoardScope } from '#/application/selectors/boards';
 import { Caption } from '#/components/common/Caption';
 import { Column } from '#/components/common/Stacks';
-import { formatChange } from '#/i18n/format';
-import { formatImprovementSource, formatAverageSource } from '../sources';
-import { RankedBoard } from './RankedBoard';
+import { formatChange, formatPercent } from '#/i18n/format';
+import { formatImprovement, formatLongView, formatNoMarks, formatSource } from '../formatDetails';
+import { BoardSection } from './BoardSection';
+import { LeaderHero } from './LeaderHero';
+import { ResultRow } from './ResultRow';
 
-export function FamilyBoard({ family, filter }: { family: Profile[]; filter: BoardFilter }) {
+export function FamilyBoard({ scope }: { scope: BoardScope }) {
   const { t } = useTranslation();
-  const scorers = selectTopScorers(family, filter);
-  const improvers = selectMostImproved(family, filter);
+  const { headline, topScorers, withoutActive, mostImproved, withoutHistory } =
+    selectFamilyBoard(scope);
+  const rowOf = ({ name, avatarId }: Child) => ({ title: name, avatarId, today: scope.today });
+
   return (
     <Column gap="md">
-      <RankedBoard
-        title={t('boards.topScorer')}
-        rows={scorers.rows}
-        sourceOf={(_, row) => formatAverageSource(t, row.summary)}
-        unranked={{ children: scorers.unranked, reason: t('boards.noActiveMarks') }}
-      />
-      <RankedBoard
-        title={t('boards.mostImproved')}
-        rows={improvers.rows}
-        sourceOf={formatImprovementSource}
-        figureOf={formatChange}
-        unranked={{ children: improvers.unranked, reason: t('boards.notEnoughHistory') }}
-      />
-      {family.length === 1 && <Caption>{t('boards.oneChild')}</Caption>}
+      {headline && <LeaderHero headline={headline} />}
+      <BoardSection title={t('boards.topScorer')} measure={t('figures.average')}>
+        {topScorers.map((row) => (
+          <ResultRow
+            key={row.child.id}
+            {...rowOf(row.child)}
+            place={row}
+            figure={formatPercent(t, row.value)}
+            details={[formatSource(t, row.summary)]}
+            summary={row.summary}
+          />
+        ))}
+        {withoutActive.map(({ child, latest }) => (
+          <ResultRow
+            key={child.id}
+            {...rowOf(child)}
+            figure={latest && formatPercent(t, latest.value)}
+            details={
+              latest
+                ? [t('boards.unranked'), formatSource(t, latest.summary)]
+                : [formatNoMarks(t, scope.filter)]
+            }
+            summary={latest?.summary}
+          />
+        ))}
+      </BoardSection>
+      <BoardSection title={t('boards.mostImproved')} measure={t('boards.sinceLast')}>
+        {mostImproved.map((row) => (
+          <ResultRow
+            key={row.child.id}
+            {...rowOf(row.child)}
+            place={row}
+            figure={formatChange(t, row.value)}
+            details={[formatImprovement(t, row), formatLongView(t, row)]}
+            summary={row.summary}
+          />
+        ))}
+        {withoutHistory.map(({ child }) => (
+          <ResultRow
+            key={child.id}
+            {...rowOf(child)}
+            details={[t('boards.notEnoughHistory')]}
+            summary={undefined}
+          />
+        ))}
+        {mostImproved.length === 0 && <Caption>{t('boards.needsTwo')}</Caption>}
+      </BoardSection>
+      {scope.family.length === 1 && <Caption>{t('boards.oneChild')}</Caption>}
       <Caption>{t('boards.averageNote')}</Caption>
     </Column>
   );

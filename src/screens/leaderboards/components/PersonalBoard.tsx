@@ -1,38 +1,49 @@
 import { useTranslation } from 'react-i18next';
-import { selectPersonalBests, type BoardFilter } from '#/application/selectors/boards';
-import type { Profile } from '#/application/selectors/family';
+import { selectPersonalBests, type BoardScope } from '#/application/selectors/boards';
 import { ChildHeading } from '#/components/ChildHeading';
 import { Caption } from '#/components/common/Caption';
 import { Card } from '#/components/common/Card';
 import { Column } from '#/components/common/Stacks';
 import { formatChange, formatPercent } from '#/i18n/format';
-import { formatImprovementSource, formatAverageSource } from '../sources';
-import { BoardRow } from './BoardRow';
+import { formatImprovement, formatNoMarks, formatSource } from '../formatDetails';
+import { ResultRow } from './ResultRow';
 
-export function PersonalBoard({ family, filter }: { family: Profile[]; filter: BoardFilter }) {
+export function PersonalBoard({ scope }: { scope: BoardScope }) {
   const { t } = useTranslation();
+  const { today, filter } = scope;
   return (
     <Column gap="md">
-      {selectPersonalBests(family, filter).map(({ child, best, improvement }) => (
+      {selectPersonalBests(scope).map(({ child, best, improvement, misdated }) => (
         <Card key={child.id}>
-          <ChildHeading child={child} />
-          <BoardRow
+          <ChildHeading child={child}>
+            {best && <Caption>{t('figures.average')}</Caption>}
+          </ChildHeading>
+          <ResultRow
             title={t('boards.personal')}
-            source={best ? formatAverageSource(t, best.summary) : t('boards.noMarks')}
-            result={best && { figure: formatPercent(t, best.value), summary: best.summary }}
+            figure={best && formatPercent(t, best.average)}
+            details={[best ? formatSource(t, best) : formatNoMarks(t, filter)]}
+            summary={best}
+            today={today}
           />
-          <BoardRow
-            title={t('boards.mostImproved')}
-            source={
-              improvement ? formatImprovementSource(t, improvement) : t('boards.notEnoughHistory')
-            }
-            result={
-              improvement && {
-                figure: formatChange(t, improvement.value),
-                summary: improvement.summary,
-              }
-            }
+          <ResultRow
+            title={t(
+              improvement && improvement.value <= 0 ? 'boards.sinceLast' : 'boards.mostImproved',
+            )}
+            figure={improvement && formatChange(t, improvement.value)}
+            details={[
+              improvement ? formatImprovement(t, improvement) : t('boards.notEnoughHistory'),
+            ]}
+            summary={improvement?.summary}
+            today={today}
           />
+          {misdated && (
+            <ResultRow
+              title={formatSource(t, misdated)}
+              details={[]}
+              summary={misdated}
+              today={today}
+            />
+          )}
         </Card>
       ))}
       <Caption>{t('boards.averageNote')}</Caption>

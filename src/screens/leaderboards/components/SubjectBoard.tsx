@@ -1,13 +1,34 @@
-import type { Ranked } from '#/application/rules/ranking';
+import { useTranslation } from 'react-i18next';
+import type { CategoryFilter } from '#/application/rules/categoryFilter';
 import { subjectNameIn } from '#/application/rules/subjectNames';
-import type { SubjectEntry } from '#/application/selectors/boards';
+import type { SubjectRanking } from '#/application/selectors/subjectBoards';
 import { useLanguage } from '#/hooks/useLanguage';
-import { formatSubjectSource } from '../sources';
-import { RankedBoard } from './RankedBoard';
+import { useStackNavigation } from '#/hooks/useStackNavigation';
+import { formatPercent } from '#/i18n/format';
+import { formatLatest } from '../formatDetails';
+import { BoardRow } from './BoardRow';
+import { BoardSection } from './BoardSection';
 
-export function SubjectBoard({ name, rows }: { name: string; rows: Ranked<SubjectEntry>[] }) {
-  const language = useLanguage();
+export function SubjectBoard({ board, filter }: { board: SubjectRanking; filter: CategoryFilter }) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const subject = subjectNameIn(useLanguage(), board.name);
+  const hint = t('boards.bestIn', { subject });
   return (
-    <RankedBoard title={subjectNameIn(language, name)} rows={rows} sourceOf={formatSubjectSource} />
+    <BoardSection title={subject} measure={t('boards.best')}>
+      {board.rows.map((row) => (
+        <BoardRow
+          key={row.child.id}
+          title={row.child.name}
+          avatarId={row.child.avatarId}
+          place={row}
+          figure={formatPercent(t, row.value)}
+          details={row.trend ? [formatLatest(t, row.trend)] : []}
+          misdated={row.misdated}
+          hint={hint}
+          onPress={() => navigation.navigate('History', { childId: row.child.id, subject, filter })}
+        />
+      ))}
+    </BoardSection>
   );
 }

@@ -1,0 +1,49 @@
+import { isFutureDated, type ChallengeSummary } from './summary';
+
+/** A percentage and the challenge that it comes from: its average, or one subject's points. */
+export interface ResultValue {
+  value: number;
+  summary: ChallengeSummary;
+}
+
+/** How a result differs from an earlier one, in percentage points. */
+export interface Change {
+  value: number;
+  from: ResultValue;
+}
+
+export interface Trend {
+  /** Oldest first. */
+  results: ResultValue[];
+  first: ResultValue;
+  latest: ResultValue;
+  best: number;
+  /** It needs two results. */
+  sinceLast: Change | undefined;
+  sinceFirst: Change;
+}
+
+export const averageValue = (summary: ChallengeSummary): ResultValue => ({
+  value: summary.average,
+  summary,
+});
+
+export const bestValue = (results: ResultValue[]) =>
+  results.reduce((best, { value }) => Math.max(best, value), 0);
+
+/** The course of some results up to today. One dated after today has no known place in it. */
+export function trendOf(newestFirst: ResultValue[], today: number): Trend | undefined {
+  const results = newestFirst.filter(({ summary }) => !isFutureDated(summary, today));
+  const [latest, previous] = results;
+  if (!latest) return undefined;
+  const [first = latest] = results.reverse();
+  const since = (from: ResultValue) => ({ value: latest.value - from.value, from });
+  return {
+    results,
+    first,
+    latest,
+    best: bestValue(results),
+    sinceLast: previous && since(previous),
+    sinceFirst: since(first),
+  };
+}
