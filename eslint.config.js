@@ -1,5 +1,6 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
+const path = require('node:path');
 
 /** Each layer may import only from those after it. */
 const LAYERS = [
@@ -18,9 +19,20 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
 }));
 
-const relativeLayerImport = {
-  selector: `ImportDeclaration[source.value=/^(\\.\\..)+(${LAYERS.filter((layer) => !['components', 'hooks'].includes(layer)).join('|')})\\b/]`,
-  message: 'Import another layer by its alias, such as #/application.',
+const layerOf = (file) => path.relative(path.join(__dirname, 'src'), file).split(path.sep)[0];
+
+/** A relative path stays within its layer. It is resolved, as screens have `hooks` folders too. */
+const noRelativeImport = {
+  create(context) {
+    function check(source) {
+      if (!source.value.startsWith('.')) return;
+      const layer = layerOf(path.resolve(path.dirname(context.filename), source.value));
+      if (LAYERS.includes(layer) && layer !== layerOf(context.filename)) {
+        context.report({ node: source, message: `Import another layer by its alias: #/${layer}.` });
+      }
+    }
+    return { 'Literal.source': check, 'CallExpression[callee.name="require"] > Literal': check };
+  },
 };
 
 const adFreeZone = {
@@ -62,6 +74,7 @@ module.exports = defineConfig([
   },
   {
     files: ['App.tsx', 'src/**/*.{ts,tsx}'],
+    plugins: { layers: { rules: { 'no-relative-import': noRelativeImport } } },
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
@@ -72,8 +85,8 @@ module.exports = defineConfig([
       'import/namespace': ['error', { allowComputed: true }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: [...layerZones, adFreeZone] }],
+      'layers/no-relative-import': 'error',
       'no-restricted-properties': ['error', ...HERMES_LACKS],
-      'no-restricted-syntax': ['error', relativeLayerImport],
       'react/jsx-no-literals': 'error',
     },
   },
