@@ -20,13 +20,20 @@ export const formatFailure = (t: TFunction, failure: SaveFailure) =>
  */
 export function useDispatch(onFailure?: (failure: SaveFailure) => void) {
   const { t } = useTranslation();
-  const { store } = useServices();
+  const { store, subscription } = useServices();
   const showToast = useShowToast();
   const offerPremium = usePremiumOffer();
   const singleFlight = useSingleFlight();
 
+  async function save(action: Action) {
+    const result = await store.dispatch(action);
+    if (result.ok || result.error.kind !== 'limit') return result;
+    // A member whose clock was set back meets the limits too, until a check confirms them.
+    return (await subscription.membership.confirm()) === 'active' ? store.dispatch(action) : result;
+  }
+
   return async function dispatch(action: Action, onSaved?: () => void) {
-    const result = await singleFlight(() => store.dispatch(action));
+    const result = await singleFlight(() => save(action));
     if (!result) return;
     if (result.ok) onSaved?.();
     else if (result.error.kind === 'limit') {

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import type { Category } from '#/application/catalogue';
-import { hasRoom, planAt, type Limit, type LimitError } from '#/application/rules/plan';
+import { hasRoom, type Limit, type LimitError } from '#/application/rules/plan';
 import { usePlan } from './usePlan';
 import { useServices } from './useServices';
 import { useStackNavigation } from './useStackNavigation';
@@ -15,7 +15,7 @@ export interface PremiumParams extends Pick<LimitError, 'category' | 'excess'> {
 /** Opens the Premium screen for a limit, and carries on if the parent comes back subscribed. */
 export function usePremiumOffer() {
   const navigation = useStackNavigation();
-  const { store } = useServices();
+  const { membership } = useServices().subscription;
   const waiting = useRef<() => void>(undefined);
 
   useEffect(
@@ -23,9 +23,9 @@ export function usePremiumOffer() {
       navigation.addListener('focus', () => {
         const carryOn = waiting.current;
         waiting.current = undefined;
-        if (carryOn && planAt(store.getSnapshot().settings, Date.now()) === 'premium') carryOn();
+        if (membership.get() === 'active') carryOn?.();
       }),
-    [navigation, store],
+    [navigation, membership],
   );
 
   return (reason: Limit, carryOn: () => void, details?: Omit<PremiumParams, 'reason'>) => {

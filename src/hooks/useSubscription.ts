@@ -1,65 +1,83 @@
-import { useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useId, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { BillingResult } from '#/services/billing/subscription';
+import type { BillingResult } from '#/services/billing/billingCalls';
 import { useShowToast, usePrompt } from './useOverlays';
-import { usePlan } from './usePlan';
+import { useMembership } from './usePlan';
 import { useServices } from './useServices';
-import { useStore } from './useStore';
 
-type Call = 'subscribe' | 'restore' | 'manage';
+/** The screens in view that show a failure beside their controls. With none, a toast says it. */
+const screensInView = new Set<string>();
 
-/** The subscription's actions, one at a time, with the state that a screen shows for them. */
+/** The subscription's state and actions, with a word for each outcome. */
 export function useSubscription() {
   const { t } = useTranslation();
   const { subscription } = useServices();
   const prompt = usePrompt();
   const showToast = useShowToast();
-  const member = usePlan() === 'premium';
-  const flagged = useStore(({ settings }) => settings.isPremium);
-  const [pending, setPending] = useState<Call>();
-  const [error, setError] = useState<{ text: string; member: boolean }>();
-  const calling = useRef(false);
+  const membership = useMembership();
+  const focused = useIsFocused();
+  const screenId = useId();
+  const { pending, failure } = useSyncExternalStore(
+    subscription.addListener,
+    subscription.getState,
+  );
 
-  async function run(name: Call, call: () => Promise<BillingResult>, success?: string) {
-    if (calling.current) return;
-    calling.current = true;
-    setPending(name);
-    setError(undefined);
+  useEffect(() => {
+    if (!focused) return;
+    screensInView.add(screenId);
+    return () => {
+      screensInView.delete(screenId);
+      subscription.clearFailure();
+    };
+  }, [focused, screenId, subscription]);
+
+  async function run(call: () => Promise<BillingResult | undefined>, onSuccess?: () => void) {
     const result = await call();
-    calling.current = false;
-    setPending(undefined);
-    if (!result.ok) setError({ text: t(`premium.failure.${result.error}`), member });
-    else if (success) showToast(success);
+    if (!result) return;
+    if (result.ok) onSuccess?.();
+    else if (screensInView.size === 0) showToast(t(`premium.failure.${result.error}`), 'error');
+  }
+
+  function showCheckResult() {
+    const checked = subscription.membership.get();
+    showToast(t(`premium.checked.${checked}`), checked === 'active' ? undefined : 'error');
   }
 
   function manage() {
-    const openStore = () => run('manage', subscription.openManage);
-    const { cancel } = subscription;
-    if (!cancel || !flagged) return openStore();
+    const { cancel, openManage } = subscription;
+    const subscribed = membership !== 'none';
+    if (subscribed && !cancel) return run(openManage);
+    const openStore = {
+      label: t('premium.openStore'),
+      kind: 'outline',
+      onPress: () => run(openManage),
+    } as const;
     prompt({
       title: t('premium.manage'),
-      lines: [t('premium.cancelBody')],
-      choices: [
-        {
-          label: t('premium.cancel'),
-          kind: 'danger',
-          onPress: () => run('manage', cancel, t('premium.cancelled')),
-        },
-        { label: t('premium.openStore'), kind: 'outline', onPress: openStore },
-      ],
+      lines: [t(subscribed ? 'premium.cancelBody' : 'premium.nothingToManage')],
+      choices:
+        subscribed && cancel
+          ? [
+              {
+                label: t('premium.cancel'),
+                kind: 'danger',
+                onPress: () => run(cancel, () => showToast(t('premium.cancelled'))),
+              },
+              openStore,
+            ]
+          : [openStore],
       dismissLabel: t('common.close'),
     });
   }
 
   return {
-    member,
-    /** Subscribed when last known, but not checked recently enough to count. */
-    unconfirmed: flagged && !member,
+    membership,
     pending,
-    // A late success outdates the message that its call timed out.
-    error: error?.member === member ? error.text : undefined,
-    subscribe: () => run('subscribe', subscription.subscribe, t('premium.subscribed')),
-    restore: () => run('restore', subscription.restore, t('premium.restored')),
+    error: focused && failure ? t(`premium.failure.${failure}`) : undefined,
+    subscribe: () => run(subscription.subscribe, () => showToast(t('premium.subscribed'))),
+    restore: () => run(subscription.restore, () => showToast(t('premium.restored'))),
+    checkAgain: () => run(subscription.checkAgain, showCheckResult),
     manage,
   };
 }

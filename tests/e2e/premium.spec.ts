@@ -8,7 +8,7 @@ test('free, a limit, subscribe, carry on, cancel, and still edit', async ({ app 
   await app.sees(/8 of 8/);
   await app.field('Title').fill('O/L mock');
   await app.tap('Add ICT');
-  await app.sees(/The free plan has 8 subjects a challenge/);
+  await app.sees(/The free plan allows 8 subjects in each challenge/);
   await app.sees('This version takes no payment.');
   await app.tap('Restore purchase');
   await app.sees('There is no purchase to restore.');
@@ -56,14 +56,16 @@ test('a repeat that is past a limit is saved once the parent subscribes', async 
     new Family()
       .premium()
       .child('Nimal')
-      .challenge('O/L', { subjects: subjectsNamed(9) })
+      .challenge('O/L', { subjects: subjectsNamed(10) })
       .premium(false),
   );
   await app.openChallenge('O/L');
   await app.tap('Repeat');
   await app.field('Title').fill('Again');
+  await app.sees(/10 \(free plan allows 8\)/);
   await app.tap('Save');
+  await app.sees(/Remove 2 subjects to save this one/);
   await app.tap('Subscribe');
   await expect(app.heading('Again')).toBeVisible();
-  expect((await app.stored()).subjects).toHaveLength(18);
+  expect((await app.stored()).subjects).toHaveLength(20);
 });

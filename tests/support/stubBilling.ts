@@ -10,7 +10,10 @@ export function stubBilling() {
     purchase: () => answer('purchase', stub.results.purchase),
     restore: () => answer('restore', stub.results.restore),
     getStatus: () =>
-      answer('getStatus', { active: stub.results.active, checkedAt: new Date().toISOString() }),
+      answer('getStatus', {
+        active: stub.results.active,
+        checkedAt: stub.results.checkedAt ?? new Date().toISOString(),
+      }),
     openManage: () => answer('openManage'),
   };
 

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { formOf } from '#/application/forms/challengeForm';
 import { repeatFormOf } from '#/application/forms/repeatForm';
-import { planAt, showsAds } from '#/application/rules/plan';
+import { isOutdatedAnswer, membershipAt, nextReviewIn } from '#/application/rules/membership';
+import { hasRankedBoards, planAt, showsAds } from '#/application/rules/plan';
 import { selectListed } from '#/application/selectors/family';
 import { DAY, Family, subjectsNamed } from '../support/family';
 import { countingIds } from '../support/memoryStorage';
@@ -83,13 +84,48 @@ describe('the last known state', () => {
   const { state, now } = new Family().premium();
 
   it.each([
-    [0, 'premium'],
-    [7 * DAY, 'premium'],
-    [7 * DAY + 1, 'free'],
-    [-1, 'free'],
-  ])('%d ms after its check is %s', (age, plan) =>
-    expect(planAt(state.settings, now + age)).toBe(plan),
+    [0, 'active', 'premium'],
+    [7 * DAY, 'active', 'premium'],
+    [7 * DAY + 1, 'unconfirmed', 'free'],
+    [-1, 'unconfirmed', 'free'],
+  ])('%d ms after its check is %s', (age, membership, plan) => {
+    expect(membershipAt(state.settings, now + age)).toBe(membership);
+    expect(planAt(state.settings, now + age)).toBe(plan);
+  });
+
+  it('is unconfirmed with no check time, and none without the flag', () => {
+    expect(membershipAt({ isPremium: true }, now)).toBe('unconfirmed');
+    expect(membershipAt({ ...state.settings, isPremium: false }, now)).toBe('none');
+  });
+
+  it.each([
+    [0, 60_000],
+    [7 * DAY - 5000, 5001],
+    [7 * DAY, 1],
+    [7 * DAY + 1, 60_000],
+  ])('%d ms after its check is looked at again in %d ms', (age, wait) => {
+    expect(nextReviewIn(state.settings, now + age)).toBe(wait);
+    expect(nextReviewIn({ ...state.settings, isPremium: false }, now + age)).toBeUndefined();
+  });
+
+  it.each([
+    [-1, 0, true],
+    [0, 0, false],
+    [-1, -1, false],
+    [-1, 8 * DAY, false],
+  ])(
+    'outdates an answer %d ms from its check, asked after %d ms: %s',
+    (answered, asked, outdated) => {
+      const checkedAt = new Date(now + answered).toISOString();
+      expect(isOutdatedAnswer(checkedAt, state.settings, now + asked)).toBe(outdated);
+    },
   );
+
+  it('runs from the time that the store gives', () => {
+    const checkedAt = new Date(now - DAY).toISOString();
+    const family = new Family().do({ type: 'plan/record', active: true, checkedAt });
+    expect(family.state.settings.premiumCheckedAt).toBe(checkedAt);
+  });
 
   it('is trusted again after a check, with the clock moved either way', () => {
     for (const shift of [30 * DAY, -30 * DAY]) {
@@ -122,4 +158,8 @@ it('ads show only to a parent on the free plan', () => {
     showsAds('premium', settings),
     showsAds('free', childs),
   ]).toEqual([true, false, false]);
+});
+
+it('only Premium ranks children against each other', () => {
+  expect([hasRankedBoards('free'), hasRankedBoards('premium')]).toEqual([false, true]);
 });

@@ -1,34 +1,41 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { BillingRefusal } from '#/services/billing/billing';
-import { BILLING_TIMEOUT_MS, createSubscription } from '#/services/billing/subscription';
+import { BILLING_TIMEOUT_MS, PURCHASE_TIMEOUT_MS } from '#/services/billing/billingCalls';
+import { GRACE_MS } from '#/services/billing/membershipWatcher';
+import { createSubscription } from '#/services/billing/subscription';
 import { createStore } from '#/services/storage/store';
+import { DAY } from '../support/family';
 import { countingIds, memoryStorage } from '../support/memoryStorage';
 import { stubBilling } from '../support/stubBilling';
 
-let billing, storage, store, subscription;
+let billing, storage, store, subscription, membership;
 const settings = () => store.getSnapshot().settings;
+const pass = (milliseconds) => vi.advanceTimersByTimeAsync(milliseconds);
+const ago = (milliseconds) => new Date(Date.now() - milliseconds).toISOString();
+const timeoutOf = (call) => (call === 'subscribe' ? PURCHASE_TIMEOUT_MS : BILLING_TIMEOUT_MS);
 
 beforeEach(async () => {
   vi.useFakeTimers();
   [billing, storage] = [stubBilling(), memoryStorage()];
   store = createStore(storage, countingIds);
   subscription = createSubscription(billing, store);
+  membership = subscription.membership;
   await store.load();
 });
 afterEach(() => vi.useRealTimers());
 
-describe.each(['getPrice', 'subscribe', 'restore', 'check', 'openManage'])('%s', (call) => {
+describe.each(['getPrice', 'subscribe', 'restore', 'checkAgain', 'openManage'])('%s', (call) => {
   describe.each([false, true])('with the flag %s', (active) => {
     it.each([
       ['unreachable', { failure: new Error('offline') }],
       ['refused', { failure: new BillingRefusal() }],
-      ['timedOut', { delay: BILLING_TIMEOUT_MS * 2 }],
+      ['timedOut', { delay: DAY }],
     ])('reports %s and keeps the last known state', async (error, behaviour) => {
       await store.dispatch({ type: 'plan/record', active });
       const before = settings();
       Object.assign(billing, behaviour);
       const result = subscription[call]();
-      await vi.advanceTimersByTimeAsync(BILLING_TIMEOUT_MS);
+      await pass(timeoutOf(call));
       expect(await result).toEqual({ ok: false, error });
       expect(settings()).toBe(before);
     });
@@ -40,10 +47,19 @@ it('gives the store’s price', async () => {
 });
 
 it.each(['subscribe', 'restore'])('%s turns Premium on, even if it succeeds late', async (call) => {
-  billing.delay = BILLING_TIMEOUT_MS + 1000;
+  billing.delay = timeoutOf(call) + 1000;
   const result = subscription[call]();
-  await vi.advanceTimersByTimeAsync(billing.delay);
+  await pass(billing.delay);
   expect([(await result).error, settings().isPremium]).toEqual(['timedOut', true]);
+});
+
+it('gives a parent five minutes to type a card number', async () => {
+  billing.delay = 5 * 60_000;
+  const result = subscription.subscribe();
+  await pass(billing.delay - 1);
+  expect(subscription.getState()).toEqual({ pending: 'subscribe' });
+  await pass(1);
+  expect((await result).ok).toBe(true);
 });
 
 it('changes nothing for a cancelled purchase, nothing to restore, or a free user’s check', async () => {
@@ -51,7 +67,7 @@ it('changes nothing for a cancelled purchase, nothing to restore, or a free user
   const results = [
     await subscription.subscribe(),
     await subscription.restore(),
-    await subscription.check(),
+    await subscription.checkAgain(),
   ];
   expect(results.map((result) => result.error)).toEqual([
     'cancelled',
@@ -61,26 +77,95 @@ it('changes nothing for a cancelled purchase, nothing to restore, or a free user
   expect(storage.values.size).toBe(0);
 });
 
-it('ends Premium when a check says so', async () => {
-  await subscription.subscribe();
-  await subscription.check();
-  expect(settings().isPremium).toBe(false);
-});
-
-it('does not let a slow check undo a purchase', async () => {
-  billing.delay = 5000;
-  const check = subscription.check();
-  billing.delay = 0;
-  await subscription.subscribe();
-  await vi.advanceTimersByTimeAsync(5000);
-  await check;
-  expect(settings().isPremium).toBe(true);
-});
-
 it('says so when the answer cannot be stored', async () => {
   storage.failing.add('set');
   expect([(await subscription.subscribe()).error, settings().isPremium]).toEqual([
     'notSaved',
     false,
   ]);
+});
+
+describe('the newest answer wins', () => {
+  function startSlowCheck() {
+    billing.delay = 5000;
+    void membership.refresh();
+    billing.delay = 0;
+  }
+
+  it('when a check ends Premium', async () => {
+    await subscription.subscribe();
+    await membership.refresh();
+    expect(settings().isPremium).toBe(false);
+  });
+
+  it('when a purchase is made during a slow check', async () => {
+    startSlowCheck();
+    await subscription.subscribe();
+    await pass(5000);
+    expect(settings().isPremium).toBe(true);
+  });
+
+  it.each([0, 6000])('of two overlapping checks, when the second takes %d ms', async (delay) => {
+    await subscription.subscribe();
+    billing.results.active = true;
+    startSlowCheck();
+    Object.assign(billing, { delay, results: { active: false } });
+    void membership.refresh();
+    await pass(6000);
+    expect(settings().isPremium).toBe(false);
+  });
+
+  it.each([true, false])('over a cached answer of %s from before the purchase', async (active) => {
+    await subscription.subscribe();
+    Object.assign(billing.results, { active, checkedAt: ago(8 * DAY) });
+    await membership.refresh();
+    expect([membership.get(), settings().premiumCheckedAt]).toEqual(['active', ago(0)]);
+  });
+});
+
+describe('a failure', () => {
+  it.each([
+    [new Error('offline'), undefined],
+    [new BillingRefusal(), 'refused'],
+  ])('of %o is %s once the price has loaded', async (failure, left) => {
+    billing.failure = failure;
+    await subscription.subscribe();
+    await subscription.getPrice();
+    expect(subscription.getState().failure).toBeDefined();
+    billing.failure = undefined;
+    await subscription.getPrice();
+    expect(subscription.getState().failure).toBe(left);
+  });
+
+  it('outlasts the check made on return from the store’s own sheet', async () => {
+    await membership.refresh();
+    billing.results.purchase = 'cancelled';
+    await subscription.subscribe();
+    await membership.refresh();
+    expect(subscription.getState().failure).toBe('cancelled');
+  });
+});
+
+describe('a member last checked 30 days ago', () => {
+  beforeEach(() => store.dispatch({ type: 'plan/record', active: true, checkedAt: ago(30 * DAY) }));
+
+  it('keeps Premium on screen for a moment only, if the store hangs', async () => {
+    billing.delay = DAY;
+    membership.watch();
+    await pass(GRACE_MS - 1);
+    expect(membership.get()).toBe('active');
+    await pass(1);
+    expect(membership.get()).toBe('unconfirmed');
+  });
+
+  it('is checked once a minute while the store has only old answers, until the app closes', async () => {
+    Object.assign(billing.results, { active: true, checkedAt: ago(20 * DAY) });
+    const stop = membership.watch();
+    await pass(0);
+    billing.calls.length = 0;
+    await pass(3 * 60_000);
+    stop();
+    await pass(3 * 60_000);
+    expect([membership.get(), billing.calls.length]).toEqual(['unconfirmed', 3]);
+  });
 });

@@ -1,5 +1,6 @@
 import type { Category } from '../catalogue';
 import type { Records, Settings } from '../records';
+import { membershipAt, type Membership } from './membership';
 import { isRunning } from './summary';
 
 export const FREE_LIMITS = { children: 2, challenges: 3, subjects: 8, rewards: 3 } as const;
@@ -20,18 +21,11 @@ export interface LimitError {
 
 export type Plan = 'free' | 'premium';
 
-export const TRUSTED_DAYS = 7;
-const TRUSTED_MS = TRUSTED_DAYS * 24 * 60 * 60 * 1000;
+/** A membership that could not be confirmed counts as the free plan. */
+export const planOf = (membership: Membership): Plan =>
+  membership === 'active' ? 'premium' : 'free';
 
-/** How much longer the stored flag counts, in milliseconds; undefined if it does not count now. */
-export function premiumTimeLeft(settings: Settings, now: number): number | undefined {
-  if (!settings.isPremium || !settings.premiumCheckedAt) return undefined;
-  const age = now - Date.parse(settings.premiumCheckedAt);
-  return age >= 0 && age <= TRUSTED_MS ? TRUSTED_MS - age : undefined;
-}
-
-export const planAt = (settings: Settings, now: number): Plan =>
-  premiumTimeLeft(settings, now) === undefined ? 'free' : 'premium';
+export const planAt = (settings: Settings, now: number) => planOf(membershipAt(settings, now));
 
 /** Whether one more fits beside those in use. Only additions ask, so a lapse takes nothing away. */
 export const hasRoom = (plan: Plan, limit: Limit, used: number) =>

@@ -1,20 +1,24 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TRUSTED_DAYS } from '#/application/rules/plan';
 import { Button } from '#/components/common/Button';
+import { Card } from '#/components/common/Card';
 import { ErrorText } from '#/components/common/Field';
 import { Screen } from '#/components/layout/Screen';
+import { UnconfirmedNotice } from '#/components/UnconfirmedNotice';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
 import { useSubscription } from '#/hooks/useSubscription';
 import { PlanTable } from './components/PlanTable';
 import { PremiumHeader } from './components/PremiumHeader';
 import { Price } from './components/Price';
+import { usePrice } from './hooks/usePrice';
 
 export function PremiumScreen({ navigation, route }: ScreenProps<'Premium'>) {
   const { t } = useTranslation();
   const { reason } = route.params;
-  const { member, unconfirmed, pending, error, subscribe, restore, manage } = useSubscription();
-  const busy = pending !== undefined;
+  const { membership, pending, error, subscribe, restore, manage } = useSubscription();
+  const { price, reloadPrice } = usePrice();
+  const member = membership === 'active';
+  const busy = pending !== undefined || (!member && price === undefined);
 
   // The screen that met the limit carries on once it has focus again.
   useEffect(() => {
@@ -30,7 +34,7 @@ export function PremiumScreen({ navigation, route }: ScreenProps<'Premium'>) {
           label={t('premium.manage')}
           onPress={manage}
           disabled={busy}
-          busy={busy}
+          busy={pending === 'manage'}
         />
       ) : (
         <>
@@ -55,8 +59,12 @@ export function PremiumScreen({ navigation, route }: ScreenProps<'Premium'>) {
   return (
     <Screen title={t('premium.title')} footer={footer} adFree>
       <PremiumHeader member={member} params={route.params} />
-      {unconfirmed && <ErrorText>{t('premium.unconfirmed', { days: TRUSTED_DAYS })}</ErrorText>}
-      <Price />
+      {membership === 'unconfirmed' && (
+        <Card>
+          <UnconfirmedNotice />
+        </Card>
+      )}
+      <Price price={price} onRetry={reloadPrice} />
       <PlanTable />
     </Screen>
   );

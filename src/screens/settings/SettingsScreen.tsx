@@ -4,6 +4,7 @@ import { ErrorText } from '#/components/common/Field';
 import { Icon } from '#/components/common/Icon';
 import { ListRow } from '#/components/common/ListRow';
 import { Screen } from '#/components/layout/Screen';
+import { UnconfirmedNotice } from '#/components/UnconfirmedNotice';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { useSubscription } from '#/hooks/useSubscription';
 import { colors } from '#/theme/colors';
@@ -14,7 +15,7 @@ import { RowGroup } from './components/RowGroup';
 export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { member, pending, error, restore, manage } = useSubscription();
+  const { membership, pending, error, restore, manage } = useSubscription();
   const busy = pending !== undefined;
   const spinner = <ActivityIndicator aria-label={t('common.loading')} color={colors.brown} />;
 
@@ -25,9 +26,10 @@ export function SettingsScreen() {
         <ListRow
           leading={<Icon name="sparkles-outline" />}
           title={t('premium.title')}
-          detail={t(member ? 'settings.planActive' : 'settings.planFree')}
+          detail={t(`settings.membership.${membership}`)}
           onPress={() => navigation.navigate('Premium', {})}
         />
+        {membership === 'unconfirmed' && <UnconfirmedNotice />}
         <ListRow
           leading={<Icon name="refresh-outline" />}
           title={t('premium.restore')}

@@ -1,56 +1,63 @@
-import { fail, ok, type Result } from '#/application/result';
 import type { Store } from '../storage/store';
-import { BillingRefusal, type Billing } from './billing';
+import type { Billing } from './billing';
+import { createBillingCalls, type BillingFailure, type BillingResult } from './billingCalls';
+import { createMembershipWatcher } from './membershipWatcher';
 
-export const BILLING_TIMEOUT_MS = 20_000;
+type Call = 'subscribe' | 'restore' | 'manage' | 'check';
 
-type BillingFailure =
-  'unreachable' | 'refused' | 'timedOut' | 'cancelled' | 'nothingToRestore' | 'notSaved';
-export type BillingResult<Value = undefined> = Result<Value, BillingFailure>;
-
-/** Stops waiting for a call that hangs. The call runs on, so a late success is still stored. */
-function attempt<Value>(call: () => Promise<BillingResult<Value>>): Promise<BillingResult<Value>> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(fail('timedOut')), BILLING_TIMEOUT_MS);
-    call()
-      .catch((error: unknown) => fail(error instanceof BillingRefusal ? 'refused' : 'unreachable'))
-      .then(resolve)
-      .finally(() => clearTimeout(timer));
-  });
+interface CallState {
+  /** What the parent asked for and is still waiting on. */
+  pending?: Call;
+  /** Why the last thing that the parent asked for failed, while that still holds. */
+  failure?: BillingFailure;
 }
 
-/** Calls a `Billing` and keeps its answers in settings. No failure changes the last known state. */
+/** The subscription and the state of its calls, which outlive the screen that made them. */
 export function createSubscription(billing: Billing, store: Store) {
-  let answersStored = 0;
+  const calls = createBillingCalls(billing, store);
+  const listeners = new Set<() => void>();
+  let state: CallState = {};
 
-  async function record(active: boolean, checkedAt?: string): Promise<BillingResult> {
-    answersStored += 1;
-    const saved = await store.dispatch({ type: 'plan/record', active, checkedAt });
-    return saved.ok ? ok(undefined) : fail('notSaved');
+  function update(changes: CallState) {
+    state = { ...state, ...changes };
+    listeners.forEach((listener) => listener());
   }
 
-  const { cancel } = billing;
+  const clearFailure = () => update({ failure: undefined });
+
+  /** Makes a call for the parent, unless another is still running. */
+  async function run(pending: Call, call: () => Promise<BillingResult>) {
+    if (state.pending) return undefined;
+    update({ pending, failure: undefined });
+    const result = await call();
+    update({ pending: undefined, failure: result.ok ? undefined : result.error });
+    return result;
+  }
+
+  async function getPrice() {
+    const price = await calls.getPrice();
+    if (price.ok && (state.failure === 'unreachable' || state.failure === 'timedOut'))
+      clearFailure();
+    return price;
+  }
+
+  const { cancel } = calls;
   return {
     takesPayment: billing.takesPayment,
-    getPrice: () => attempt(async () => ok(await billing.getProducts())),
-    subscribe: () =>
-      attempt(async () =>
-        (await billing.purchase()) === 'active' ? record(true) : fail('cancelled'),
-      ),
-    restore: () =>
-      attempt(async () =>
-        (await billing.restore()) === 'active' ? record(true) : fail('nothingToRestore'),
-      ),
-    check: () =>
-      attempt(async () => {
-        const answersBefore = answersStored;
-        const { active, checkedAt } = await billing.getStatus();
-        // A slow check must not undo a purchase that was made while it ran.
-        return answersStored === answersBefore ? record(active, checkedAt) : ok(undefined);
-      }),
-    openManage: () => attempt<undefined>(() => billing.openManage().then(() => ok(undefined))),
-    cancel:
-      cancel && (() => attempt<undefined>(() => cancel.call(billing).then(() => record(false)))),
+    membership: createMembershipWatcher(store, calls.check, clearFailure),
+    getState: () => state,
+    /** Hears of a change to the calls' state or to the membership. */
+    addListener(listener: () => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    getPrice,
+    subscribe: () => run('subscribe', calls.subscribe),
+    restore: () => run('restore', calls.restore),
+    checkAgain: () => run('check', calls.check),
+    openManage: () => run('manage', calls.openManage),
+    cancel: cancel && (() => run('manage', cancel)),
+    clearFailure,
   };
 }
 

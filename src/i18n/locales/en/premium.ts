@@ -68,8 +68,16 @@ export const premium = {
     subscribed: 'Premium is on',
     restored: 'Premium is restored',
     cancelled: 'Premium is cancelled. All your records stay.',
+    nothingToManage: 'You are on the free plan, so there is no subscription to manage.',
     unconfirmed:
-      'Premium could not be confirmed in the last {{days}} days. It comes back with the next check.',
+      'The store has not confirmed Premium in the last {{days}} days, by this phone’s clock. The free plan applies until it does.',
+    checkAgain: 'Check again',
+    checked: {
+      active: 'Premium is confirmed',
+      none: 'The store says that the subscription has ended.',
+      unconfirmed:
+        'The store could not confirm Premium. Check your connection and the phone’s date.',
+    },
     failure: {
       unreachable: 'The store can’t be reached. Check your connection and try again.',
       refused: 'The store refused the request. Nothing has changed.',
@@ -90,8 +98,11 @@ export const premium = {
   settings: {
     plan: 'Subscription',
     app: 'App',
-    planFree: 'Free plan',
-    planActive: 'Active',
+    membership: {
+      none: 'Free plan',
+      active: 'Active',
+      unconfirmed: 'Free plan for now',
+    },
     language: 'Language',
     systemLanguage: 'Same as the phone',
   },

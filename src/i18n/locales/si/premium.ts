@@ -70,7 +70,15 @@ export const premium: Translation<typeof english> = {
     subscribed: 'දැන් Premium සක්‍රියයි',
     restored: 'Premium නැවත ලැබුණා',
     cancelled: 'Premium නැවැත්තුවා. ඔබේ සටහන් සියල්ල එහෙමම තියෙනවා.',
-    unconfirmed: 'පසුගිය දින {{days}} තුළ Premium තහවුරු කරන්න බැරි වුණා. ඊළඟ වර තහවුරු වුණාම එය නැවත ලැබෙනවා.',
+    nothingToManage: 'ඔබ ඉන්නේ නොමිලේ පැකේජයේ නිසා සකසන්න දායකත්වයක් නැහැ.',
+    unconfirmed:
+      'මේ ෆෝන් එකේ වේලාව අනුව, පසුගිය දින {{days}} තුළ ස්ටෝර් එක Premium තහවුරු කර නැහැ. තහවුරු වන තුරු ලැබෙන්නේ නොමිලේ පැකේජයයි.',
+    checkAgain: 'නැවත පරීක්ෂා කරන්න',
+    checked: {
+      active: 'Premium තහවුරු වුණා',
+      none: 'දායකත්වය අවසන් වී ඇති බව ස්ටෝර් එක කියනවා.',
+      unconfirmed: 'ස්ටෝර් එකට Premium තහවුරු කරන්න බැරි වුණා. ඉන්ටර්නෙට් සහ ෆෝන් එකේ දිනය හරිද බලන්න.',
+    },
     failure: {
       unreachable: 'ස්ටෝර් එකට සම්බන්ධ වෙන්න බැහැ. ඉන්ටර්නෙට් තියෙනවාද බලා නැවත උත්සාහ කරන්න.',
       refused: 'ස්ටෝර් එක ඉල්ලීම පිළිගත්තේ නැහැ. කිසිවක් වෙනස් වුණේ නැහැ.',
@@ -91,8 +99,11 @@ export const premium: Translation<typeof english> = {
   settings: {
     plan: 'දායකත්වය',
     app: 'ඇප් එක',
-    planFree: 'නොමිලේ පැකේජය',
-    planActive: 'සක්‍රිය',
+    membership: {
+      none: 'නොමිලේ පැකේජය',
+      active: 'සක්‍රිය',
+      unconfirmed: 'දැනට නොමිලේ පැකේජය',
+    },
     language: 'භාෂාව',
     systemLanguage: 'ෆෝන් එකේ භාෂාව',
   },

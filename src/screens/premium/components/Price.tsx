@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '#/components/common/Button';
@@ -7,18 +6,13 @@ import { ErrorText } from '#/components/common/Field';
 import { Column } from '#/components/common/Stacks';
 import { Text } from '#/components/common/Text';
 import { useServices } from '#/hooks/useServices';
-import type { BillingResult } from '#/services/billing/subscription';
+import type { BillingResult } from '#/services/billing/billingCalls';
 import { colors } from '#/theme/colors';
 
 /** The store's price with the terms beside it, as both stores ask. */
-export function Price() {
+export function Price({ price, onRetry }: { price?: BillingResult<string>; onRetry: () => void }) {
   const { t } = useTranslation();
   const { subscription } = useServices();
-  const [price, setPrice] = useState<BillingResult<string>>();
-
-  useEffect(() => {
-    if (!price) void subscription.getPrice().then(setPrice);
-  }, [price, subscription]);
 
   return (
     <Column gap="xs">
@@ -37,7 +31,7 @@ export function Price() {
       {price?.ok === false && (
         <>
           <ErrorText>{t(`premium.failure.${price.error}`)}</ErrorText>
-          <Button kind="link" label={t('common.tryAgain')} onPress={() => setPrice(undefined)} />
+          <Button kind="link" label={t('common.tryAgain')} onPress={onRetry} />
         </>
       )}
       {!subscription.takesPayment && (

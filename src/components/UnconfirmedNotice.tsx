@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { TRUSTED_DAYS } from '#/application/rules/membership';
+import { useSubscription } from '#/hooks/useSubscription';
+import { Button } from './common/Button';
+import { Caption } from './common/Caption';
+import { Column } from './common/Stacks';
+
+/** Says why a member is on the free plan for now, and offers to ask the store again. */
+export function UnconfirmedNotice() {
+  const { t } = useTranslation();
+  const { pending, checkAgain } = useSubscription();
+  return (
+    <Column>
+      <Caption>{t('premium.unconfirmed', { days: TRUSTED_DAYS })}</Caption>
+      <Button
+        kind="outline"
+        label={t('premium.checkAgain')}
+        onPress={checkAgain}
+        disabled={pending !== undefined}
+        busy={pending === 'check'}
+      />
+    </Column>
+  );
+}
