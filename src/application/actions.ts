@@ -4,8 +4,7 @@ import type { MarkEdits } from './forms/marksForm';
 import type { RewardRow } from './forms/rewardsForm';
 import type { Records, Settings, State } from './records';
 import type { Result } from './result';
-import type { Question } from './rules/gate';
-import type { Limit } from './rules/plan';
+import type { LimitError } from './rules/plan';
 
 export type Action =
   | { type: 'child/save'; id: string; name: string; avatarId: string }
@@ -22,22 +21,24 @@ export type Action =
   | { type: 'rewards/save'; id: string; rewards: RewardRow[] }
   | { type: 'childView/open'; id: string }
   | { type: 'childView/celebrate'; challengeIds: string[] }
-  | { type: 'childView/answer'; question: Question; answer: string }
+  | { type: 'childView/answer'; answer: string }
   | { type: 'childView/unlock' }
   | { type: 'plan/record'; active: boolean; checkedAt?: string }
   | { type: 'language/choose'; language: Settings['language'] }
+  | { type: 'backup/record' }
   | { type: 'records/replace'; records: Records };
 
 /** Why an action changed nothing. */
 export type ActionError =
   | { kind: 'invalid'; fieldErrors: FieldErrors }
-  | { kind: 'limit'; limit: Limit }
+  | LimitError
   | { kind: 'missing' | 'readOnly' | 'locked' };
 
-/** The time and the ids that the reducer is given, which keeps it pure. */
+/** The time, the ids and the random numbers that the reducer is given, which keeps it pure. */
 export interface Context {
   now: Date;
   newId: () => string;
+  random: () => number;
 }
 
 export type Outcome = Result<State, ActionError>;

@@ -1,16 +1,20 @@
 import * as v from 'valibot';
 import { AVATAR_IDS, CATEGORIES, DEFAULT_AVATAR, LANGUAGES } from './catalogue';
-import { GOAL_POINT_RANGE, MAX_LENGTH, MAX_MARK_RANGE, type Range } from './ranges';
+import { isTimestamp } from './formats/timestamp';
+import {
+  GATE_FACTOR_RANGE,
+  GATE_TRIES,
+  GOAL_POINT_RANGE,
+  MAX_LENGTH,
+  MAX_MARK_RANGE,
+  type Range,
+} from './ranges';
 import { readText } from './rules/text';
 
 const id = v.pipe(v.string(), v.nonEmpty());
 const integer = v.pipe(v.number(), v.safeInteger());
 
-export const timestamp = v.pipe(
-  v.string(),
-  v.isoTimestamp(),
-  v.check((value) => !Number.isNaN(Date.parse(value))),
-);
+export const timestamp = v.custom<string>(isTimestamp);
 
 const within = ({ min, max }: Range) =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
@@ -92,14 +96,31 @@ export const recordsSchema = v.object({
   markEntries: v.array(markEntrySchema),
 });
 
-export const settingsSchema = v.object({
-  isPremium: v.boolean(),
-  premiumCheckedAt: optionalTimestamp,
-  language: v.picklist(['system', ...LANGUAGES]),
-  childViewChildId: v.optional(id),
-  childViewMisses: integer,
-  childViewLockUntil: optionalTimestamp,
-});
+/** The grown-up question: two numbers to multiply. */
+const questionSchema = v.object({ a: within(GATE_FACTOR_RANGE), b: within(GATE_FACTOR_RANGE) });
+
+const DEFAULT_SETTINGS = { isPremium: false, language: 'system', childViewMisses: 0 } as const;
+
+const optionalSetting = <Value>(schema: v.GenericSchema<Value>) =>
+  v.fallback(v.optional(schema), undefined);
+
+/** A setting that cannot be read takes its default, and so costs no record. */
+export const settingsSchema = v.fallback(
+  v.object({
+    isPremium: v.fallback(v.boolean(), DEFAULT_SETTINGS.isPremium),
+    premiumCheckedAt: optionalSetting(timestamp),
+    language: v.fallback(v.picklist(['system', ...LANGUAGES]), DEFAULT_SETTINGS.language),
+    lastBackupAt: optionalSetting(timestamp),
+    childViewChildId: optionalSetting(id),
+    childViewQuestion: optionalSetting(questionSchema),
+    childViewMisses: v.fallback(
+      within({ min: 0, max: GATE_TRIES - 1 }),
+      DEFAULT_SETTINGS.childViewMisses,
+    ),
+    childViewLockUntil: optionalSetting(timestamp),
+  }),
+  DEFAULT_SETTINGS,
+);
 
 export type Child = v.InferOutput<typeof childSchema>;
 export type Challenge = v.InferOutput<typeof challengeSchema>;
@@ -107,6 +128,7 @@ export type Subject = v.InferOutput<typeof subjectSchema>;
 export type Reward = v.InferOutput<typeof rewardSchema>;
 export type MarkEntry = v.InferOutput<typeof markEntrySchema>;
 export type Records = v.InferOutput<typeof recordsSchema>;
+export type Question = v.InferOutput<typeof questionSchema>;
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
 export interface State {
@@ -116,5 +138,5 @@ export interface State {
 
 export const EMPTY_STATE: State = {
   records: { children: [], challenges: [], subjects: [], rewards: [], markEntries: [] },
-  settings: { isPremium: false, language: 'system', childViewMisses: 0 },
+  settings: DEFAULT_SETTINGS,
 };

@@ -4,7 +4,7 @@ import { deleteChild, saveChild } from './handlers/children';
 import { answerGate, celebrate, openChildView, unlockGate } from './handlers/childView';
 import { finishChallenge, setResultDate } from './handlers/finish';
 import { saveMarks, saveMarksAsNext } from './handlers/marks';
-import { replaceRecords } from './handlers/restore';
+import { recordBackup, replaceRecords } from './handlers/restore';
 import { saveRewards, setRewardsGiven } from './handlers/rewards';
 import { chooseLanguage, recordPlan } from './handlers/settings';
 import type { State } from './records';
@@ -45,6 +45,8 @@ export function reduce(state: State, action: Action, context: Context): Outcome 
       return recordPlan(state, action, context);
     case 'language/choose':
       return chooseLanguage(state, action, context);
+    case 'backup/record':
+      return recordBackup(state, action, context);
     case 'records/replace':
       return replaceRecords(state, action, context);
   }

@@ -1,56 +1,70 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readBackup, writeBackup, type Backup } from '#/application/formats/backup';
 import type { Records } from '#/application/records';
-import { formatDate } from '#/i18n/format';
+import { countMarksNotIn } from '#/application/selectors/backup';
+import { formatDateTime } from '#/i18n/formatDateTime';
 import { formatLoadError } from '#/i18n/formatLoadError';
-import { formatFailure } from './useDispatch';
+import { formatFailure, useDispatch } from './useDispatch';
 import { useShowToast, usePrompt } from './useOverlays';
+import { useReplacePrompt } from './useReplacePrompt';
+import { useSaveFile } from './useSaveFile';
 import { useServices } from './useServices';
+import { useUndoToast } from './useUndoToast';
 
 export function useBackup() {
   const { t } = useTranslation();
   const { store, backupFiles } = useServices();
   const prompt = usePrompt();
+  const promptToReplace = useReplacePrompt();
   const showToast = useShowToast();
-  const sharing = useRef(false);
+  const showUndoToast = useUndoToast();
+  const { saveFile } = useSaveFile();
 
-  const tell = (title: string, line: string) =>
+  const showNotice = (title: string, line: string) =>
     prompt({ title, lines: [line], choices: [], dismissLabel: t('common.close') });
+  const dispatch = useDispatch((failure) =>
+    showNotice(t('backup.restore'), formatFailure(t, failure)),
+  );
 
   const counts = ({ children, challenges }: Records) => ({
     children: t('backup.children', { count: children.length }),
     challenges: t('backup.challenges', { count: challenges.length }),
   });
 
-  async function save() {
+  function save() {
     const { records, loadError } = store.getSnapshot();
-    // An empty backup could later be mistaken for the records that cannot be read now.
-    if (loadError) return tell(t('unreadable.title'), formatLoadError(t, loadError));
-    // Android throws if the share sheet is asked for twice at once.
-    if (sharing.current) return;
-    sharing.current = true;
+    // An empty file could replace, or later be mistaken for, that day's real backup.
+    if (loadError) return showNotice(t('unreadable.title'), formatLoadError(t, loadError));
+    if (records.children.length === 0)
+      return showNotice(t('backup.emptyTitle'), t('backup.emptyBody'));
     const { name, text } = writeBackup(records, new Date());
-    await backupFiles.offer(name, text).catch(() => showToast(t('backup.saveFailed'), 'error'));
-    sharing.current = false;
-  }
-
-  async function replaceWith({ records }: Backup) {
-    const result = await store.replaceRecords(records);
-    if (result.ok) showToast(t('backup.restored'));
-    else tell(t('backup.restore'), formatFailure(t, result.error));
+    void saveFile(name, text, () => store.dispatch({ type: 'backup/record' }));
   }
 
   function confirm(backup: Backup) {
     const { records, loadError } = store.getSnapshot();
-    prompt({
+
+    function onRestored() {
+      // A cached backup may hold a child who is gone now. Old data may still be on its way out.
+      if (!loadError) backupFiles.clearCache('offered');
+      showUndoToast({ done: t('backup.restored'), undone: t('backup.undone') });
+    }
+
+    const onPress = () =>
+      dispatch({ type: 'records/replace', records: backup.records }, onRestored);
+    const lostMarks = countMarksNotIn(backup.records, records);
+    promptToReplace({
       title: t('backup.confirmTitle'),
       lines: [
-        t('backup.inFile', { date: formatDate(t, backup.exportedAt), ...counts(backup.records) }),
-        loadError ? t('unreadable.title') : t('backup.onPhone', counts(records)),
+        t('backup.inFile', {
+          date: formatDateTime(t, backup.exportedAt),
+          ...counts(backup.records),
+        }),
+        loadError ? t('backup.overUnreadable') : t('backup.onPhone', counts(records)),
+        ...(lostMarks > 0 ? [t('backup.lostMarks', { count: lostMarks })] : []),
         t('backup.warning'),
       ],
-      choices: [{ label: t('backup.replace'), kind: 'danger', onPress: () => replaceWith(backup) }],
+      choices: [{ label: t('backup.replace'), kind: 'danger', onPress }],
     });
   }
 
@@ -58,8 +72,9 @@ export function useBackup() {
     const file = await backupFiles.pick().catch(() => showToast(t('backup.pickFailed'), 'error'));
     if (!file) return;
     const backup = await readBackup(file);
+    backupFiles.clearCache('picked');
     if (backup.ok) confirm(backup.value);
-    else tell(t('backup.invalid'), formatLoadError(t, backup.error));
+    else showNotice(t('backup.invalid'), formatLoadError(t, backup.error));
   }
 
   return { save, restore };

@@ -12,6 +12,7 @@ export function memoryStorage(entries = {}) {
     get: call('get', (key) => values.get(key) ?? null),
     set: call('set', (key, value) => void values.set(key, value)),
     remove: call('remove', (key) => void values.delete(key)),
+    keys: call('keys', () => [...values.keys()]),
   };
 }
 

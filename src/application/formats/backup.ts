@@ -1,9 +1,10 @@
 import * as v from 'valibot';
-import { MAX_FILE_BYTES } from '../ranges';
+import { MAX_FILE_BYTES, MAX_FILE_OBJECTS } from '../ranges';
 import { timestamp, type Records } from '../records';
 import { fail, type Result } from '../result';
 import { readEnvelope, writeEnvelope } from './envelope';
 import type { LoadError } from './loadError';
+import { hasMoreObjectsThan } from './size';
 
 export interface Backup {
   exportedAt: string;
@@ -17,24 +18,31 @@ export interface PickedFile {
 
 const headerSchema = v.object({ exportedAt: timestamp });
 
-export function writeBackup(records: Records, now: Date) {
-  const localDate = [now.getFullYear(), now.getMonth() + 1, now.getDate()]
+const localDate = (now: Date) =>
+  [now.getFullYear(), now.getMonth() + 1, now.getDate()]
     .map((part) => String(part).padStart(2, '0'))
     .join('-');
-  return {
-    name: `study-rewards-${localDate}.json`,
-    text: writeEnvelope({ exportedAt: now.toISOString() }, records),
-  };
-}
+
+export const writeBackup = (records: Records, now: Date) => ({
+  name: `study-rewards-${localDate(now)}.json`,
+  text: writeEnvelope({ exportedAt: now.toISOString() }, records),
+});
+
+/** The file name for text that the app cannot open, which must not pass for that day's backup. */
+export const oldDataFileName = (now: Date) => `study-rewards-old-data-${localDate(now)}.json`;
 
 /** Judges a file by its content alone. One that is too large is refused unread. */
 export async function readBackup(file: PickedFile): Promise<Result<Backup, LoadError>> {
   if (file.size > MAX_FILE_BYTES) return fail({ cause: 'tooLarge' });
   let text: string;
   try {
-    text = new TextDecoder('utf-8', { fatal: true }).decode(await file.bytes());
+    const bytes = await file.bytes();
+    // Android's picker does not always know a file's size.
+    if (bytes.length > MAX_FILE_BYTES) return fail({ cause: 'tooLarge' });
+    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
     return fail({ cause: 'unreadable' });
   }
+  if (hasMoreObjectsThan(text, MAX_FILE_OBJECTS)) return fail({ cause: 'tooManyItems' });
   return readEnvelope(text, headerSchema);
 }

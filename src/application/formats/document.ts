@@ -1,9 +1,27 @@
 import * as v from 'valibot';
 import { settingsSchema, type State } from '../records';
+import type { Result } from '../result';
+import { truncateText } from '../rules/text';
 import { readEnvelope, writeEnvelope } from './envelope';
+import { causeForField, type LoadError } from './loadError';
+import { normalizeTimestamp } from './timestamp';
 
 const headerSchema = v.object({ settings: settingsSchema });
 
+/** Version 1 stored names and dates that are refused now. They must not cost a family its records. */
+const REPAIRS: Partial<Record<LoadError['cause'], (value: string) => string>> = {
+  badName: truncateText,
+  badDate: normalizeTimestamp,
+};
+
+function repairField(field: string, value: unknown) {
+  const repair = REPAIRS[causeForField(field)];
+  return repair && typeof value === 'string' ? repair(value) : value;
+}
+
 export const writeDocument = ({ settings, records }: State) => writeEnvelope({ settings }, records);
 
-export const readDocument = (text: string) => readEnvelope(text, headerSchema);
+export function readDocument(text: string): Result<State, LoadError> {
+  const read = readEnvelope(text, headerSchema);
+  return read.ok ? read : readEnvelope(text, headerSchema, repairField);
+}

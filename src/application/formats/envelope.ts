@@ -1,21 +1,17 @@
 import * as v from 'valibot';
-import { MAX_FILE_BYTES } from '../ranges';
 import { recordsSchema, type Records } from '../records';
 import { fail, ok, type Result } from '../result';
 import { findIntegrityError } from './integrity';
-import type { LoadError } from './loadError';
+import { causeForField, type LoadError } from './loadError';
+import { migrate, SCHEMA_VERSION } from './migrate';
 
-const SCHEMA_VERSION = 1;
+type Reviver = (field: string, value: unknown) => unknown;
 
 const versionSchema = v.object({ schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)) });
 
-/** Whether a text takes more than this many bytes of UTF-8, at one to three bytes a code unit. */
-export const isLargerThan = (text: string, bytes: number) =>
-  text.length > bytes || (text.length * 3 > bytes && new TextEncoder().encode(text).length > bytes);
-
-function parseJson(text: string): unknown {
+function parseJson(text: string, reviver?: Reviver): unknown {
   try {
-    return JSON.parse(text);
+    return JSON.parse(text, reviver);
   } catch {
     return undefined;
   }
@@ -27,7 +23,7 @@ function check<Output>(
 ): Result<Output, LoadError> {
   const parsed = v.safeParse(schema, json, { abortEarly: true });
   if (parsed.success) return ok(parsed.output);
-  return fail({ cause: 'badValue', where: v.getDotPath(parsed.issues[0]) ?? '' });
+  return fail({ cause: causeForField(String(parsed.issues[0].path?.at(-1)?.key)) });
 }
 
 const listsJson = new WeakMap<Records, string>();
@@ -43,17 +39,18 @@ export function writeEnvelope(header: object, records: Records): string {
 export function readEnvelope<Header>(
   text: string,
   headerSchema: v.GenericSchema<unknown, Header>,
+  reviver?: Reviver,
 ): Result<Header & { records: Records }, LoadError> {
-  if (isLargerThan(text, MAX_FILE_BYTES)) return fail({ cause: 'tooLarge' });
-  const json = parseJson(text);
-  if (json === undefined) return fail({ cause: 'notJson' });
-  if (!v.is(versionSchema, json)) return fail({ cause: 'notOurs' });
-  if (json.schemaVersion > SCHEMA_VERSION) return fail({ cause: 'newer' });
+  const parsed = parseJson(text, reviver);
+  if (parsed === undefined) return fail({ cause: 'notJson' });
+  if (!v.is(versionSchema, parsed)) return fail({ cause: 'notOurs' });
+  if (parsed.schemaVersion > SCHEMA_VERSION) return fail({ cause: 'newer' });
 
+  const json = migrate(parsed);
   const records = check(recordsSchema, json);
   if (!records.ok) return records;
   const header = check(headerSchema, json);
   if (!header.ok) return header;
-  const loadError = findIntegrityError(records.value);
-  return loadError ? fail(loadError) : ok({ ...header.value, records: records.value });
+  const cause = findIntegrityError(records.value);
+  return cause ? fail({ cause }) : ok({ ...header.value, records: records.value });
 }

@@ -3,41 +3,27 @@ import type { Records } from '../records';
 import { summarize } from '../rules/summary';
 import type { LoadError } from './loadError';
 
-const LISTS = ['children', 'challenges', 'subjects', 'rewards', 'markEntries'] as const;
-
-function firstDuplicate(rows: { id: string }[]): number {
-  const seen = new Set<string>();
-  return rows.findIndex((row, index) => seen.add(row.id).size <= index);
-}
+const idsOf = (rows: { id: string }[]) => new Set(rows.map((row) => row.id));
 
 /** Finds what a schema cannot: repeated ids, broken references and marks that do not fit. */
-export function findIntegrityError(records: Records): LoadError | undefined {
+export function findIntegrityError(records: Records): LoadError['cause'] | undefined {
   const { children, challenges, subjects, rewards, markEntries } = records;
+  if (Object.values(records).some((rows) => idsOf(rows).size < rows.length)) return 'duplicateId';
+
   const groups = groupByChallenge(records);
-  const childIds = new Set(children.map((child) => child.id));
+  const childIds = idsOf(children);
   const challengeOfSubject = new Map(subjects.map((subject) => [subject.id, subject.challengeId]));
-  const overfull = [...groups.values()]
-    .flatMap((group) => summarize(group).lines)
-    .find(({ subject, entry }) => entry && entry.mark > subject.maxMark);
-
-  const findings = [
-    ...LISTS.map((list) => ['duplicateId', list, firstDuplicate(records[list])] as const),
-    ['orphan', 'challenges', challenges.findIndex((row) => !childIds.has(row.childId))],
-    ['orphan', 'subjects', subjects.findIndex((row) => !groups.has(row.challengeId))],
-    ['orphan', 'rewards', rewards.findIndex((row) => !groups.has(row.challengeId))],
-    [
-      'orphan',
-      'markEntries',
-      markEntries.findIndex((row) => challengeOfSubject.get(row.subjectId) !== row.challengeId),
-    ],
-    [
-      'noSubjects',
-      'challenges',
-      challenges.findIndex((row) => row.status !== 'draft' && !groups.get(row.id)?.subjects.length),
-    ],
-    ['markAboveMax', 'markEntries', overfull?.entry ? markEntries.indexOf(overfull.entry) : -1],
-  ] as const;
-
-  const found = findings.find(([, , index]) => index >= 0);
-  return found && { cause: found[0], where: `${found[1]}.${found[2]}` };
+  if (
+    challenges.some((row) => !childIds.has(row.childId)) ||
+    [...subjects, ...rewards].some((row) => !groups.has(row.challengeId)) ||
+    markEntries.some((row) => challengeOfSubject.get(row.subjectId) !== row.challengeId)
+  ) {
+    return 'orphan';
+  }
+  for (const group of groups.values()) {
+    if (group.challenge.status !== 'draft' && group.subjects.length === 0) return 'noSubjects';
+    if (summarize(group).lines.some(({ subject, entry }) => entry && entry.mark > subject.maxMark))
+      return 'markAboveMax';
+  }
+  return undefined;
 }

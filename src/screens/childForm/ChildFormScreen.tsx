@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AVATAR_IDS } from '#/application/catalogue';
 import { fieldErrorsOf } from '#/application/fieldErrors';
 import { readChildName } from '#/application/forms/childForm';
+import type { Child } from '#/application/records';
 import type { Profile } from '#/application/selectors/family';
 import { selectUnusedAvatar } from '#/application/selectors/suggestions';
 import { Avatar } from '#/components/Avatar';
@@ -18,10 +19,12 @@ import { usePrompt } from '#/hooks/useOverlays';
 import { useServices } from '#/hooks/useServices';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
 import { useFamily } from '#/hooks/useStore';
+import { useUndoToast } from '#/hooks/useUndoToast';
 
 export function ChildFormScreen({ navigation, route }: ScreenProps<'ChildForm'>) {
   const { t } = useTranslation();
-  const { newId } = useServices();
+  const { newId, backupFiles } = useServices();
+  const showUndoToast = useUndoToast();
   const prompt = usePrompt();
   const family = useFamily();
   const profile = family.find(({ child }) => child.id === route.params.id);
@@ -31,12 +34,22 @@ export function ChildFormScreen({ navigation, route }: ScreenProps<'ChildForm'>)
   const [name, setName] = useState(start.name);
   const [avatarId, setAvatarId] = useState(start.avatarId);
   const form = useForm({
-    changed: name !== start.name || avatarId !== start.avatarId,
+    values: { name, avatarId },
     fieldErrors: fieldErrorsOf(readChildName(name)),
   });
 
   const save = () =>
     form.submit({ type: 'child/save', id: start.id, name, avatarId }, navigation.goBack);
+
+  function onDeleted(child: Child) {
+    navigation.goBack();
+    backupFiles.clearCache('offered');
+    backupFiles.clearCache('picked');
+    showUndoToast({
+      done: t('deletion.childDone', { name: child.name }),
+      undone: t('deletion.childUndone', { name: child.name }),
+    });
+  }
 
   const askToDelete = ({ child, challenges }: Profile) =>
     prompt({
@@ -50,7 +63,8 @@ export function ChildFormScreen({ navigation, route }: ScreenProps<'ChildForm'>)
         {
           label: t('common.delete'),
           kind: 'danger',
-          onPress: () => form.submit({ type: 'child/delete', id: child.id }, navigation.goBack),
+          onPress: () =>
+            form.submit({ type: 'child/delete', id: child.id }, () => onDeleted(child)),
         },
       ],
     });

@@ -5,4 +5,6 @@ export interface BackupFiles {
   offer: (name: string, text: string) => Promise<void>;
   /** Gives undefined if the picker was closed. */
   pick: () => Promise<PickedFile | undefined>;
+  /** Removes the app's own copies of files that were offered or picked. It never throws. */
+  clearCache: (kind: 'offered' | 'picked') => void;
 }

@@ -5,6 +5,9 @@ import type { BackupFiles } from './backupFiles';
 const DOWNLOAD_LIFETIME_MS = 60_000;
 
 export const deviceBackupFiles: BackupFiles = {
+  // A browser keeps no copy for the app.
+  clearCache: () => undefined,
+
   async offer(name, text) {
     const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
     Object.assign(document.createElement('a'), { href, download: name }).click();

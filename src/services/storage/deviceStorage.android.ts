@@ -1,8 +1,8 @@
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { asyncStorage } from './asyncStorage';
-import { withLargeValues, type PrivateFiles } from './largeValues';
+import { withFileCopy, type PrivateFiles } from './fileCopy';
 
+/** Keys that version 1 stored point into this folder, so its name stays. */
 const folder = () => new Directory(Paths.document, 'large-values');
 
 const privateFiles: PrivateFiles = {
@@ -17,7 +17,8 @@ const privateFiles: PrivateFiles = {
     folder().create({ idempotent: true });
     await new File(folder(), name).write(text);
   },
+  rename: async (name, newName) => new File(folder(), name).rename(newName),
   remove: async (name) => new File(folder(), name).delete(),
 };
 
-export const deviceStorage = withLargeValues(asyncStorage, privateFiles, randomUUID);
+export const deviceStorage = withFileCopy(asyncStorage, privateFiles);

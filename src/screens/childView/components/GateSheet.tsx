@@ -1,13 +1,15 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { drawQuestion, GATE_TRIES } from '#/application/rules/gate';
+import { GATE_TRIES } from '#/application/ranges';
+import { gateQuestion } from '#/application/rules/gate';
 import { BottomSheet } from '#/components/common/BottomSheet';
 import { Button } from '#/components/common/Button';
-import { Field } from '#/components/common/Field';
+import { Field, type Focusable } from '#/components/common/Field';
 import { Text } from '#/components/common/Text';
 import { useAnnouncement } from '#/hooks/useAnnouncement';
 import { formatFailure } from '#/hooks/useDispatch';
 import { useServices } from '#/hooks/useServices';
+import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { useStore } from '#/hooks/useStore';
 import { formatFieldError } from '#/i18n/format';
 
@@ -22,18 +24,23 @@ export function GateSheet({
   const { t } = useTranslation();
   const { store } = useServices();
   const misses = useStore(({ settings }) => settings.childViewMisses);
-  const [question, setQuestion] = useState(() => drawQuestion(Math.random));
+  const question = useStore(({ settings }) => gateQuestion(settings));
   const [answer, setAnswer] = useState('');
   const [error, setError] = useState<string>();
-  const checking = useRef(false);
+  const singleFlight = useSingleFlight();
+
+  // A field cannot take focus before its sheet is shown, and it is mounted anew after a lock.
+  const field = useRef<Focusable>(null);
+  const [shown, setShown] = useState(false);
+  const locked = secondsLocked > 0;
+  useEffect(() => {
+    if (shown && !locked) field.current?.focus();
+  }, [shown, locked]);
 
   async function check() {
-    if (checking.current) return;
-    checking.current = true;
-    const result = await store.dispatch({ type: 'childView/answer', question, answer });
-    checking.current = false;
+    const result = await singleFlight(() => store.dispatch({ type: 'childView/answer', answer }));
+    if (!result) return;
     if (result.ok) {
-      setQuestion(drawQuestion(Math.random, question));
       setAnswer('');
       return setError(undefined);
     }
@@ -46,8 +53,13 @@ export function GateSheet({
   const missed = misses > 0 ? t('gate.wrong', { count: GATE_TRIES - misses }) : undefined;
 
   return (
-    <BottomSheet title={t('gate.title')} onClose={onClose}>
-      {secondsLocked > 0 ? (
+    <BottomSheet
+      title={t('gate.title')}
+      onShow={() => setShown(true)}
+      onClose={onClose}
+      footer={<Button label={t('gate.check')} onPress={check} disabled={locked} />}
+    >
+      {locked ? (
         <Text variant="label" color="error" role="timer">
           {t('gate.locked', { count: secondsLocked })}
         </Text>
@@ -57,6 +69,7 @@ export function GateSheet({
             {asked}
           </Text>
           <Field
+            ref={field}
             label={t('gate.answer')}
             value={answer}
             error={error ?? missed}
@@ -64,11 +77,9 @@ export function GateSheet({
             onSubmitEditing={check}
             blurOnSubmit={false}
             keyboardType="number-pad"
-            autoFocus
           />
         </>
       )}
-      <Button label={t('gate.check')} onPress={check} disabled={secondsLocked > 0} />
     </BottomSheet>
   );
 }

@@ -5,13 +5,17 @@ import { Caption } from '#/components/common/Caption';
 import { Card } from '#/components/common/Card';
 import { Text } from '#/components/common/Text';
 import { useShowToast } from '#/hooks/useOverlays';
+import { useSaveFile } from '#/hooks/useSaveFile';
 import { useServices } from '#/hooks/useServices';
+import { useStore } from '#/hooks/useStore';
 import { formatLoadError } from '#/i18n/formatLoadError';
 
 export function UnreadableNotice({ loadError }: { loadError: LoadError }) {
   const { t } = useTranslation();
   const { store } = useServices();
   const showToast = useShowToast();
+  const { saveOldData } = useSaveFile();
+  const text = useStore((snapshot) => snapshot.unreadableText);
 
   async function tryAgain() {
     await store.load();
@@ -26,6 +30,9 @@ export function UnreadableNotice({ loadError }: { loadError: LoadError }) {
       <Text>{t('unreadable.untouched')}</Text>
       <Caption>{formatLoadError(t, loadError)}</Caption>
       <Button label={t('common.tryAgain')} onPress={tryAgain} />
+      {text ? (
+        <Button kind="outline" label={t('unreadable.save')} onPress={() => saveOldData(text)} />
+      ) : null}
     </Card>
   );
 }
