@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { TEXT_ZOOM } from '#/theme/fonts';
-import { MAX_CONTENT_WIDTH } from '#/theme/metrics';
+import { BAR_SIZES, MAX_CONTENT_WIDTH } from '#/theme/metrics';
 import { useLanguage } from './useLanguage';
 
 /** The screen's size in units of text, so that large text lays out as a small screen does. */
@@ -14,6 +14,8 @@ export function useBreakpoints() {
     /** How much wider than English at its usual size a word is. */
     wordZoom: zoom * wordLength,
     textHeight: height / zoom,
+    /** A short screen gives its bars less room, and its content more. */
+    bars: BAR_SIZES[height / zoom < 700 ? 'compact' : 'regular'],
     /** Room for two tiles across, but not three. */
     narrow: textWidth < 350,
     /** No room for three columns of words. */

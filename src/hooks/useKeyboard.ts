@@ -1,25 +1,27 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 // Android reports the keyboard only after it has moved.
 const PHASE = Platform.OS === 'ios' ? 'Will' : 'Did';
 
-/** The height of the on-screen keyboard, or 0 while it is closed. */
-export function useKeyboardHeight(): number {
-  const [height, setHeight] = useState(
-    () => (Keyboard.isVisible() && Keyboard.metrics()?.height) || 0,
-  );
-  useEffect(() => {
-    const shown = Keyboard.addListener(`keyboard${PHASE}Show`, (event) =>
-      setHeight(event.endCoordinates.height),
-    );
-    const hidden = Keyboard.addListener(`keyboard${PHASE}Hide`, () => setHeight(0));
-    return () => {
-      shown.remove();
-      hidden.remove();
-    };
-  }, []);
-  return height;
+// One height for the whole app, so a screen that mounts while the keyboard moves has missed nothing.
+let height = 0;
+const listeners = new Set<() => void>();
+
+function setHeight(next: number) {
+  height = next;
+  listeners.forEach((listener) => listener());
 }
+
+Keyboard.addListener(`keyboard${PHASE}Show`, (event) => setHeight(event.endCoordinates.height));
+Keyboard.addListener(`keyboard${PHASE}Hide`, () => setHeight(0));
+
+function subscribe(listener: () => void) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** The height of the on-screen keyboard, or 0 while it is closed. */
+export const useKeyboardHeight = () => useSyncExternalStore(subscribe, () => height);
 
 export const useKeyboardOpen = () => useKeyboardHeight() > 0;

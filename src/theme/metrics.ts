@@ -12,7 +12,12 @@ export const radius = {
 /** The smallest side of anything that can be tapped. */
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 48;
-export const TABS_HEIGHT = 68;
+
+/** The header's and tab bar's heights, and the space around a footer and the ad. */
+export const BAR_SIZES = {
+  regular: { header: 60, tabs: 68, footerGap: space.sm },
+  compact: { header: 48, tabs: 60, footerGap: 6 },
+} as const;
 
 /** Wider screens centre a column of this width. */
 export const MAX_CONTENT_WIDTH = 560;

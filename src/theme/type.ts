@@ -41,7 +41,7 @@ function stylesFor(language: Language): Record<Variant, TypeStyle> {
       textTransform: 'uppercase',
       letterSpacing: language === 'en' ? 0.6 : 0,
     },
-    tab: style(language === 'ta' ? 10 : 11, 500, MAX_FONT_SCALE.tab),
+    tab: style(11, 500, MAX_FONT_SCALE.tab),
   });
 }
 

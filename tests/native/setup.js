@@ -10,3 +10,15 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+
+// The preset's Modal never reports that it is shown. A test can have this one refused, as iOS may.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { default: PresetModal } = jest.requireActual('@react-native/jest-preset/jest/mocks/Modal');
+  class Modal extends PresetModal {
+    static present = jest.fn((onShow) => onShow?.());
+    componentDidMount() {
+      Modal.present(this.props.onShow);
+    }
+  }
+  return { __esModule: true, default: Modal };
+});

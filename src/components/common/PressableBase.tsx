@@ -1,5 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { motion, MIN_TOUCH_SIZE } from '#/theme/metrics';
 import { AnimatedPressable, useAnimatedTransform } from './animation';
 import { isDoubleTap } from './doubleTap';
@@ -18,6 +24,12 @@ export interface PressableBaseProps extends Pick<
   children: ReactNode;
 }
 
+// VoiceOver has no tab role, and would read a tab as plain text.
+const ROLES = {
+  button: 'button',
+  radio: 'radio',
+  tab: Platform.OS === 'ios' ? 'button' : 'tab',
+} as const;
 const SELECTED_ATTRIBUTE = { button: 'aria-pressed', radio: 'aria-checked', tab: 'aria-selected' };
 
 /** The base of every control: it has a role, a name and a thumb's size, and shows a press. */
@@ -36,7 +48,7 @@ export function PressableBase({
     <AnimatedPressable
       {...rest}
       {...{ [SELECTED_ATTRIBUTE[role]]: selected }}
-      role={role}
+      role={ROLES[role]}
       aria-label={label}
       accessibilityState={role === 'button' ? { selected } : undefined}
       onPress={(event) => isDoubleTap(event, repeatable) || onPress()}

@@ -3,8 +3,8 @@ import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { colors } from '#/theme/colors';
 import { motion, radius, space } from '#/theme/metrics';
 import { AnimatedView, useAnimatedTransform } from './animation';
+import { FitText } from './FitText';
 import { PressableBase } from './PressableBase';
-import { Text } from './Text';
 
 interface Props<Value> {
   options: { value: Value; label: string; text: string }[];
@@ -19,7 +19,7 @@ export function SegmentedTabs<Value extends string>({ options, value, onChange }
   const slide = useAnimatedTransform('shift', index * 100, motion.slideMs);
   return (
     <View style={styles.track}>
-      <View role="tablist" style={!cramped && styles.across}>
+      <View role="tablist" collapsable={false} style={!cramped && styles.across}>
         {!cramped && (
           <AnimatedView
             style={[styles.thumb, styles.chosen, { width: `${100 / options.length}%` }, slide]}
@@ -36,9 +36,9 @@ export function SegmentedTabs<Value extends string>({ options, value, onChange }
               onPress={() => onChange(option.value)}
               style={[styles.segment, cramped ? selected && styles.chosen : styles.share]}
             >
-              <Text variant="tag" color={selected ? 'onBrown' : 'text'} center>
+              <FitText variant="tag" color={selected ? 'onBrown' : 'text'} center>
                 {option.text}
-              </Text>
+              </FitText>
             </PressableBase>
           );
         })}

@@ -15,8 +15,9 @@ const gaps = StyleSheet.create({
   lg: { gap: space.lg },
 });
 
+// A phone drops a view that draws nothing, and its role with it, unless it is not collapsable.
 export const Column = ({ gap = 'sm', grow, style, ...rest }: Props) => (
-  <View {...rest} style={[gaps[gap], grow && styles.grow, style]} />
+  <View collapsable={!rest.role} {...rest} style={[gaps[gap], grow && styles.grow, style]} />
 );
 
 interface RowProps extends Props {
@@ -27,6 +28,7 @@ interface RowProps extends Props {
 
 export const Row = ({ gap = 'sm', grow, wrap, spread, style, ...rest }: RowProps) => (
   <View
+    collapsable={!rest.role}
     {...rest}
     style={[
       styles.row,

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { colors } from '#/theme/colors';
-import { space } from '#/theme/metrics';
 import { TAB_ICONS, type TabId } from '#/theme/tabIcons';
 import { FitText } from '../common/FitText';
 import { Icon } from '../common/Icon';
@@ -23,9 +23,10 @@ export function Header({ title, tab, action }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { top } = useSafeAreaInsets();
+  const { bars } = useBreakpoints();
   return (
     <View style={[styles.header, { paddingTop: top }]}>
-      <Row style={[column, styles.row]}>
+      <Row style={[column, styles.row, { minHeight: bars.header }]}>
         {tab ? (
           <Icon name={TAB_ICONS[tab]} size={22} />
         ) : (
@@ -46,5 +47,5 @@ export function Header({ title, tab, action }: HeaderProps) {
 
 const styles = StyleSheet.create({
   header: { backgroundColor: colors.bar },
-  row: { minHeight: 60, paddingVertical: space.sm, gap: 10 },
+  row: { paddingVertical: 2, gap: 10 },
 });

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useKeyboardOpen } from '#/hooks/useKeyboard';
 import { colors } from '#/theme/colors';
-import { CONTROL_HEIGHT, space, TABS_HEIGHT } from '#/theme/metrics';
+import { CONTROL_HEIGHT, space } from '#/theme/metrics';
 import { ScrollArea } from '../common/ScrollArea';
 import { AdBanner, useAdShown } from './AdBanner';
 import { column } from './column';
@@ -39,10 +40,11 @@ export function Screen({
   ...header
 }: Props) {
   const insets = useSafeAreaInsets();
+  const { bars } = useBreakpoints();
   const keyboardOpen = useKeyboardOpen();
   const adShown = useAdShown() && !adFree;
 
-  const bottom = keyboardOpen ? 0 : insets.bottom + (header.tab ? TABS_HEIGHT : 0);
+  const bottom = keyboardOpen ? 0 : insets.bottom + (header.tab ? bars.tabs : 0);
   const docked = adShown || Boolean(footer);
   const underContent = (docked ? 0 : bottom) + space.md;
   const underFloating = floating ? CONTROL_HEIGHT + space.lg : 0;
@@ -74,7 +76,12 @@ export function Screen({
         </View>
       </View>
       {docked && (
-        <View style={[column, styles.dock, { paddingBottom: bottom + space.sm }]}>
+        <View
+          style={[
+            column,
+            { gap: bars.footerGap, paddingVertical: bars.footerGap, marginBottom: bottom },
+          ]}
+        >
           {footer}
           {adShown && <AdBanner />}
         </View>
@@ -91,5 +98,4 @@ const styles = StyleSheet.create({
   spaced: { gap: space.md },
   overlay: { position: 'absolute', alignSelf: 'center', gap: space.sm, pointerEvents: 'box-none' },
   floating: { alignSelf: 'flex-end', maxWidth: '100%' },
-  dock: { paddingTop: space.sm, gap: space.sm },
 });
