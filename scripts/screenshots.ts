@@ -1,11 +1,11 @@
 // Makes the README's strip of screenshots from the web build.
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
-import { exportApp } from '../bench/builds';
-import { serve } from '../bench/serve';
 import { appOn } from '../tests/e2e/app';
 import { tour } from '../tests/e2e/tour';
 import { findBrowser } from './browser';
+import { exportProject } from './expo';
+import { serve } from './serve';
 
 const SCREENS = ['family', 'marks', 'reached', 'child-view', 'personal'];
 const viewport = { width: 390, height: 844 };
@@ -13,7 +13,7 @@ const GAP = 16;
 
 async function main() {
   const browser = await chromium.launch({ executablePath: findBrowser() });
-  const page = await browser.newPage({ baseURL: await serve(exportApp()), viewport });
+  const page = await browser.newPage({ baseURL: await serve(exportProject('web')), viewport });
   const shots = [];
   await tour(appOn(page), 'en', async (screen) => {
     if (!SCREENS.includes(screen)) return;
