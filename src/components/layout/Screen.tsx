@@ -19,11 +19,13 @@ export type ScrollProps = Pick<
 interface Props extends HeaderProps {
   /** Stays in view above the content. */
   pinned?: ReactNode;
-  /** Stays in view below the content, and above the keyboard. */
+  /** Stays in view under the content, and shares the body's height with it. */
+  pinnedBottom?: ReactNode;
+  /** Stays in view below the body, and above the keyboard. */
   footer?: ReactNode;
   floating?: ReactNode;
   adFree?: boolean;
-  /** Reports the height between the header and the footer, which `pinned` and the content share. */
+  /** Reports the height between the header and the footer, shared by the content and what is pinned. */
   onBodyLayout?: (height: number) => void;
   /** The content, or a function that makes a list to scroll in its place. */
   children: ReactNode | ((scroll: ScrollProps) => ReactNode);
@@ -32,6 +34,7 @@ interface Props extends HeaderProps {
 /** A parent screen. It owns the insets, the scrolling, the keyboard and the ad banner. */
 export function Screen({
   pinned,
+  pinnedBottom,
   footer,
   floating,
   adFree,
@@ -70,6 +73,7 @@ export function Screen({
       >
         {pinned && <View style={[column, styles.pinned]}>{pinned}</View>}
         {isList ? children(scroll) : <ScrollArea {...scroll}>{children}</ScrollArea>}
+        {pinnedBottom && <View style={[column, styles.pinnedBottom]}>{pinnedBottom}</View>}
         <View style={[column, styles.overlay, { bottom: underContent }]}>
           <Toast />
           {floating && <View style={styles.floating}>{floating}</View>}
@@ -93,6 +97,7 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   pinned: { paddingTop: space.sm, paddingBottom: space.xs },
+  pinnedBottom: { paddingTop: space.xs },
   body: { flex: 1 },
   content: { paddingTop: space.md },
   spaced: { gap: space.md },
