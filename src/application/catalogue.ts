@@ -27,3 +27,11 @@ export const REWARD_ICONS = [
   DEFAULT_REWARD_ICON, '🚲', '🍦', '🍕', '🍫', '🎂', '🏖️', '🚂', '🐘', '🎡', '🎬', '🎮',
   '📚', '🎨', '🎸', '🏏', '⚽', '🏊', '🧸', '🧩', '👟', '👗', '⌚', '💰',
 ];
+
+/** Rewards offered in one tap. Their titles are in the locale files. */
+export const REWARD_PRESETS = [
+  { id: 'iceCream', icon: '🍦' },
+  { id: 'storyBook', icon: '📚' },
+  { id: 'beachDay', icon: '🏖️' },
+  { id: 'bicycle', icon: '🚲' },
+] as const;

@@ -1,103 +1,89 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { REWARD_ICONS } from '#/application/catalogue';
+import { REWARD_ICONS, REWARD_PRESETS } from '#/application/catalogue';
 import { rowField } from '#/application/fieldErrors';
-import { blankRewardRow, type RewardRow } from '#/application/forms/rewardsForm';
-import type { FieldLookup } from '#/hooks/useForm';
+import { BLANK_REWARD, type RewardIdea, type RewardRow } from '#/application/forms/rewardsForm';
+import type { Profile } from '#/application/selectors/family';
+import { selectRewardIdeas } from '#/application/selectors/suggestions';
+import type { FieldLookup, FieldState } from '#/hooks/useForm';
 import { useWithinLimit } from '#/hooks/usePremiumOffer';
 import { useServices } from '#/hooks/useServices';
 import { useUsage } from '#/hooks/useUsage';
 import { joinWithDots } from '#/i18n/format';
 import { colors } from '#/theme/colors';
-import { CONTROL_HEIGHT, radius } from '#/theme/metrics';
+import { CONTROL_HEIGHT, radius, space } from '#/theme/metrics';
 import { BottomSheet } from './common/BottomSheet';
-import { Button } from './common/Button';
-import { ErrorText, Input } from './common/Field';
+import { Chip } from './common/Chip';
+import { ErrorText } from './common/Field';
 import { Emoji } from './common/Icon';
 import { IconButton } from './common/IconButton';
 import { PressableBase } from './common/PressableBase';
 import { SectionHeading } from './common/SectionHeading';
 import { Column, Row } from './common/Stacks';
 import { PictureRadioGroup } from './PictureRadioGroup';
+import { WrappingInput } from './WrappingInput';
 
 interface Props {
+  profile: Profile;
   rows: RewardRow[];
   onChange: (change: (rows: RewardRow[]) => RewardRow[]) => void;
   field: FieldLookup;
 }
 
-/** The editable list of a challenge's rewards. */
-export function RewardFields({ rows, onChange, field }: Props) {
+interface RowProps extends FieldState, Pick<Props, 'onChange'> {
+  row: RewardRow;
+  number: number;
+}
+
+function RewardRowFields({ row, number, error, focusSignal, onChange }: RowProps) {
   const { t } = useTranslation();
-  const { newId } = useServices();
-  const usage = useUsage('rewards', rows.length);
-  const withinLimit = useWithinLimit('rewards', rows.length);
-  const [picking, setPicking] = useState<RewardRow>();
-  const [addedId, setAddedId] = useState<string>();
+  const [picking, setPicking] = useState(false);
+  const { id } = row;
 
-  const edit = (id: string, changes: Partial<RewardRow>) =>
-    onChange((all) => all.map((row) => (row.id === id ? { ...row, ...changes } : row)));
+  const edit = (changes: Partial<RewardIdea>) =>
+    onChange((all) => all.map((other) => (other.id === id ? { ...other, ...changes } : other)));
 
-  function add() {
-    const row = blankRewardRow(newId());
-    setAddedId(row.id);
-    onChange((all) => [...all, row]);
-  }
-
-  function pickIconFor(row: RewardRow) {
+  function pickIcon() {
     Keyboard.dismiss();
-    setPicking(row);
+    setPicking(true);
   }
 
   return (
-    <Column>
-      <SectionHeading title={joinWithDots(t('rewards.list'), usage)} />
-      {rows.map((row, index) => {
-        const number = index + 1;
-        const state = field(rowField('reward', row.id));
-        return (
-          <Column key={row.id} gap="xs">
-            <Row>
-              <PressableBase
-                label={t('rewards.icon', { number })}
-                onPress={() => pickIconFor(row)}
-                style={styles.icon}
-              >
-                <Emoji symbol={row.icon} size={24} />
-              </PressableBase>
-              <Input
-                {...state}
-                label={t('rewards.title', { number })}
-                placeholder={t('rewards.titleHint')}
-                value={row.title}
-                onChangeText={(title) => edit(row.id, { title })}
-                autoFocus={row.id === addedId}
-                style={styles.title}
-              />
-              <IconButton
-                kind="bare"
-                icon="close"
-                label={t('rewards.remove', { number })}
-                onPress={() => onChange((all) => all.filter(({ id }) => id !== row.id))}
-              />
-            </Row>
-            <ErrorText>{state.error}</ErrorText>
-          </Column>
-        );
-      })}
-      <Button kind="outline" icon="add" label={t('rewards.add')} onPress={() => withinLimit(add)} />
+    <Column gap="xs">
+      <Row style={styles.row}>
+        <PressableBase label={t('rewards.icon', { number })} onPress={pickIcon} style={styles.icon}>
+          <Emoji symbol={row.icon} size={24} />
+        </PressableBase>
+        <WrappingInput
+          error={error}
+          focusSignal={focusSignal}
+          label={t('rewards.title', { number })}
+          placeholder={t('rewards.titleHint')}
+          value={row.title}
+          onChangeText={(title) => edit({ title })}
+          autoFocus={row.title === ''}
+          style={styles.title}
+        />
+        <IconButton
+          kind="bare"
+          icon="close"
+          label={t('rewards.remove', { number })}
+          onPress={() => onChange((all) => all.filter((other) => other.id !== id))}
+        />
+      </Row>
+      <ErrorText>{error}</ErrorText>
       {picking && (
-        <BottomSheet title={t('rewards.pickIcon')} onClose={() => setPicking(undefined)}>
+        <BottomSheet title={t('rewards.pickIcon')} onClose={() => setPicking(false)}>
           <PictureRadioGroup
             label={t('rewards.pickIcon')}
             options={REWARD_ICONS}
-            value={picking.icon}
+            value={row.icon}
             nameOf={(icon) => icon}
             draw={(icon) => <Emoji symbol={icon} size={32} />}
             onChange={(icon) => {
-              edit(picking.id, { icon });
-              setPicking(undefined);
+              edit({ icon });
+              setPicking(false);
             }}
           />
         </BottomSheet>
@@ -106,7 +92,60 @@ export function RewardFields({ rows, onChange, field }: Props) {
   );
 }
 
+/** A chip for each of the child's recent rewards and each preset, and one that adds a blank row. */
+function RewardChips({ profile, rows, onChange }: Omit<Props, 'field'>) {
+  const { t } = useTranslation();
+  const { newId } = useServices();
+  const withinLimit = useWithinLimit('rewards', rows.length);
+  const presets = REWARD_PRESETS.map(({ id, icon }) => ({ icon, title: t(`rewardPreset.${id}`) }));
+
+  function add(idea: RewardIdea) {
+    const row = { id: newId(), ...idea };
+    withinLimit(() => onChange((all) => [...all, row]));
+  }
+
+  return (
+    <Row wrap>
+      {selectRewardIdeas(profile, presets, rows).map((idea) => (
+        <Chip
+          key={idea.title}
+          label={t('editor.addNamed', { name: idea.title })}
+          text={`${idea.icon} ${idea.title}`}
+          onPress={() => add(idea)}
+        />
+      ))}
+      <Chip
+        label={t('rewards.add')}
+        text={`+ ${t('rewards.add')}`}
+        onPress={() => add(BLANK_REWARD)}
+      />
+    </Row>
+  );
+}
+
+/** The editable list of a challenge's rewards. */
+export function RewardFields({ profile, rows, onChange, field }: Props) {
+  const { t } = useTranslation();
+  const usage = useUsage('rewards', rows.length);
+  return (
+    <Column>
+      <SectionHeading title={joinWithDots(t('rewards.list'), usage)} />
+      {rows.map((row, index) => (
+        <RewardRowFields
+          key={row.id}
+          {...field(rowField('reward', row.id))}
+          row={row}
+          number={index + 1}
+          onChange={onChange}
+        />
+      ))}
+      <RewardChips profile={profile} rows={rows} onChange={onChange} />
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
+  row: { marginRight: -12 },
   icon: {
     width: CONTROL_HEIGHT,
     height: CONTROL_HEIGHT,
@@ -117,5 +156,5 @@ const styles = StyleSheet.create({
     borderColor: colors.fieldBorder,
     backgroundColor: colors.field,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginRight: -space.sm },
 });

@@ -1,4 +1,4 @@
-import { isHabit, type Category } from '../catalogue';
+import type { Category } from '../catalogue';
 import type { ChallengeRecords } from '../challengeRecords';
 import { collectFieldErrors, rowField, type FieldErrors } from '../fieldErrors';
 import { GOAL_POINT_RANGE, MAX_LENGTH, MAX_MARK_RANGE } from '../ranges';
@@ -28,15 +28,6 @@ export interface ChallengeForm {
   subjects: SubjectRow[];
   rewards: RewardRow[];
 }
-
-const USUAL_MAX_MARK = '100';
-const USUAL_TARGET = '10';
-
-export const newSubjectRow = (id: string, name: string, category: Category): SubjectRow => ({
-  id,
-  name,
-  maxMark: isHabit(category) ? USUAL_TARGET : USUAL_MAX_MARK,
-});
 
 export const blankForm = (id: string, childId: string): ChallengeForm => ({
   id,
@@ -96,10 +87,9 @@ export function readChallengeForm(
 
   const title = take('title', readText(form.title, MAX_LENGTH.title), '');
   const subjects = readSubjects(form, before, collector);
+  if (subjects.length === 0) fieldErrors.set('subjects', { code: 'noSubjects' });
   const goalPoint = take('goalPoint', readWhole(form.goalPoint, GOAL_POINT_RANGE), 0);
   const rewards = readRewards(form.rewards, form.id, before?.rewards ?? [], collector);
-  // Last, since the first problem takes focus and this one has no field.
-  if (subjects.length === 0) fieldErrors.set('subjects', { code: 'noSubjects' });
   if (fieldErrors.size > 0) return fail(fieldErrors);
 
   const { id, childId, category } = form;

@@ -6,13 +6,10 @@ import type { Reward } from '../records';
 import { fail, ok, type Result } from '../result';
 import { readText } from '../rules/text';
 
+export type RewardIdea = Pick<Reward, 'title' | 'icon'>;
 export type RewardRow = Pick<Reward, 'id' | 'title' | 'icon'>;
 
-export const blankRewardRow = (id: string): RewardRow => ({
-  id,
-  title: '',
-  icon: DEFAULT_REWARD_ICON,
-});
+export const BLANK_REWARD: RewardIdea = { title: '', icon: DEFAULT_REWARD_ICON };
 
 export const rewardRowsOf = (rewards: Reward[]): RewardRow[] =>
   rewards.map(({ id, title, icon }) => ({ id, title, icon }));

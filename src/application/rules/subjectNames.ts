@@ -1,18 +1,8 @@
 import type { Language } from '../catalogue';
-
-/** The quick-add subjects, as each language's schools name them. */
-export const STANDARD_SUBJECTS = [
-  { en: 'Maths', si: 'ගණිතය', ta: 'கணிதம்', aliases: ['Math', 'Mathematics'] },
-  { en: 'English', si: 'ඉංග්‍රීසි', ta: 'ஆங்கிலம்', aliases: [] },
-  { en: 'Science', si: 'විද්‍යාව', ta: 'விஞ்ஞானம்', aliases: ['அறிவியல்'] },
-  { en: 'Sinhala', si: 'සිංහල', ta: 'சிங்களம்', aliases: ['Sinhalese'] },
-  { en: 'Tamil', si: 'දෙමළ', ta: 'தமிழ்', aliases: ['දෙමල'] },
-  { en: 'History', si: 'ඉතිහාසය', ta: 'வரலாறு', aliases: [] },
-  { en: 'ICT', si: 'තොරතුරු තාක්ෂණය', ta: 'தகவல் தொழில்நுட்பம்', aliases: ['I.C.T', 'I.C.T.'] },
-];
+import { KNOWN_SUBJECTS, type KnownSubject } from '../subjectCatalogue';
 
 /** Sinhala keyboards differ in whether they type the joiner, so matching ignores it. */
-const fold = (name: string) =>
+export const foldName = (name: string) =>
   name
     .normalize('NFKC')
     .replace(/[\u200b-\u200d]/g, '')
@@ -21,24 +11,33 @@ const fold = (name: string) =>
     .toUpperCase()
     .toLowerCase();
 
-const standardByName = new Map(
-  STANDARD_SUBJECTS.flatMap((subject) =>
-    [subject.en, subject.si, subject.ta, ...subject.aliases].map((name) => [fold(name), subject]),
-  ),
+const knownByName = new Map(
+  Object.values<KnownSubject>(KNOWN_SUBJECTS).flatMap((subject) => {
+    const { en, si, ta, aliases = [] } = subject;
+    return [en, si, ta, ...aliases].map((name) => [foldName(name), subject]);
+  }),
 );
+
+export const findKnownSubject = (name: string) => knownByName.get(foldName(name));
 
 const keys = new Map<string, string>();
 
 /** Equal for all the names of one subject. */
 export function subjectKey(name: string): string {
-  const known = keys.get(name);
-  if (known !== undefined) return known;
-  const folded = fold(name);
-  const key = standardByName.get(folded)?.en ?? folded;
+  const cached = keys.get(name);
+  if (cached !== undefined) return cached;
+  const folded = foldName(name);
+  const key = knownByName.get(folded)?.en ?? folded;
   keys.set(name, key);
   return key;
 }
 
-/** A quick-add subject's name in this language; any other name as it was typed. */
+/** A known subject's name in this language; any other name as it was typed. */
 export const subjectNameIn = (language: Language, name: string) =>
-  standardByName.get(fold(name))?.[language] ?? name;
+  findKnownSubject(name)?.[language] ?? name;
+
+/** The names that the rows do not hold yet, under any spelling. */
+export function withoutTaken(names: string[], rows: { name: string }[]): string[] {
+  const taken = new Set(rows.map((row) => subjectKey(row.name)));
+  return names.filter((name) => !taken.has(subjectKey(name)));
+}

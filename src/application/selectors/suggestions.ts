@@ -1,39 +1,62 @@
 import { AVATAR_IDS, isHabit, DEFAULT_AVATAR, type Category, type Language } from '../catalogue';
+import type { RewardIdea } from '../forms/rewardsForm';
 import { GOAL_POINT_RANGE } from '../ranges';
-import { STANDARD_SUBJECTS, subjectKey } from '../rules/subjectNames';
+import { foldName, subjectKey } from '../rules/subjectNames';
+import { isFutureDated } from '../rules/summary';
+import { quickAddNames } from '../subjectCatalogue';
+import { uniqueBy } from '../uniqueBy';
 import { selectResults, type Profile } from './family';
 
+const RECENT_CHALLENGES = 10;
 const MAX_RECENT_NAMES = 8;
+const MAX_RECENT_REWARDS = 3;
 
-/** The seven quick-add subjects, then the child's own most recent ones for this kind of challenge. */
+const kindOf = (category: Category) => (isHabit(category) ? category : 'school');
+
+/**
+ * The quick-add subjects of a school category, then the child's own most recent names for this kind
+ * of challenge, then any marked subject of the open one, so that it can always be brought back.
+ */
 export function selectSubjectNames(
   profile: Profile,
   category: Category,
   language: Language,
+  marked: { name: string }[],
 ): string[] {
-  const names = new Map(
-    STANDARD_SUBJECTS.map((subject) => [subjectKey(subject.en), subject[language]]),
-  );
-  const used = profile.challenges
-    .filter(({ challenge }) => isHabit(challenge.category) === isHabit(category))
+  const quickAdd = isHabit(category) ? [] : quickAddNames(language);
+  const recent = profile.challenges
+    .filter(({ challenge }) => kindOf(challenge.category) === kindOf(category))
+    .slice(0, RECENT_CHALLENGES)
     .flatMap(({ subjects }) => subjects.map((subject) => subject.name));
-  for (const name of new Set(used)) {
-    const key = subjectKey(name);
-    if (!names.has(key)) names.set(key, name);
-  }
-  return [...names.values()].slice(0, STANDARD_SUBJECTS.length + MAX_RECENT_NAMES);
+  const offered = uniqueBy([...quickAdd, ...recent], subjectKey);
+  return uniqueBy(
+    [...offered.slice(0, quickAdd.length + MAX_RECENT_NAMES), ...marked.map((row) => row.name)],
+    subjectKey,
+  );
 }
 
-/** The names that the form does not hold yet, under any spelling. */
-export function withoutTaken(names: string[], rows: { name: string }[]): string[] {
-  const taken = new Set(rows.map((row) => subjectKey(row.name)));
-  return names.filter((name) => !taken.has(subjectKey(name)));
+/** The child's own most recent rewards, then the presets, less those that are listed already. */
+export function selectRewardIdeas(
+  profile: Profile,
+  presets: RewardIdea[],
+  listed: RewardIdea[],
+): RewardIdea[] {
+  const keyOf = ({ title }: RewardIdea) => foldName(title);
+  const taken = new Set(listed.map(keyOf));
+  const recent = profile.challenges.slice(0, RECENT_CHALLENGES).flatMap(({ rewards }) => rewards);
+  return uniqueBy([...uniqueBy(recent, keyOf).slice(0, MAX_RECENT_REWARDS), ...presets], keyOf)
+    .filter((idea) => !taken.has(keyOf(idea)))
+    .map(({ title, icon }) => ({ title, icon }));
 }
 
 /** The total of the child's last finished challenge in the category, if it can be a goal. */
-export function selectLastTotal(profile: Profile, category: Category): number | undefined {
+export function selectLastTotal(
+  profile: Profile,
+  category: Category,
+  today: number,
+): number | undefined {
   const total = selectResults(profile).find(
-    ({ challenge }) => challenge.category === category,
+    (summary) => summary.challenge.category === category && !isFutureDated(summary, today),
   )?.total;
   return total && total <= GOAL_POINT_RANGE.max ? total : undefined;
 }

@@ -1,12 +1,33 @@
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { changeRewards } from '#/application/forms/draftEdits';
+import { Button } from '#/components/common/Button';
 import { SaveFooter } from '#/components/layout/SaveFooter';
 import { Screen } from '#/components/layout/Screen';
+import { RewardFields } from '#/components/RewardFields';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
-import { Basics } from './components/Basics';
-import { EditorDraft, useEditor } from './components/EditorDraft';
-import { GoalAndRewards } from './components/GoalAndRewards';
-import { SubjectList } from './components/SubjectList';
+import { BasicFields } from './components/BasicFields';
+import { EditorProvider, useEditor } from './components/EditorProvider';
+import { GoalField } from './components/GoalField';
+import { SubjectSection } from './components/SubjectSection';
+
+function Rewards() {
+  const { form, profile, field, edit } = useEditor();
+  return (
+    <RewardFields
+      profile={profile}
+      rows={form.rewards}
+      field={field}
+      onChange={(change) => edit(changeRewards(change))}
+    />
+  );
+}
+
+function DeleteButton() {
+  const { t } = useTranslation();
+  const { remove } = useEditor();
+  return remove && <Button kind="danger" label={t('common.delete')} onPress={remove} />;
+}
 
 function Footer() {
   const { error, save } = useEditor();
@@ -16,18 +37,16 @@ function Footer() {
 export function ChallengeEditorScreen({ route: { params } }: ScreenProps<'ChallengeEditor'>) {
   const { t } = useTranslation();
   return (
-    <EditorDraft params={params}>
-      <Screen title={t(params.id ? 'editor.editTitle' : 'challenges.new')} footer={<Footer />}>
-        {(scroll) => (
-          <GestureHandlerRootView>
-            <SubjectList
-              scroll={scroll}
-              above={<Basics />}
-              below={<GoalAndRewards focusGoal={params.focus === 'goalPoint'} />}
-            />
-          </GestureHandlerRootView>
-        )}
-      </Screen>
-    </EditorDraft>
+    <GestureHandlerRootView>
+      <EditorProvider params={params}>
+        <Screen title={t(params.id ? 'editor.editTitle' : 'challenges.new')} footer={<Footer />}>
+          <BasicFields />
+          <SubjectSection />
+          <GoalField focusOnOpen={params.focus === 'goalPoint'} />
+          <Rewards />
+          <DeleteButton />
+        </Screen>
+      </EditorProvider>
+    </GestureHandlerRootView>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fieldErrorsOf } from '#/application/fieldErrors';
 import { readRewardsForm, rewardRowsOf } from '#/application/forms/rewardsForm';
-import type { ChallengeSummary } from '#/application/rules/summary';
+import type { ChallengeWithChild } from '#/application/selectors/family';
 import { Caption } from '#/components/common/Caption';
 import { GoBackIfDeleted } from '#/components/layout/GoBackIfDeleted';
 import { SaveFooter } from '#/components/layout/SaveFooter';
@@ -13,14 +13,13 @@ import { useShowToast } from '#/hooks/useOverlays';
 import { useStackNavigation, type ScreenProps } from '#/hooks/useStackNavigation';
 import { useChallenge } from '#/hooks/useStore';
 
-function RewardsForm({ summary }: { summary: ChallengeSummary }) {
+function RewardsForm({ summary, profile }: ChallengeWithChild) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const showToast = useShowToast();
-  const [start] = useState(() => rewardRowsOf(summary.rewards));
-  const [rows, setRows] = useState(start);
+  const [rows, setRows] = useState(() => rewardRowsOf(summary.rewards));
   const form = useForm({
-    changed: JSON.stringify(rows) !== JSON.stringify(start),
+    values: rows,
     fieldErrors: fieldErrorsOf(readRewardsForm(rows, summary)),
   });
 
@@ -32,7 +31,7 @@ function RewardsForm({ summary }: { summary: ChallengeSummary }) {
 
   return (
     <Screen title={t('rewards.edit')} footer={<SaveFooter error={form.error} onSave={save} />}>
-      <RewardFields rows={rows} onChange={setRows} field={form.field} />
+      <RewardFields profile={profile} rows={rows} onChange={setRows} field={form.field} />
       {summary.reached && <Caption>{t('rewards.unlockAtOnce')}</Caption>}
     </Screen>
   );
@@ -40,5 +39,5 @@ function RewardsForm({ summary }: { summary: ChallengeSummary }) {
 
 export function EditRewardsScreen({ route }: ScreenProps<'EditRewards'>) {
   const selection = useChallenge(route.params.id);
-  return selection ? <RewardsForm summary={selection.summary} /> : <GoBackIfDeleted />;
+  return selection ? <RewardsForm {...selection} /> : <GoBackIfDeleted />;
 }

@@ -1,78 +1,74 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Category } from '#/application/catalogue';
-import { explainGoal, gradeGoals } from '#/application/rules/goal';
+import type { ChallengeDraft } from '#/application/forms/challengeDraft';
+import { setFields } from '#/application/forms/draftEdits';
+import { GRADE_PERCENTS } from '#/application/rules/goal';
+import { selectLastTotal } from '#/application/selectors/suggestions';
 import { Caption } from '#/components/common/Caption';
 import { Chip } from '#/components/common/Chip';
-import { ErrorText, Field } from '#/components/common/Field';
+import { Field } from '#/components/common/Field';
 import { Column, Row } from '#/components/common/Stacks';
-import { Text } from '#/components/common/Text';
-import type { FieldState } from '#/hooks/useForm';
-import { formatPercent, listWordingFor, wordingFor } from '#/i18n/format';
+import { useToday } from '#/hooks/useToday';
+import { formatPercent, listWordingFor } from '#/i18n/format';
+import { useEditor } from './EditorProvider';
+import { GoalExplanation } from './GoalExplanation';
 
-interface Props extends FieldState {
-  value: string;
-  category: Category;
-  subjectCount: number;
+interface ChipsProps {
+  goal: ChallengeDraft['goal'];
   lastTotal: number | undefined;
-  onChange: (value: string) => void;
+  onChange: (goal: ChallengeDraft['goal']) => void;
 }
 
-export function GoalField({
-  error,
-  focusSignal,
-  value,
-  category,
-  subjectCount,
-  lastTotal,
-  onChange,
-}: Props) {
+function GoalChips({ goal, lastTotal, onChange }: ChipsProps) {
   const { t } = useTranslation();
-  const words = listWordingFor(category);
-  const meaning = explainGoal(value, subjectCount);
+  return (
+    <Row wrap>
+      {GRADE_PERCENTS.map((percent) => (
+        <Chip
+          key={percent}
+          label={t('editor.gradeChip', { percent })}
+          text={formatPercent(t, percent)}
+          selected={'percent' in goal && goal.percent === percent}
+          onPress={() => onChange({ percent })}
+        />
+      ))}
+      {lastTotal !== undefined && (
+        <Chip
+          label={t('editor.lastTime', { total: lastTotal })}
+          selected={'typed' in goal && goal.typed === String(lastTotal)}
+          onPress={() => onChange({ typed: String(lastTotal) })}
+        />
+      )}
+    </Row>
+  );
+}
 
-  const presets = gradeGoals(subjectCount).map(({ percent, goal }) => ({
-    goal,
-    label: t('editor.gradeChip', { percent }),
-    text: formatPercent(t, percent),
-  }));
-  const lastTime = (goal: number) => t('editor.lastTime', { total: goal });
-  const chips = lastTotal
-    ? [...presets, { goal: lastTotal, label: lastTime(lastTotal), text: lastTime(lastTotal) }]
-    : presets;
+export function GoalField({ focusOnOpen }: { focusOnOpen: boolean }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { draft, form, profile, field, edit } = useEditor();
+  const [openSignal] = useState(focusOnOpen ? {} : undefined);
+  const { error, focusSignal } = field('goalPoint');
+  const setGoal = (goal: ChallengeDraft['goal']) => edit(setFields({ goal }));
 
   return (
     <Column>
       <Field
         error={error}
-        focusSignal={focusSignal}
+        focusSignal={focusSignal ?? openSignal}
         label={t('editor.goalPoint')}
-        value={value}
-        onChangeText={onChange}
+        value={form.goalPoint}
+        onChangeText={(typed) => setGoal({ typed })}
         keyboardType="number-pad"
         selectTextOnFocus
       />
-      {meaning?.reachable && (
-        <Text variant="tag" aria-live="polite">
-          {t(`${words}.goal`, meaning)}
-        </Text>
-      )}
-      {meaning?.reachable === false && (
-        <ErrorText>{t(`${wordingFor(category)}.unreachable`, meaning)}</ErrorText>
-      )}
-      {chips.length > 0 && (
-        <Row wrap>
-          {chips.map(({ goal, label, text }) => (
-            <Chip
-              key={label}
-              label={label}
-              text={text}
-              selected={goal === meaning?.goal}
-              onPress={() => onChange(String(goal))}
-            />
-          ))}
-        </Row>
-      )}
-      <Caption>{t(`${words}.worth`)}</Caption>
+      <GoalExplanation form={form} onPickPercent={(percent) => setGoal({ percent })} />
+      <GoalChips
+        goal={draft.goal}
+        lastTotal={selectLastTotal(profile, form.category, today)}
+        onChange={setGoal}
+      />
+      <Caption>{t(`${listWordingFor(form.category)}.worth`)}</Caption>
     </Column>
   );
 }

@@ -1,77 +1,106 @@
-import type { ReactElement } from 'react';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
-import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { rowField } from '#/application/fieldErrors';
-import type { SubjectRow } from '#/application/forms/challengeForm';
-import type { ScrollProps } from '#/components/layout/Screen';
-import { useDrop } from '../hooks/useDrop';
-import { useEditor } from './EditorDraft';
+import { subjectRowsOf } from '#/application/forms/challengeDraft';
+import { moveSubject, removeSubject } from '#/application/forms/draftEdits';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { usePrompt } from '#/hooks/useOverlays';
+import { useScrollArea } from '#/hooks/useScrollArea';
+import { listWordingFor } from '#/i18n/format';
+import { space } from '#/theme/metrics';
+import { createRowDrag, type Drag } from '../rowDrag';
+import { DragOverlay } from './DragOverlay';
+import { useEditor } from './EditorProvider';
 import { SubjectFields } from './SubjectFields';
 
-function SubjectItem({ id, index }: { id: string; index: number }) {
-  const { form, stored, field, changeSubjects, addedId } = useEditor();
-  const row = form.subjects.find((subject) => subject.id === id);
-  if (!row) return null;
-  const [name, maxMark] = [field(rowField('name', id)), field(rowField('maxMark', id))];
-  return (
-    <SubjectFields
-      row={row}
-      index={index}
-      count={form.subjects.length}
-      category={form.category}
-      line={stored?.lines.find(({ subject }) => subject.id === id)}
-      nameError={name.error}
-      nameFocus={name.focusSignal}
-      maxError={maxMark.error}
-      maxFocus={maxMark.focusSignal}
-      autoFocus={id === addedId}
-      onChange={changeSubjects}
-    />
-  );
-}
+function SubjectRows({ isDropClick }: { isDropClick: () => boolean }) {
+  const { t } = useTranslation();
+  const prompt = usePrompt();
+  const { zoom } = useBreakpoints();
+  const { draft, stored, field, edit } = useEditor();
+  const words = listWordingFor(draft.category);
+  const count = draft.subjects.length;
 
-/** The rows' ids, as the same array until a row is added, moved or removed. */
-function useRowIds(rows: SubjectRow[]): string[] {
-  const [ids, setIds] = useState(() => rows.map((row) => row.id));
-  if (ids.length !== rows.length || rows.some((row, index) => row.id !== ids[index])) {
-    setIds(rows.map((row) => row.id));
+  function askWhereTo(id: string, index: number, name: string) {
+    if (isDropClick()) return;
+    const moves = [
+      { label: t('editor.moveUp'), to: index - 1 },
+      { label: t('editor.moveDown'), to: index + 1 },
+    ];
+    prompt({
+      title: t('editor.move', { name }),
+      lines: [t('editor.moveHint')],
+      choices: moves
+        .filter(({ to }) => to >= 0 && to < count)
+        .map(({ label, to }) => ({
+          label,
+          kind: 'outline',
+          onPress: () => edit(moveSubject(id, to)),
+        })),
+    });
   }
-  return ids;
+
+  function askToRemove(id: string, name: string, points: number | undefined) {
+    const remove = () => edit(removeSubject(id));
+    if (points === undefined) return remove();
+    prompt({
+      title: t('editor.removeMarkedTitle', { name }),
+      lines: [t(`${words}.removeBody`, { count: points })],
+      choices: [{ label: t('editor.remove'), kind: 'danger', onPress: remove }],
+    });
+  }
+
+  return subjectRowsOf(draft).map(({ id, draftId, name, maxMark }, index) => {
+    const [nameField, maxField] = [field(rowField('name', id)), field(rowField('maxMark', id))];
+    const markedLine = stored?.lines.find(({ subject, entry }) => entry && subject.id === id);
+    return (
+      <SubjectFields
+        key={draftId}
+        t={t}
+        words={words}
+        id={draftId}
+        index={index}
+        name={name}
+        maxMark={maxMark}
+        maxWidth={26 + 42 * zoom}
+        returnedMark={id === draftId ? undefined : markedLine?.entry?.mark}
+        points={markedLine?.points}
+        nameError={nameField.error}
+        nameFocus={nameField.focusSignal}
+        maxError={maxField.error}
+        maxFocus={maxField.focusSignal}
+        onEdit={edit}
+        onMove={askWhereTo}
+        onRemove={askToRemove}
+      />
+    );
+  });
 }
 
-interface Props {
-  scroll: ScrollProps;
-  above: ReactElement;
-  below: ReactElement;
-}
-
-/** The subjects' rows. The list scrolls the whole editor, so a drag can carry past the screen's edge. */
-export function SubjectList({ scroll, above, below }: Props) {
-  const { form, changeSubjects } = useEditor();
-  const ids = useRowIds(form.subjects);
-  const { round, onDragEnd, onReorder } = useDrop(({ from, to }) =>
-    changeSubjects((rows) => reorderItems(rows, from, to)),
+/** The subjects' rows. While one is dragged, light animated copies stand in for them all. */
+export function SubjectList() {
+  const { draft, edit } = useEditor();
+  const scrollArea = useScrollArea();
+  const [drag, setDrag] = useState<Drag>();
+  const [{ gesture, setList, isDropClick }] = useState(() =>
+    createRowDrag({ scrollArea, onLift: setDrag, onDrop: (id, to) => edit(moveSubject(id, to)) }),
   );
-  // Leaves sideways swipes to iOS's back gesture.
-  const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-4, 4]));
-
   return (
-    <ReorderableList
-      {...scroll}
-      contentContainerStyle={[scroll.contentContainerStyle, styles.gapless]}
-      data={ids}
-      initialNumToRender={ids.length}
-      keyExtractor={(id) => `${round}:${id}`}
-      panGesture={panGesture}
-      onDragEnd={onDragEnd}
-      onReorder={onReorder}
-      ListHeaderComponent={above}
-      ListFooterComponent={below}
-      renderItem={({ item, index }) => <SubjectItem id={item} index={index} />}
-    />
+    <GestureDetector gesture={gesture} touchAction="manipulation" userSelect="auto">
+      <View collapsable={false} style={styles.list}>
+        <View ref={setList} collapsable={false} style={drag && styles.hidden}>
+          <SubjectRows isDropClick={isDropClick} />
+        </View>
+        {drag && <DragOverlay rows={subjectRowsOf(draft)} drag={drag} />}
+      </View>
+    </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ gapless: { gap: 0 } });
+const styles = StyleSheet.create({
+  // The handles and crosses reach into the gutters, so that their icons line up with the page.
+  list: { marginHorizontal: -12, marginVertical: -space.xs },
+  hidden: { opacity: 0 },
+});

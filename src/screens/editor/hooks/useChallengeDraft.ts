@@ -1,88 +1,65 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { fieldErrorsOf } from '#/application/fieldErrors';
-import {
-  blankForm,
-  formOf,
-  isChildFixed,
-  newSubjectRow,
-  readChallengeForm,
-  relocksOnSave,
-  type ChallengeForm,
-  type SubjectRow,
-} from '#/application/forms/challengeForm';
-import { repeatFormOf } from '#/application/forms/repeatForm';
-import type { RewardRow } from '#/application/forms/rewardsForm';
-import { selectChallenge, selectFamily, selectProfile } from '#/application/selectors/family';
+import { formOfDraft, proposeTitle, startDraft } from '#/application/forms/challengeDraft';
+import { readChallengeForm, relocksOnSave } from '#/application/forms/challengeForm';
+import type { DraftEdit } from '#/application/forms/draftEdits';
+import { selectChallenge, selectProfile } from '#/application/selectors/family';
 import { useAskToDelete } from '#/hooks/useAskToDelete';
 import { useForm } from '#/hooks/useForm';
+import { useShowToast } from '#/hooks/useOverlays';
 import { useServices } from '#/hooks/useServices';
 import { useStackNavigation, type ScreenProps } from '#/hooks/useStackNavigation';
 import { useRecords } from '#/hooks/useStore';
 
 export type EditorParams = ScreenProps<'ChallengeEditor'>['route']['params'];
 
-/** The editor's form, and everything that changes or saves it. */
-export function useChallengeDraft({ id, repeatId }: EditorParams) {
+/** The editor's draft, the form that it gives, and saving it. */
+export function useChallengeDraft(params: EditorParams) {
+  const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const showToast = useShowToast();
   const { newId } = useServices();
   const records = useRecords();
   const askToDelete = useAskToDelete();
-  const selection = selectChallenge(records, id);
+  const selection = selectChallenge(records, params.id);
   const stored = selection?.summary;
   const restoredDraft = stored?.challenge.status === 'draft' ? selection : undefined;
   const [openedAt] = useState(() => new Date());
 
-  const [start] = useState(() => {
-    const repeated = selectChallenge(records, repeatId);
-    if (repeated) return repeatFormOf(repeated, newId);
-    return stored ? formOf(stored) : blankForm(newId(), selectFamily(records)[0]?.child.id ?? '');
-  });
-  const [form, setForm] = useState(start);
-  const [addedId, setAddedId] = useState<string>();
+  const [draft, setDraft] = useState(() => startDraft(records, params, newId));
+  const edit: (change: DraftEdit) => void = setDraft;
+  const profile = selectProfile(records, draft.childId);
+  const proposedTitle = proposeTitle(t(`usualTitle.${draft.category}`), profile, draft.id);
+  const form = formOfDraft(draft, proposedTitle);
 
   const { field, submit, error } = useForm({
-    changed: JSON.stringify(form) !== JSON.stringify(start),
+    values: form,
     fieldErrors: fieldErrorsOf(readChallengeForm(form, stored, openedAt)),
   });
 
-  function changeSubjects(change: (rows: SubjectRow[]) => SubjectRow[]) {
-    // A moved row is mounted again, and must not take focus a second time.
-    setAddedId(undefined);
-    setForm((current) => ({ ...current, subjects: change(current.subjects) }));
-  }
-
-  function addSubject(name: string) {
-    const rowId = newId();
-    setAddedId(name === '' ? rowId : undefined);
-    setForm((current) => ({
-      ...current,
-      subjects: [...current.subjects, newSubjectRow(rowId, name, current.category)],
-    }));
-  }
-
-  function save() {
-    const showSaved = () =>
-      stored && !restoredDraft
-        ? navigation.goBack()
-        : navigation.replace('ChallengeDetail', { id: form.id });
-    submit({ type: 'challenge/save', form }, showSaved, relocksOnSave(form, stored, openedAt));
+  function showSaved() {
+    if (stored && !restoredDraft) {
+      navigation.goBack();
+      showToast(t('editor.saved'));
+    } else {
+      // Back from the new challenge leads to the tabs, and not to the one that it repeats.
+      navigation.popToTop();
+      navigation.navigate('ChallengeDetail', { id: form.id });
+      showToast(t('editor.started'));
+    }
   }
 
   return {
+    draft,
     form,
     stored,
-    profile: selectProfile(records, form.childId),
-    childFixed: isChildFixed(stored),
-    /** The blank subject that was just added, which takes focus. */
-    addedId,
+    profile,
     field,
     error,
-    update: (changes: Partial<ChallengeForm>) => setForm((current) => ({ ...current, ...changes })),
-    changeRewards: (change: (rows: RewardRow[]) => RewardRow[]) =>
-      setForm((current) => ({ ...current, rewards: change(current.rewards) })),
-    changeSubjects,
-    addSubject,
-    save,
+    edit,
+    save: () =>
+      submit({ type: 'challenge/save', form }, showSaved, relocksOnSave(form, stored, openedAt)),
     /** Only for a restored draft, which has no Detail screen to be deleted from. */
     remove:
       restoredDraft &&
@@ -93,4 +70,4 @@ export function useChallengeDraft({ id, repeatId }: EditorParams) {
   };
 }
 
-export type Draft = ReturnType<typeof useChallengeDraft>;
+export type Editor = ReturnType<typeof useChallengeDraft>;

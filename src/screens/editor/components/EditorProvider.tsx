@@ -3,16 +3,22 @@ import type { ReactNode } from 'react';
 import type { Profile } from '#/application/selectors/family';
 import { GoBackIfDeleted } from '#/components/layout/GoBackIfDeleted';
 import { useRequiredContext } from '#/hooks/useRequiredContext';
-import { useChallengeDraft, type Draft, type EditorParams } from '../hooks/useChallengeDraft';
+import { useChallengeDraft, type Editor, type EditorParams } from '../hooks/useChallengeDraft';
 
-const EditorContext = createContext<(Draft & { profile: Profile }) | undefined>(undefined);
+const EditorContext = createContext<(Editor & { profile: Profile }) | undefined>(undefined);
 
 /** Holds the form, so that a keystroke redraws only the parts that read it. */
-export function EditorDraft({ params, children }: { params: EditorParams; children: ReactNode }) {
-  const draft = useChallengeDraft(params);
-  const { profile } = draft;
+export function EditorProvider({
+  params,
+  children,
+}: {
+  params: EditorParams;
+  children: ReactNode;
+}) {
+  const editor = useChallengeDraft(params);
+  const { profile } = editor;
   return profile ? (
-    <EditorContext value={{ ...draft, profile }}>{children}</EditorContext>
+    <EditorContext value={{ ...editor, profile }}>{children}</EditorContext>
   ) : (
     <GoBackIfDeleted />
   );

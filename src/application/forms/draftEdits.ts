@@ -1,0 +1,82 @@
+import type { Category, Language } from '../catalogue';
+import { excessRows, type Plan } from '../rules/plan';
+import { withoutTaken } from '../rules/subjectNames';
+import { usualSets, type SubjectSet } from '../subjectCatalogue';
+import { subjectRowsOf, type ChallengeDraft, type DraftSubject } from './challengeDraft';
+import type { RewardRow } from './rewardsForm';
+
+/** A change to the draft. Rows are found by id, so one that comes late still finds its row or none. */
+export type DraftEdit = (draft: ChallengeDraft) => ChallengeDraft;
+
+export const setFields =
+  (fields: Partial<Pick<ChallengeDraft, 'childId' | 'title' | 'goal'>>): DraftEdit =>
+  (draft) => ({ ...draft, ...fields });
+
+export const changeRewards =
+  (change: (rows: RewardRow[]) => RewardRow[]): DraftEdit =>
+  (draft) => ({ ...draft, rewards: change(draft.rewards) });
+
+export const chooseCategory =
+  (category: Category): DraftEdit =>
+  (draft) => ({ ...draft, category, categoryIsNew: true });
+
+export const addSubjects =
+  (rows: DraftSubject[]): DraftEdit =>
+  (draft) => ({ ...draft, subjects: [...draft.subjects, ...rows] });
+
+export const addSet =
+  (rows: DraftSubject[]): DraftEdit =>
+  (draft) => ({ ...addSubjects(rows)(draft), categoryIsNew: false });
+
+export const editSubject =
+  (id: string, fields: Partial<Omit<DraftSubject, 'id'>>): DraftEdit =>
+  (draft) => ({
+    ...draft,
+    subjects: draft.subjects.map((row) => (row.id === id ? { ...row, ...fields } : row)),
+  });
+
+/** A marked subject is remembered as it was last edited too, so that either name brings it back. */
+export const removeSubject =
+  (id: string): DraftEdit =>
+  (draft) => {
+    const stored = draft.marked.find((row) => row.id === id);
+    const edited = draft.subjects.find((row) => row.id === id);
+    return {
+      ...draft,
+      subjects: draft.subjects.filter((row) => row !== edited),
+      marked: stored ? [{ ...stored, ...edited }, ...draft.marked] : draft.marked,
+    };
+  };
+
+export const moveSubject =
+  (id: string, toIndex: number): DraftEdit =>
+  (draft) => {
+    const subjects = draft.subjects.filter((row) => row.id !== id);
+    subjects.splice(toIndex, 0, ...draft.subjects.filter((row) => row.id === id));
+    return { ...draft, subjects };
+  };
+
+/** The category's usual sets, less what is listed. They are offered until one has been added. */
+export function offeredSets(
+  { category, categoryIsNew, subjects }: ChallengeDraft,
+  language: Language,
+): SubjectSet[] {
+  if (!categoryIsNew && subjects.length > 0) return [];
+  return usualSets(category, language)
+    .map(({ id, names }) => ({ id, names: withoutTaken(names, subjects) }))
+    .filter(({ names }) => names.length > 0);
+}
+
+/** The names that Save would accept on this plan. A marked subject's return is no addition. */
+export function namesWithinPlan(
+  draft: ChallengeDraft,
+  names: string[],
+  plan: Plan,
+  stored: { id: string }[] = [],
+): string[] {
+  return names.reduce<string[]>((fitting, name) => {
+    const tried = [...fitting, name];
+    const after = addSubjects(tried.map((added) => ({ id: '', name: added })))(draft);
+    return excessRows(plan, 'subjects', stored, subjectRowsOf(after)) > 0 ? fitting : tried;
+  }, []);
+}

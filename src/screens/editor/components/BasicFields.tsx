@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { isChildFixed } from '#/application/forms/challengeForm';
+import { chooseCategory, setFields } from '#/application/forms/draftEdits';
+import { Field } from '#/components/common/Field';
+import { CategoryChoice } from './CategoryChoice';
+import { ChildChoice } from './ChildChoice';
+import { useEditor } from './EditorProvider';
+
+/** The child, the category and the title. */
+export function BasicFields() {
+  const { t } = useTranslation();
+  const { draft, form, stored, field, edit } = useEditor();
+  const { error, focusSignal } = field('title');
+  return (
+    <>
+      <ChildChoice
+        value={form.childId}
+        fixed={isChildFixed(stored)}
+        onChange={(childId) => edit(setFields({ childId }))}
+      />
+      <CategoryChoice
+        value={form.category}
+        onChange={(category) => edit(chooseCategory(category))}
+      />
+      <Field
+        error={error}
+        focusSignal={focusSignal}
+        label={t('editor.title')}
+        value={form.title}
+        onChangeText={(title) => edit(setFields({ title }))}
+        selectTextOnFocus={draft.title === undefined}
+      />
+    </>
+  );
+}
