@@ -7,7 +7,7 @@ import { Row } from './common/Stacks';
 
 /** A child's picture and name. What stands at the far end moves down before the name has to break. */
 export const ChildHeading = ({ child, children }: { child: Child; children?: ReactNode }) => (
-  <Row spread>
+  <Row spread style={styles.heading}>
     <Row style={styles.child}>
       <Avatar avatarId={child.avatarId} size={36} />
       <FitText variant="label" heading={2}>
@@ -18,4 +18,7 @@ export const ChildHeading = ({ child, children }: { child: Child; children?: Rea
   </Row>
 );
 
-const styles = StyleSheet.create({ child: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  heading: { justifyContent: 'flex-end' },
+  child: { flexGrow: 1, flexShrink: 1 },
+});

@@ -13,7 +13,7 @@ import { Text } from './common/Text';
 
 const PLOT_HEIGHT = 130;
 const DOT_SIZE = 10;
-const LABEL = { width: 26, height: 20 };
+const LABEL = { twoDigits: 20, threeDigits: 26, height: 20 };
 /** The page's gutters and the padding of the card that holds the chart. */
 const SIDE_SPACE = 2 * (space.lg + space.md);
 
@@ -24,7 +24,7 @@ export function LineChart({ name, trend }: { name: string; trend: Trend }) {
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - SIDE_SPACE;
   const { results, first, latest, best } = trend;
 
-  const labelWidth = LABEL.width * zoom;
+  const labelWidth = (best < 100 ? LABEL.twoDigits : LABEL.threeDigits) * zoom;
   const top = LABEL.height * zoom + DOT_SIZE;
   const bottom = top + PLOT_HEIGHT;
   const points = layOutChart(results, { width, top, bottom, labelWidth });

@@ -20,7 +20,7 @@ export interface Trend {
   best: number;
   /** It needs two results. */
   sinceLast: Change | undefined;
-  sinceFirst: Change;
+  sinceFirst: number;
 }
 
 export const averageValue = (summary: ChallengeSummary): ResultValue => ({
@@ -37,13 +37,12 @@ export function trendOf(newestFirst: ResultValue[], today: number): Trend | unde
   const [latest, previous] = results;
   if (!latest) return undefined;
   const [first = latest] = results.reverse();
-  const since = (from: ResultValue) => ({ value: latest.value - from.value, from });
   return {
     results,
     first,
     latest,
     best: bestValue(results),
-    sinceLast: previous && since(previous),
-    sinceFirst: since(first),
+    sinceLast: previous && { value: latest.value - previous.value, from: previous },
+    sinceFirst: latest.value - first.value,
   };
 }

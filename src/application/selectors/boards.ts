@@ -16,7 +16,7 @@ export interface BoardScope {
 /** A child's number on a board, and the challenge that it comes from. */
 export type LeaderboardEntry = ResultValue & { child: Child };
 
-export type Improvement = LeaderboardEntry & Change & { sinceFirst: Change };
+export type Improvement = LeaderboardEntry & Change & { sinceFirst: number };
 
 export interface Headline {
   /** `latest` stands in while no one is crowned. */

@@ -23,17 +23,18 @@ export function formatImprovement(t: TFunction, { value, summary, from }: Improv
   );
 }
 
-export const formatLongView = (t: TFunction, { sinceFirst }: Improvement) =>
-  t('boards.sinceFirst', {
-    change: formatChange(t, sinceFirst.value),
-    date: formatDate(t, sinceFirst.from.summary.date),
-  });
+export const longViewHighlight = (t: TFunction, { sinceFirst }: Improvement) => ({
+  text: t('boards.sinceFirst', { change: formatChange(t, sinceFirst) }),
+  isRise: sinceFirst > 0,
+});
 
-export const formatLatest = (t: TFunction, { latest, sinceLast }: Trend) =>
-  joinWithDots(
+export const latestHighlight = (t: TFunction, { latest, sinceLast }: Trend) => ({
+  text: joinWithDots(
     t('boards.latestOf', { value: latest.value }),
     sinceLast && t('boards.changeOf', { change: formatChange(t, sinceLast.value) }),
-  );
+  ),
+  isRise: sinceLast !== undefined && sinceLast.value > 0,
+});
 
 export const formatNoMarks = (t: TFunction, filter: CategoryFilter) =>
   filter === 'all'

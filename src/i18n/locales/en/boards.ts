@@ -45,7 +45,7 @@ export const boards = {
     latestOf: 'Latest {{value}}%',
     changeOf: 'change {{change}}',
     sinceLast: 'Since last time',
-    sinceFirst: '{{change}} since the first result, {{date}}',
+    sinceFirst: '{{change}} since the first result',
     unranked: 'Latest result, not ranked',
     headline: {
       topScorer: 'Leading right now',
@@ -57,6 +57,7 @@ export const boards = {
     fall: 'Could use a hand: {{subject}} {{change}}',
     steady: 'Holding steady',
     needsSecondMark: 'Rises and dips show here once a subject has a second mark.',
+    rowHint: 'Tap a row to see that subject over time.',
     needsTwo: 'Finish two challenges to see a change.',
     averageNote:
       'An average counts only the subjects that have a mark, so an easy goal gives no edge and an absence costs nothing. Reading and chores count every task.',

@@ -48,7 +48,7 @@ export const boards: Translation<typeof english> = {
     latestOf: 'අලුත්ම {{value}}%',
     changeOf: 'වෙනස {{change}}',
     sinceLast: 'පසුගිය වතාවේ සිට',
-    sinceFirst: 'මුල්ම ප්‍රතිඵලයේ ({{date}}) සිට {{change}}',
+    sinceFirst: 'මුල්ම ප්‍රතිඵලයේ සිට {{change}}',
     unranked: 'අලුත්ම ප්‍රතිඵලය, ස්ථානයක් නැහැ',
     headline: {
       topScorer: 'දැන් ඉදිරියෙන්ම',
@@ -60,6 +60,7 @@ export const boards: Translation<typeof english> = {
     fall: 'පොඩි උදව්වක් ඕනෑ: {{subject}} {{change}}',
     steady: 'එකම මට්ටම රැකගෙන',
     needsSecondMark: 'විෂයයකට දෙවැනි වතාවට ලකුණු දැම්මාම වෙනස මෙතැන පෙනේවි.',
+    rowHint: 'විෂයයක් කාලයත් එක්ක වෙනස් වූ හැටි බලන්න පේළියක් ඔබන්න.',
     needsTwo: 'වෙනස බලන්න අභියෝග දෙකක් අවසන් කරන්න.',
     averageNote:
       'සාමාන්‍යයට ගැනෙන්නේ ලකුණු ඇති විෂයයන් පමණයි. ඒ නිසා ලේසි ඉලක්කයකින් වාසියක්වත්, නොපැමිණීමකින් පාඩුවක්වත් නැහැ. කියවීමේදී සහ ගෙදර දොරේ වැඩවලදී හැම කාර්යයක්ම ගැනෙනවා.',

@@ -49,7 +49,7 @@ export const boards: Translation<typeof english> = {
     latestOf: 'கடைசி {{value}}%',
     changeOf: 'மாற்றம் {{change}}',
     sinceLast: 'கடந்த முறையை விட',
-    sinceFirst: 'முதல் பெறுபேற்றை ({{date}}) விட {{change}}',
+    sinceFirst: 'முதல் பெறுபேற்றை விட {{change}}',
     unranked: 'கடைசிப் பெறுபேறு, தரவரிசை இல்லை',
     headline: {
       topScorer: 'இப்போது முன்னிலை',
@@ -61,6 +61,7 @@ export const boards: Translation<typeof english> = {
     fall: 'சிறு உதவி தேவை: {{subject}} {{change}}',
     steady: 'அதே நிலை தொடர்கிறது',
     needsSecondMark: 'ஒரு பாடத்தில் இரண்டாவது புள்ளியைப் பதிந்ததும் மாற்றம் இங்கே தெரியும்.',
+    rowHint: 'பாடத்தின் போக்கைக் காண ஒரு வரியைத் தொடுங்கள்.',
     needsTwo: 'மாற்றத்தைக் காண இரண்டு சவால்களை முடியுங்கள்.',
     averageNote:
       'புள்ளி பதிந்த பாடங்கள் மட்டுமே சராசரியில் சேரும். எனவே இலகுவான இலக்கு வைத்து முந்த முடியாது; வராத பரீட்சையால் குறைவும் இல்லை. வாசிப்பிலும் வீட்டு உதவியிலும் எல்லாப் பணிகளும் சேரும்.',

@@ -34,24 +34,27 @@ export function BiggestChanges({
   });
 
   return (
-    <HeroCard>
-      <Text variant="section" color="onBrown" heading={2}>
-        {t('boards.sinceLast')}
-      </Text>
-      {changes.map(({ child, rise, fall }) => (
-        <Row key={child.id}>
-          {!tight && <Avatar avatarId={child.avatarId} size={36} />}
-          <Column gap="none" grow>
-            <FitText variant="label" color="onBrown">
-              {child.name}
-            </FitText>
-            {rise && <Caption color="gold">{t('boards.rise', valuesOf(rise))}</Caption>}
-            {fall && <Caption color="onBrown">{t('boards.fall', valuesOf(fall))}</Caption>}
-            {!rise && !fall && <Caption color="onBrown">{t('boards.steady')}</Caption>}
-          </Column>
-        </Row>
-      ))}
-      {changes.length === 0 && <Caption color="onBrown">{t('boards.needsSecondMark')}</Caption>}
-    </HeroCard>
+    <Column>
+      <HeroCard>
+        <Text variant="section" color="onBrown" heading={2}>
+          {t('boards.sinceLast')}
+        </Text>
+        {changes.map(({ child, rise, fall }) => (
+          <Row key={child.id}>
+            {!tight && <Avatar avatarId={child.avatarId} size={36} />}
+            <Column gap="none" grow>
+              <FitText variant="label" color="onBrown">
+                {child.name}
+              </FitText>
+              {rise && <Caption color="gold">{t('boards.rise', valuesOf(rise))}</Caption>}
+              {fall && <Caption color="onBrown">{t('boards.fall', valuesOf(fall))}</Caption>}
+              {!rise && !fall && <Caption color="onBrown">{t('boards.steady')}</Caption>}
+            </Column>
+          </Row>
+        ))}
+        {changes.length === 0 && <Caption color="onBrown">{t('boards.needsSecondMark')}</Caption>}
+      </HeroCard>
+      <Caption>{t('boards.rowHint')}</Caption>
+    </Column>
   );
 }

@@ -18,7 +18,9 @@ export interface BoardRowProps {
   title: string;
   figure?: string;
   /** A line each, below the title. */
-  details: string[];
+  details?: string[];
+  /** A change that stands out below the details, in green if it is a rise. */
+  highlight?: { text: string; isRise: boolean };
   /** The child's picture and place, on a board that ranks. */
   avatarId?: string;
   place?: Place;
@@ -32,7 +34,8 @@ export interface BoardRowProps {
 export function BoardRow({
   title,
   figure,
-  details,
+  details = [],
+  highlight,
   avatarId,
   place,
   misdated,
@@ -53,9 +56,18 @@ export function BoardRow({
       <Column gap="none" grow>
         <Row spread>
           <FitText variant="label">{title}</FitText>
-          {figure && <Text variant="title">{figure}</Text>}
+          {figure && (
+            <Text variant="title" style={styles.figure}>
+              {figure}
+            </Text>
+          )}
         </Row>
         {details.length > 0 && <Caption>{details.join('\n')}</Caption>}
+        {highlight && (
+          <Text variant="tag" color={highlight.isRise ? 'reached' : 'brown'}>
+            {highlight.text}
+          </Text>
+        )}
         {misdated && <FutureDateFlag />}
       </Column>
     </>
@@ -67,6 +79,7 @@ export function BoardRow({
     title,
     figure,
     ...details,
+    highlight?.text,
     misdated && t('figures.futureDate'),
     hint,
   );
@@ -79,5 +92,6 @@ export function BoardRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  figure: { marginLeft: 'auto' },
   place: { minWidth: 20, flexShrink: 0 },
 });

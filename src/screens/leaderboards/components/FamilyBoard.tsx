@@ -4,7 +4,12 @@ import { selectFamilyBoard, type BoardScope } from '#/application/selectors/boar
 import { Caption } from '#/components/common/Caption';
 import { Column } from '#/components/common/Stacks';
 import { formatChange, formatPercent } from '#/i18n/format';
-import { formatImprovement, formatLongView, formatNoMarks, formatSource } from '../formatDetails';
+import {
+  formatImprovement,
+  formatNoMarks,
+  formatSource,
+  longViewHighlight,
+} from '../formatDetails';
 import { BoardSection } from './BoardSection';
 import { LeaderHero } from './LeaderHero';
 import { ResultRow } from './ResultRow';
@@ -50,7 +55,8 @@ export function FamilyBoard({ scope }: { scope: BoardScope }) {
             {...rowOf(row.child)}
             place={row}
             figure={formatChange(t, row.value)}
-            details={[formatImprovement(t, row), formatLongView(t, row)]}
+            details={[formatImprovement(t, row)]}
+            highlight={longViewHighlight(t, row)}
             summary={row.summary}
           />
         ))}

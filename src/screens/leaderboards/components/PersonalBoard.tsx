@@ -37,12 +37,7 @@ export function PersonalBoard({ scope }: { scope: BoardScope }) {
             today={today}
           />
           {misdated && (
-            <ResultRow
-              title={formatSource(t, misdated)}
-              details={[]}
-              summary={misdated}
-              today={today}
-            />
+            <ResultRow title={formatSource(t, misdated)} summary={misdated} today={today} />
           )}
         </Card>
       ))}

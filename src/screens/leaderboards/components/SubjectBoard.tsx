@@ -5,7 +5,7 @@ import type { SubjectRanking } from '#/application/selectors/subjectBoards';
 import { useLanguage } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { formatPercent } from '#/i18n/format';
-import { formatLatest } from '../formatDetails';
+import { latestHighlight } from '../formatDetails';
 import { BoardRow } from './BoardRow';
 import { BoardSection } from './BoardSection';
 
@@ -23,7 +23,7 @@ export function SubjectBoard({ board, filter }: { board: SubjectRanking; filter:
           avatarId={row.child.avatarId}
           place={row}
           figure={formatPercent(t, row.value)}
-          details={row.trend ? [formatLatest(t, row.trend)] : []}
+          highlight={row.trend && latestHighlight(t, row.trend)}
           misdated={row.misdated}
           hint={hint}
           onPress={() => navigation.navigate('History', { childId: row.child.id, subject, filter })}
