@@ -17,7 +17,7 @@ export interface FieldError {
     | 'belowMark'
     | 'duplicateSubject'
     | 'noSubjects'
-    | 'futureDate'
+    | 'badDate'
     | 'childFixed';
   min?: number;
   max?: number;

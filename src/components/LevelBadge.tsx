@@ -8,17 +8,23 @@ import { Icon } from './common/Icon';
 import { ProgressBar } from './common/ProgressBar';
 import { Text } from './common/Text';
 
-/** The level, over the bar of XP towards the next one. */
-export function LevelBadge({ level, onBrown }: { level: Level; onBrown?: boolean }) {
+export function LevelBadge({ level }: { level: Level }) {
+  const { t } = useTranslation();
+  return (
+    <Gradient tone="gold" style={styles.badge}>
+      <Icon name="star" size={14} color="text" />
+      <Text variant="tag">{t('common.level', { level: level.number })}</Text>
+    </Gradient>
+  );
+}
+
+/** The XP towards the next level. On brown it is large, and says how much is left. */
+export function LevelBar({ level, onBrown }: { level: Level; onBrown?: boolean }) {
   const { t } = useTranslation();
   const label = t('common.level', { level: level.number });
   const toNext = t('childView.toNext', { xp: level.toNext, level: level.number + 1 });
   return (
     <>
-      <Gradient tone="gold" style={styles.badge}>
-        <Icon name="star" size={14} color="text" />
-        <Text variant="tag">{label}</Text>
-      </Gradient>
       <ProgressBar
         percent={level.progress}
         accessibility={{ label, value: toNext }}
@@ -36,6 +42,7 @@ export function LevelBadge({ level, onBrown }: { level: Level; onBrown?: boolean
 
 const styles = StyleSheet.create({
   badge: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',

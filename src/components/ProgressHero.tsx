@@ -1,59 +1,76 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ChallengeSummary } from '#/application/rules/summary';
-import { formatPercent, formatPoints, joinWithCommas } from '#/i18n/format';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { formatNumber, formatPoints, formatProgress, joinWithCommas } from '#/i18n/format';
 import { space } from '#/theme/metrics';
 import { HeroCard } from './common/Card';
 import { ProgressBar } from './common/ProgressBar';
-import { Row } from './common/Stacks';
 import { Text } from './common/Text';
 
 interface Props {
   summary: ChallengeSummary;
-  /** Where the bar stands, if it is about to move to the standing's progress. */
+  /** Where the bar starts, if it is about to fill to the challenge's progress. */
   barPercent?: number;
   compact?: boolean;
   top?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
-/** A challenge's total, percentage and bar. */
+/** A challenge's total and progress. Each has a line to itself, so no figure changes the height. */
 export function ProgressHero({ summary, barPercent, compact, top, children }: Props) {
   const { t } = useTranslation();
-  const percent = formatPercent(t, summary.progress);
+  const { cramped, wordZoom } = useBreakpoints();
+  const { total, challenge } = summary;
+  const progress = formatProgress(t, summary);
+  const unit =
+    total > challenge.goalPoint
+      ? t('figures.pointsUnit')
+      : t('figures.ofGoal', { goal: challenge.goalPoint });
+
   return (
     <HeroCard style={compact && styles.compact}>
       {top}
-      <Row style={styles.figures}>
-        <Text variant={compact ? 'title' : 'display'} color="onBrown" grow>
-          {summary.total}{' '}
-          <Text variant="label" color="onBrown" style={styles.inline}>
-            {t('figures.ofGoal', { goal: summary.challenge.goalPoint })}
-          </Text>
+      <Text variant={compact ? 'title' : 'display'} color="onBrown">
+        {formatNumber(total) + (cramped ? '\n' : ' ')}
+        <Text variant={cramped ? 'tag' : 'label'} color="onBrown" style={styles.inline}>
+          {unit}
         </Text>
-        <Text variant="title" color="onBrown" style={styles.percent}>
-          {percent}
+      </Text>
+      <View style={!cramped && styles.row}>
+        <View style={!cramped && styles.bar}>
+          <ProgressBar
+            percent={barPercent ?? summary.progress}
+            accessibility={{
+              label: t('common.progress'),
+              value: joinWithCommas(formatPoints(t, summary), progress),
+            }}
+            height={12}
+            onBrown
+          />
+        </View>
+        <Text
+          variant="tag"
+          color="onBrown"
+          style={!cramped && [styles.progress, { minWidth: PROGRESS_WIDTH * wordZoom }]}
+        >
+          {progress}
         </Text>
-      </Row>
-      <ProgressBar
-        percent={barPercent ?? summary.progress}
-        accessibility={{
-          label: t('common.progress'),
-          value: joinWithCommas(formatPoints(t, summary), percent),
-        }}
-        height={12}
-        onBrown
-      />
+      </View>
       {children}
     </HeroCard>
   );
 }
 
+/** Fits "100% of goal", so that the bar keeps its length as the figure changes. */
+const PROGRESS_WIDTH = 84;
+
 const styles = StyleSheet.create({
-  compact: { paddingVertical: 10, paddingHorizontal: space.md, gap: space.xs },
-  figures: { alignItems: 'baseline' },
+  compact: { paddingVertical: space.sm, paddingHorizontal: space.md, gap: 0 },
   // On a phone, a line height of its own would cut the top off the larger total.
   inline: { lineHeight: undefined },
-  percent: { flexShrink: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  bar: { flex: 1 },
+  progress: { flexShrink: 0, textAlign: 'right' },
 });

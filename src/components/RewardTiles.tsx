@@ -1,70 +1,88 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Reward } from '#/application/records';
+import { rewardState } from '#/application/rules/rewardState';
+import type { GalleryItem } from '#/application/selectors/childView';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { colors } from '#/theme/colors';
-import { motion, space } from '#/theme/metrics';
-import { AnimatedView, useAnimatedTransform } from './common/animation';
-import { Caption } from './common/Caption';
+import { space } from '#/theme/metrics';
 import { Card } from './common/Card';
+import { FitText } from './common/FitText';
 import { Emoji, Icon } from './common/Icon';
 import { Row } from './common/Stacks';
-import { Text } from './common/Text';
+import { GivenToggle } from './GivenToggle';
 import { longestWord } from './longestWord';
 
-const LOCKED_SCALE = 0.85;
-const LONGEST_WORD_IN_A_THIRD = 9;
+const MAX_WORD_IN_A_THIRD = 9;
+const MAX_WORD_IN_A_HALF = 14;
+
+const STATE_STYLES = {
+  locked: { icon: 'lock-closed', color: 'quiet', label: 'common.locked' },
+  unlocked: { icon: 'lock-open', color: 'reached', label: 'common.unlocked' },
+  given: { icon: 'checkmark-circle', color: 'brown', label: 'giving.given' },
+} as const;
 
 /** Lays rewards out in rows of as many tiles as fit. */
-export function useRewardRows(rewards: Reward[]) {
+export function useRewardRows(items: GalleryItem[]) {
   const { narrow, cramped } = useBreakpoints();
-  const titles = rewards.map((reward) => reward.title);
-  const twoAcross = narrow || rewards.length === 2 || longestWord(titles) > LONGEST_WORD_IN_A_THIRD;
-  const columns = cramped ? 1 : twoAcross ? 2 : 3;
-  const rows = Array.from({ length: Math.ceil(rewards.length / columns) }, (_, row) =>
-    rewards.slice(row * columns, (row + 1) * columns),
+  const wordLength = longestWord(items.map(({ reward }) => reward.title));
+  const twoAcross = narrow || items.length <= 2 || wordLength > MAX_WORD_IN_A_THIRD;
+  const columns = cramped || wordLength > MAX_WORD_IN_A_HALF ? 1 : twoAcross ? 2 : 3;
+  const rows = Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
+    items.slice(row * columns, (row + 1) * columns),
   );
   return { rows, columns };
 }
 
-function RewardTile({ reward, veiled }: { reward: Reward; veiled?: boolean }) {
-  const { t } = useTranslation();
-  const unlocked = reward.unlockedAt !== undefined;
-  const inColour = unlocked && !veiled;
-  const grow = useAnimatedTransform('scale', inColour ? 1 : LOCKED_SCALE, motion.fillMs);
-  const textColor = unlocked ? 'reached' : 'quiet';
-  return (
-    <Card accessible style={[styles.tile, inColour && styles.earned]}>
-      <AnimatedView style={[grow, !inColour && styles.grey]}>
-        <Emoji symbol={reward.icon} size={38} />
-      </AnimatedView>
-      <Text variant="tag" center>
-        {reward.title}
-      </Text>
-      <Row gap="xs" style={styles.state}>
-        <Icon name={unlocked ? 'lock-open' : 'lock-closed'} size={13} color={textColor} />
-        <Caption color={textColor}>{t(unlocked ? 'common.unlocked' : 'common.locked')}</Caption>
-      </Row>
-    </Card>
-  );
-}
-
 interface Props {
-  rewards: Reward[];
+  items: GalleryItem[];
   columns: number;
   /** Holds unlocked rewards grey, for the moment before they turn to colour. */
-  veiled?: boolean;
+  greyed?: boolean;
+  /** Lets a parent mark a won reward as given, and unmark it. */
+  onToggleGiven?: (reward: Reward) => void;
 }
 
-export const RewardTiles = ({ rewards, columns, veiled }: Props) => (
-  <View style={styles.row}>
-    {rewards.map((reward) => (
+/** One row of tiles. */
+export function RewardTiles({ items, columns, greyed, onToggleGiven }: Props) {
+  const { t } = useTranslation();
+
+  function renderTile({ reward, count }: GalleryItem) {
+    const state = rewardState(reward);
+    const { icon, color, label } = STATE_STYLES[state];
+    const grey = state === 'locked' || greyed;
+    return (
       <View key={reward.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
-        <RewardTile reward={reward} veiled={veiled} />
+        <Card
+          accessible={!onToggleGiven}
+          style={[styles.tile, state === 'unlocked' && !grey && styles.unlocked]}
+        >
+          <View style={grey && styles.grey}>
+            <Emoji symbol={reward.icon} size={38} />
+          </View>
+          <FitText variant="tag" center style={styles.title}>
+            {count > 1
+              ? t('giving.repeated', { title: reward.title, number: count })
+              : reward.title}
+          </FitText>
+          {!(onToggleGiven && state === 'given') && (
+            <Row gap="xs" style={styles.state}>
+              <Icon name={icon} size={13} color={color} />
+              <FitText variant="caption" color={color}>
+                {t(label)}
+              </FitText>
+            </Row>
+          )}
+          {onToggleGiven && state !== 'locked' && (
+            <GivenToggle reward={reward} onPress={() => onToggleGiven(reward)} />
+          )}
+        </Card>
       </View>
-    ))}
-  </View>
-);
+    );
+  }
+
+  return <View style={styles.row}>{items.map(renderTile)}</View>;
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginHorizontal: -space.xs },
@@ -72,14 +90,15 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    gap: 2,
+    gap: space.xs,
     paddingHorizontal: 6,
     paddingVertical: 12,
     borderWidth: 1,
     borderColor: colors.card,
   },
-  earned: { backgroundColor: colors.paleGold, borderColor: colors.gold },
+  unlocked: { backgroundColor: colors.paleGold, borderColor: colors.gold },
   // iOS draws no greyscale filter, so the fading must tell on its own.
   grey: { opacity: 0.6, filter: 'grayscale(1)' },
-  state: { marginTop: 'auto', maxWidth: '100%' },
+  title: { marginBottom: 'auto' },
+  state: { maxWidth: '100%' },
 });

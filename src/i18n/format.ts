@@ -45,11 +45,12 @@ export const formatMarked = (t: TFunction, { challenge, marked, subjects }: Chal
 export const formatPercent = (t: TFunction, value: number | string) =>
   t('common.percent', { value });
 
-/** A rise or a fall, with its sign. */
-export function formatChange(t: TFunction, change: number): string {
-  const sign = change > 0 ? '+' : change < 0 ? '−' : '';
-  return formatPercent(t, sign + Math.abs(change));
-}
+export const formatSigned = (change: number) =>
+  (change > 0 ? '+' : change < 0 ? '−' : '') + formatNumber(Math.abs(change));
+
+/** A rise or a fall in percent, with its sign. */
+export const formatChange = (t: TFunction, change: number) =>
+  formatPercent(t, formatSigned(change));
 
 /** "77% of goal". */
 export const formatProgress = (t: TFunction, { progress }: ChallengeSummary) =>

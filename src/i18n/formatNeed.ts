@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { needOf } from '#/application/rules/need';
 import type { ChallengeSummary } from '#/application/rules/summary';
-import { formatPercent, wordingFor } from './format';
+import { formatMarked, formatPercent, wordingFor } from './format';
 
 export function formatNeed(t: TFunction, summary: ChallengeSummary): string {
   const need = needOf(summary);
@@ -34,4 +34,11 @@ export function formatNeed(t: TFunction, summary: ChallengeSummary): string {
         name: need.subject.name,
       });
   }
+}
+
+/** How many papers are back, and what is still needed. */
+export function formatGoalHint(t: TFunction, summary: ChallengeSummary): string {
+  const marked = summary.reached ? undefined : formatMarked(t, summary);
+  const need = formatNeed(t, summary);
+  return marked ? t('need.afterMarked', { marked, need }) : need;
 }

@@ -6,7 +6,9 @@ import { useNewChallenge } from '#/hooks/useNewChallenge';
 import { usePrompt } from '#/hooks/useOverlays';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { useFamily } from '#/hooks/useStore';
+import { useToday } from '#/hooks/useToday';
 import { joinWithDots, formatMarked } from '#/i18n/format';
+import { formatLastCounted } from '#/i18n/formatDays';
 
 /** The shortest way to Enter Marks: straight there, through a picker, or through the missing step. */
 export function useEnterMarks() {
@@ -14,6 +16,7 @@ export function useEnterMarks() {
   const navigation = useStackNavigation();
   const prompt = usePrompt();
   const family = useFamily();
+  const today = useToday();
   const addChild = useAddChild();
   const newChallenge = useNewChallenge();
 
@@ -28,7 +31,10 @@ export function useEnterMarks() {
     if (family.length === 0) return offer('noChild', t('family.addChild'), addChild);
     const choices = selectRunning(family).map(({ profile: { child }, summary }) => ({
       label: summary.challenge.title,
-      detail: joinWithDots(child.name, formatMarked(t, summary)),
+      detail: joinWithDots(
+        child.name,
+        formatMarked(t, summary) ?? formatLastCounted(t, summary, today),
+      ),
       leading: <Avatar avatarId={child.avatarId} size={44} />,
       onPress: () => navigation.navigate('EnterMarks', { id: summary.challenge.id }),
     }));

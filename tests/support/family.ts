@@ -1,7 +1,14 @@
 import { blankForm } from '#/application/forms/challengeForm';
+import { previewMarks } from '#/application/forms/marksForm';
 import { EMPTY_STATE } from '#/application/records';
 import { reduce } from '#/application/reducer';
-import { selectChallenge, selectProfile } from '#/application/selectors/family';
+import { startOfDay } from '#/application/rules/dates';
+import {
+  selectChallenge,
+  selectFamily,
+  selectProfile,
+  selectRunning,
+} from '#/application/selectors/family';
 
 export const DAY = 24 * 60 * 60 * 1000;
 
@@ -95,6 +102,18 @@ export class Family {
     return this.select(title).summary;
   }
 
+  get today() {
+    return startOfDay(this.now);
+  }
+
+  preview(title, marks) {
+    return previewMarks(this.select(title), this.edits(title, marks), this.today);
+  }
+
+  give(id, given = true) {
+    return this.do({ type: 'rewards/setGiven', ids: [id], given });
+  }
+
   profile(name) {
     return selectProfile(this.state.records, name);
   }
@@ -155,3 +174,44 @@ export const term = (options = {}) =>
       rewards: ['Bicycle'],
       ...options,
     });
+
+/**
+ * Two children on the free plan, with all three slots in use, after this many weeks of papers and
+ * chores that end today. Any action that would have opened Premium throws.
+ */
+export function weeklyFamily(weeks) {
+  const papers = {
+    goal: 140,
+    category: 'scholarship',
+    subjects: { 'Paper I': 100, 'Paper II': 100 },
+  };
+  const family = new Family();
+  family.now = Date.now() - (weeks * 7 + 1) * DAY;
+  family
+    .child('Nimal')
+    .challenge('Practice 1', { ...papers, rewards: ['Kite', 'Ice cream'] })
+    .challenge('Chores', {
+      goal: 120,
+      category: 'chores',
+      subjects: { 'Make bed': 7, Dishes: 7 },
+      rewards: ['Bike ride'],
+    })
+    .child('Sanduni')
+    .challenge('Week 01', { ...papers, rewards: ['Paint set'] });
+
+  for (let week = 0; week < weeks; week += 1) {
+    family.later(7);
+    for (const [turn, { summary }] of selectRunning(selectFamily(family.state.records)).entries()) {
+      const { id } = summary.challenge;
+      const share = (index) => (58 + ((week * 11 + turn * 7 + index * 5) % 38)) / 100;
+      const edits = new Map(
+        summary.subjects.map((subject, index) => [
+          subject.id,
+          String(Math.round(subject.maxMark * share(index))),
+        ]),
+      );
+      family.do({ type: 'marks/save', id, edits }).finish(id, { nextId: `week-${week}-${turn}` });
+    }
+  }
+  return family;
+}

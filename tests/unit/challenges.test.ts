@@ -1,6 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { formOf, relocksOnSave } from '#/application/forms/challengeForm';
-import { previewMarks } from '#/application/forms/marksForm';
 import { repeatFormOf } from '#/application/forms/repeatForm';
 import { rewardRowsOf } from '#/application/forms/rewardsForm';
 import { EMPTY_STATE } from '#/application/records';
@@ -201,27 +200,5 @@ describe('status', () => {
     expect(family.do({ type: 'child/delete', id: 'Nimal' }).state.records).toEqual(
       EMPTY_STATE.records,
     );
-  });
-});
-
-describe('the preview', () => {
-  const effects = (marks, xp) => previewMarks(term(), family.edits('Term', marks), xp).effects;
-
-  it('tells of unlocks and a new level', () => {
-    expect(effects({ Maths: 40, English: 75 }, 1400)).toMatchObject({
-      unlocks: 2,
-      level: 4,
-      levelChange: 1,
-    });
-  });
-
-  it('tells of a removed mark and rewards locked again', () => {
-    family.marks('Term', { Maths: 40, English: 75 });
-    expect(effects({ Maths: '' }, 155)).toMatchObject({
-      unlocks: 0,
-      relocks: 2,
-      removesMarks: 1,
-      levelChange: 0,
-    });
   });
 });

@@ -6,7 +6,11 @@ import {
   averageOf,
   smallestMarkFor,
 } from '#/application/rules/points';
-import { Family } from '../support/family';
+import { formatAverage, formatPoints } from '#/i18n/format';
+import { translatorFor } from '#/i18n/translator';
+import { Family, subjectsNamed } from '../support/family';
+
+const { t } = translatorFor('en');
 
 describe('points', () => {
   it('equal exact arithmetic for every legal pair of mark and max mark', () => {
@@ -45,7 +49,7 @@ describe('points', () => {
   });
 });
 
-describe('progress and score', () => {
+describe('progress and average', () => {
   it.each([
     [299, 300, 99],
     [29, 100, 29],
@@ -56,7 +60,7 @@ describe('progress and score', () => {
     expect(progressOf(total, goal)).toBe(percent),
   );
 
-  it('rounds a score’s half up', () => {
+  it('rounds an average’s half up', () => {
     expect([averageOf(149, 2), averageOf(148, 2), averageOf(200, 3)]).toEqual([75, 74, 67]);
   });
 
@@ -72,20 +76,39 @@ describe('progress and score', () => {
     });
   });
 
-  it('leaves a subject with no mark out of the average', () => {
+  it.each([
+    [9, [88, 82, 85], 'Average 85% so far, 3 of 9', 'Average 85%'],
+    [3, [60, 68], 'Average 64% so far, 2 of 3', 'Average 64%'],
+    [3, [60, 68, 0], 'Average 43%', 'Average 43%'],
+    [3, [], undefined, undefined],
+  ])('of %d papers, %j reads %s, and once finished %s', (papers, marks, running, finished) => {
+    const family = new Family()
+      .premium()
+      .child('Nimal')
+      .challenge('Term', { subjects: subjectsNamed(papers) });
+    marks.forEach((mark, index) => family.marks('Term', { [`Paper ${index + 1}`]: mark }));
+    const words = () => formatAverage(t, family.summary('Term'));
+    expect(words()).toBe(running);
+    family.finish('Term');
+    expect(words()).toBe(finished);
+  });
+
+  it('groups large numbers, and words a passed goal as passed', () => {
     const family = new Family()
       .child('Nimal')
-      .challenge('Term', { subjects: { A: 100, B: 100 } })
-      .marks('Term', { A: 80 });
-    expect(family.summary('Term')).toMatchObject({ total: 80, average: 80, marked: 1 });
+      .challenge('Term', { goal: 250, subjects: { A: 100, B: 100, C: 100 } });
+    const points = (C) =>
+      formatPoints(t, family.marks('Term', { A: 100, B: 100, C }).summary('Term'));
+    expect([points(50), points(86)]).toEqual(['250 of 250 points', '286 points, goal\u00a0250']);
+    expect(t('childView.xp', { xp: 25_854 })).toBe('25,854 XP');
   });
 });
 
 describe('XP', () => {
   it('counts only the latest entry, and is not capped at the goal', () => {
     const family = new Family().child('Nimal').challenge('Term', { goal: 10 });
-    for (const Maths of [80, 20, 80]) family.marks('Term', { Maths });
-    expect(family.profile('Nimal').xp).toBe(80);
+    const xp = [80, 20, 80].map((Maths) => family.marks('Term', { Maths }).profile('Nimal').xp);
+    expect(xp).toEqual([80, 20, 80]);
   });
 
   it('falls with a correction, and the level with it', () => {

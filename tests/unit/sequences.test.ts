@@ -23,6 +23,8 @@ const KINDS = [
   'rewards',
   'repeat',
   'finish',
+  'next',
+  'give',
   'reopen',
   'delete',
   'plan',
@@ -95,23 +97,33 @@ function actionFor(family, [kind, a, b]) {
         form: { ...repeatFormOf(family.select(id), countingIds), childId: child },
       },
       finish: { type: 'challenge/finish', id },
+      next: { type: 'challenge/finish', id, nextId: countingIds() },
+      give: {
+        type: 'rewards/setGiven',
+        ids: summary.rewards.map((reward) => reward.id),
+        given: a % 3 > 0,
+      },
       reopen: { type: 'challenge/reopen', id },
       delete: { type: 'challenge/delete', id },
     }[kind] ?? { type: 'childView/celebrate', challengeIds: [id] }
   );
 }
 
-/** Calls `check` after each accepted action of many random lives. It returns true where it had something to check. */
-function afterEachAction(check) {
+/** Calls `check` after each accepted, or each refused, action of many random lives. It returns true where it had something to check. */
+function afterEachAction(check, { accepted = true } = {}) {
   let checked = 0;
   fc.assert(
     fc.property(steps, (life) => {
       const family = new Family();
       for (const step of life) {
         const action = actionFor(family, step);
+        const beforeText = JSON.stringify(family.state);
         const before = Object.assign(new Family(), family);
-        if (!family.try(action).ok) expect(family.state).toBe(before.state);
-        else if (check({ family, before, action }) !== false) checked += 1;
+        if (
+          family.try(action).ok === accepted &&
+          check({ family, before, action, beforeText }) !== false
+        )
+          checked += 1;
       }
     }),
     { seed: 2027, numRuns: 120 },
@@ -127,12 +139,18 @@ function totalOf({ subjects, markEntries }, challengeId) {
   return latest.reduce((sum, entry) => sum + (entry?.points ?? 0), 0);
 }
 
+it('a refused action changes nothing', () =>
+  afterEachAction(
+    ({ family, beforeText }) => expect(JSON.stringify(family.state)).toBe(beforeText),
+    { accepted: false },
+  ));
+
 it('the preview equals what Save stores', () =>
   afterEachAction(({ family, before, action }) => {
     if (action.type !== 'marks/save') return false;
     const was = before.summary(action.id);
     const { childId } = was.challenge;
-    const { after, effects } = previewMarks(was, action.edits, before.profile(childId).xp);
+    const { after, effects } = previewMarks(before.select(action.id), action.edits, family.today);
     const shown = ({ total, progress, challenge, lines, rewards }) => [
       total,
       progress,
@@ -140,7 +158,8 @@ it('the preview equals what Save stores', () =>
       lines.map((line) => line.entry?.points),
       rewards.map((reward) => Boolean(reward.unlockedAt)),
     ];
-    const unlocked = ({ rewards }) => rewards.filter((reward) => reward.unlockedAt).length;
+    const unlocked = ({ rewards }) =>
+      rewards.filter((reward) => reward.unlockedAt && !reward.givenAt).length;
     expect(shown(after)).toEqual(shown(family.summary(action.id)));
     expect(effects.level).toBe(family.profile(childId).level.number);
     expect(effects.unlocks - effects.relocks).toBe(
@@ -184,7 +203,11 @@ it('the smallest mark reaches the goal, and a tenth less does not', () =>
     for (const summary of close) {
       const { subject, mark } = needOf(summary);
       const reaches = (typed) =>
-        previewMarks(summary, new Map([[subject.id, typed.toFixed(1)]]), 0).after.reached;
+        previewMarks(
+          family.select(summary.challenge.id),
+          new Map([[subject.id, typed.toFixed(1)]]),
+          family.today,
+        ).after.reached;
       expect([reaches(mark), reaches(mark - 0.1)]).toEqual([true, false]);
     }
     return close.length > 0;

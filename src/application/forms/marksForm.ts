@@ -1,10 +1,15 @@
+import { isHabit } from '../catalogue';
 import type { ChallengeRecords } from '../challengeRecords';
 import { collectFieldErrors, rowField } from '../fieldErrors';
+import { ok } from '../result';
+import { readCount } from '../rules/counts';
 import { effectsOf } from '../rules/effects';
+import { mayBeNextPaper } from '../rules/nextPaper';
 import { readMark } from '../rules/numbers';
 import { pointsFor } from '../rules/points';
 import { settle } from '../rules/settle';
 import { summarize, type ChallengeSummary, type SubjectLine } from '../rules/summary';
+import type { ChallengeWithChild } from '../selectors/family';
 
 /** The text of the fields that were typed in, by subject id. The other subjects keep their marks. */
 export type MarkEdits = ReadonlyMap<string, string>;
@@ -12,7 +17,13 @@ export type MarkEdits = ReadonlyMap<string, string>;
 export const markText = ({ subject, entry }: SubjectLine, edits: MarkEdits) =>
   edits.get(subject.id) ?? (entry ? String(entry.mark) : '');
 
-/** Applies every readable edit, and lists the problems of the rest. */
+function readLine({ challenge }: ChallengeSummary, line: SubjectLine, typed: string) {
+  if (!isHabit(challenge.category)) return readMark(typed, line.subject.maxMark);
+  const read = readCount(typed, line);
+  return read.ok ? ok(read.value.count) : read;
+}
+
+/** Applies the edits. A subject whose field is refused is left out, and its error is listed. */
 export function applyMarks(
   before: ChallengeSummary,
   edits: MarkEdits,
@@ -24,8 +35,8 @@ export function applyMarks(
 
   for (const line of before.lines) {
     const { subject, entry } = line;
-    const read = readMark(markText(line, edits), subject.maxMark);
-    const mark = take(rowField('mark', subject.id), read, entry?.mark);
+    const read = readLine(before, line, markText(line, edits));
+    const mark = take(rowField('mark', subject.id), read, undefined);
     if (mark === entry?.mark) continue;
     if (mark === undefined) {
       markEntries = markEntries.filter((other) => other.subjectId !== subject.id);
@@ -48,11 +59,24 @@ export function applyMarks(
   return { group, fieldErrors, changed: markEntries !== before.markEntries };
 }
 
-/** What saving these edits would store, for a child with this much XP. */
-export function previewMarks(before: ChallengeSummary, edits: MarkEdits, xp: number) {
-  // No shown figure depends on a new entry's time or id.
-  const anyTime = new Date(0);
-  const { group, fieldErrors, changed } = applyMarks(before, edits, anyTime, () => '');
-  const after = summarize(settle(group, anyTime.toISOString()));
-  return { after, fieldErrors, changed, effects: effectsOf(before, after, xp) };
+/** What saving these edits would store. */
+export function previewMarks(
+  { profile, summary }: ChallengeWithChild,
+  edits: MarkEdits,
+  today: number,
+) {
+  const now = new Date(today);
+  // No shown figure depends on a new entry's id.
+  const { group, fieldErrors, changed } = applyMarks(summary, edits, now, () => '');
+  const after = summarize(settle(group, now.toISOString()));
+  const refused = fieldErrors.size > 0;
+  return {
+    after,
+    fieldErrors,
+    changed: changed || refused,
+    /** Whether Save must ask "New paper, or a correction?" */
+    asksIfNewPaper: changed && !refused && mayBeNextPaper(summary, today),
+    /** Nothing is promised while Save would be refused. */
+    effects: refused ? undefined : effectsOf(summary, after, profile),
+  };
 }

@@ -2,17 +2,20 @@ import { nextTitle } from '../rules/nextTitle';
 import type { ChallengeWithChild } from '../selectors/family';
 import { formOf, type ChallengeForm } from './challengeForm';
 
+/** The title that follows this challenge's, and that none of the child's active ones has. */
+export const nextTitleOf = ({ profile, summary }: ChallengeWithChild) =>
+  nextTitle(
+    summary.challenge.title,
+    profile.running.map(({ challenge }) => challenge.title),
+  );
+
 /** The same challenge under the next title and new ids, and so without its marks or unlocks. */
-export function repeatFormOf(
-  { profile, summary }: ChallengeWithChild,
-  newId: () => string,
-): ChallengeForm {
-  const form = formOf(summary);
+export function repeatFormOf(selection: ChallengeWithChild, newId: () => string): ChallengeForm {
+  const form = formOf(selection.summary);
   const withNewId = <Row extends { id: string }>(row: Row) => ({ ...row, id: newId() });
-  const taken = profile.running.map(({ challenge }) => challenge.title);
   return {
     ...withNewId(form),
-    title: nextTitle(form.title, taken),
+    title: nextTitleOf(selection),
     subjects: form.subjects.map(withNewId),
     rewards: form.rewards.map(withNewId),
   };

@@ -41,11 +41,3 @@ export function readMark(typed: string, maxMark: number): Result<number | undefi
   const mark = (Number(whole) * 10 + Number(decimals.charAt(0))) / 10;
   return mark > maxMark ? fail({ code: 'aboveMax', max: maxMark }) : ok(mark);
 }
-
-/** A tally's text after +1 or −1, kept from 0 to the target. Text that is no tally is left as it is. */
-export function stepCount(typed: string, step: 1 | -1, target: number): string {
-  const read = readMark(typed, target);
-  if (!read.ok || (read.value === undefined && step < 0)) return typed;
-  const tenths = Math.round((read.value ?? 0) * 10) + step * 10;
-  return String(Math.min(Math.max(tenths / 10, 0), target));
-}

@@ -19,8 +19,9 @@ export interface ChallengeSummary extends ChallengeRecords {
   toGo: number;
   reached: boolean;
   progress: number;
-  /** Over the marked subjects, or over all the tasks of reading and chores. */
   average: number;
+  /** How many subjects the average takes in: the marked ones, or all the tasks of a habit. */
+  averagedOver: number;
   /** Whether it is unfinished and has subjects still to be marked. */
   partial: boolean;
   /** The day of the result, as `startOfDay` gives it. Without marks, the day that it was made. */
@@ -71,6 +72,7 @@ export function summarize(group: ChallengeRecords): ChallengeSummary {
     return { subject, entry, points: entry ? pointsFor(entry.mark, subject.maxMark) : 0 };
   });
   const total = lines.reduce((sum, line) => sum + line.points, 0);
+  const averagedOver = isHabit(challenge.category) ? subjects.length : latest.size;
   const summary = {
     challenge,
     subjects,
@@ -82,7 +84,8 @@ export function summarize(group: ChallengeRecords): ChallengeSummary {
     toGo: Math.max(challenge.goalPoint - total, 0),
     reached: total >= challenge.goalPoint,
     progress: progressOf(total, challenge.goalPoint),
-    average: averageOf(total, isHabit(challenge.category) ? subjects.length : latest.size),
+    average: averageOf(total, averagedOver),
+    averagedOver,
     partial: challenge.status !== 'finished' && latest.size < subjects.length,
     date: startOfDay(resultTime(group) ?? challenge.createdAt),
   };

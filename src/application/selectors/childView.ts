@@ -1,15 +1,68 @@
-import type { State } from '../records';
-import { selectProfile, type Profile } from './family';
+import type { Reward, State } from '../records';
+import { beatsAll, comparableResults, isFinal, riseOver } from '../rules/comparison';
+import { isOutOfReach } from '../rules/need';
+import { levelOf } from '../rules/points';
+import { rewardState, type RewardState } from '../rules/rewardState';
+import { isFutureDated, type ChallengeSummary } from '../rules/summary';
+import { selectProfile, totalXp, type Profile } from './family';
 
 /** The child whose view is open. While there is one, no parent screen can be reached. */
 export const selectViewingChild = ({ records, settings }: State) =>
   selectProfile(records, settings.childViewChildId);
 
-/** The rewards of running challenges, then those earned in finished ones. */
-export const selectGallery = ({ running, finished }: Profile) => [
-  ...running.flatMap(({ rewards }) => rewards),
-  ...finished.flatMap(({ rewards }) => rewards.filter((reward) => reward.unlockedAt)),
-];
+/** One reward, standing for all that have its title and its state. */
+export interface GalleryItem {
+  reward: Reward;
+  count: number;
+}
+
+const rewardsIn = (summaries: ChallengeSummary[], state: RewardState) =>
+  summaries.flatMap(({ rewards }) => rewards.filter((reward) => rewardState(reward) === state));
+
+/** What is owed, what can still be won, what was given, and last what is out of reach. */
+export function selectGallery({ running, finished }: Profile): GalleryItem[] {
+  const all = [...running, ...finished];
+  const inOrder = [
+    ...rewardsIn(all, 'unlocked'),
+    ...rewardsIn(
+      running.filter((summary) => !isOutOfReach(summary)),
+      'locked',
+    ),
+    ...rewardsIn(all, 'given'),
+    ...rewardsIn(running.filter(isOutOfReach), 'locked'),
+  ];
+  const items = new Map<string, GalleryItem>();
+  for (const reward of inOrder) {
+    const key = `${rewardState(reward)}:${reward.title.toLowerCase()}`;
+    const item = items.get(key);
+    if (item) item.count += 1;
+    else items.set(key, { reward, count: 1 });
+  }
+  return [...items.values()];
+}
+
+/** The rewards that a challenge's bar stands for: those not yet handed over. */
+export const selectPrizes = ({ rewards }: ChallengeSummary) =>
+  rewards.filter((reward) => rewardState(reward) !== 'given');
+
+/** The child's latest whole result, with whatever there is to be proud of in it. */
+export function selectLatestResult({ challenges }: Profile, today: number) {
+  const index = challenges.findIndex(
+    (summary) => isFinal(summary) && !isFutureDated(summary, today),
+  );
+  const summary = challenges[index];
+  if (!summary) return undefined;
+  const older = challenges.slice(index + 1);
+  const rivals = comparableResults(summary, older);
+  const xpBefore = totalXp(older);
+  const level = levelOf(xpBefore + summary.total).number;
+  return {
+    summary,
+    rise: rivals[0] && riseOver(summary, rivals[0]),
+    newBest: beatsAll(summary, rivals),
+    newLevel: level > levelOf(xpBefore).number ? level : undefined,
+  };
+}
 
 /** Goals that were reached and have had no confetti yet. */
 export const selectUncelebrated = ({ running, finished }: Profile) =>

@@ -1,3 +1,4 @@
+import { isHabit } from '../catalogue';
 import { groupByChallenge } from '../challengeRecords';
 import type { Child, Records } from '../records';
 import { levelOf, type Level } from '../rules/points';
@@ -20,12 +21,15 @@ export interface ChallengeWithChild {
   summary: ChallengeSummary;
 }
 
+export const totalXp = (summaries: ChallengeSummary[]) =>
+  summaries.reduce((sum, { total }) => sum + total, 0);
+
 const newestFirst = (a: ChallengeSummary, b: ChallengeSummary) =>
   b.date - a.date || Date.parse(b.challenge.createdAt) - Date.parse(a.challenge.createdAt);
 
 function profileOf(child: Child, inStoredOrder: ChallengeSummary[]): Profile {
   const challenges = inStoredOrder.reverse().sort(newestFirst);
-  const xp = challenges.reduce((sum, summary) => sum + summary.total, 0);
+  const xp = totalXp(challenges);
   return {
     child,
     xp,
@@ -80,3 +84,9 @@ export const selectListed = (profile: Profile, list: 'active' | 'past') =>
 /** Finished challenges that have marks, newest first: the only ones that can be compared. */
 export const selectResults = (profile: Profile) =>
   profile.finished.filter(({ marked }) => marked > 0);
+
+/** Beside a running habit, the child's other ones, which are usually counted in the same sitting. */
+export function selectOtherHabits({ profile, summary }: ChallengeWithChild): ChallengeSummary[] {
+  const habits = profile.running.filter(({ challenge }) => isHabit(challenge.category));
+  return habits.includes(summary) ? habits.filter((other) => other !== summary) : [];
+}

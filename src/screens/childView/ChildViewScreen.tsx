@@ -1,32 +1,37 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, FlatList, StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { selectGallery, selectViewingChild } from '#/application/selectors/childView';
 import type { Profile } from '#/application/selectors/family';
 import { Caption } from '#/components/common/Caption';
+import { Card } from '#/components/common/Card';
 import { SectionHeading } from '#/components/common/SectionHeading';
 import { Column } from '#/components/common/Stacks';
+import { Text } from '#/components/common/Text';
 import { column } from '#/components/layout/column';
-import { LONG_LIST } from '#/components/layout/longList';
+import { VirtualList } from '#/components/layout/VirtualList';
 import { RewardTiles, useRewardRows } from '#/components/RewardTiles';
 import { useStore } from '#/hooks/useStore';
 import { colors } from '#/theme/colors';
 import { space } from '#/theme/metrics';
+import { CelebrationCard } from './components/CelebrationCard';
 import { ChildBanner } from './components/ChildBanner';
+import { ChildTopBar } from './components/ChildTopBar';
 import { Confetti } from './components/Confetti';
-import { GateSheet } from './components/GateSheet';
-import { Goals } from './components/Goals';
+import { Gate } from './components/Gate';
+import { GoalCard } from './components/GoalCard';
+import { LatestResultCard } from './components/LatestResultCard';
 import { useCelebration } from './hooks/useCelebration';
-import { useGateLock } from './hooks/useGateLock';
+
+const TILE_HEIGHT = 122;
 
 function ChildView({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { rows, columns } = useRewardRows(selectGallery(profile));
   const celebrated = useCelebration(profile);
-  const secondsLocked = useGateLock();
   const [asking, setAsking] = useState(false);
 
   useEffect(() => {
@@ -37,11 +42,20 @@ function ChildView({ profile }: { profile: Profile }) {
     return () => back.remove();
   }, []);
 
-  const top = (
+  const header = (
     <Column gap="md">
-      <ChildBanner profile={profile} onExit={() => setAsking(true)} />
-      <Column gap="md" style={[column, styles.row]}>
-        <Goals running={profile.running} celebrated={celebrated} />
+      <ChildBanner profile={profile} />
+      <Column gap="md" style={column}>
+        {celebrated.length > 0 && <CelebrationCard goals={celebrated} />}
+        {profile.running.map((summary) => (
+          <GoalCard key={summary.challenge.id} summary={summary} />
+        ))}
+        <LatestResultCard profile={profile} />
+        {profile.running.length === 0 && (
+          <Card>
+            <Text color="quiet">{t('childView.noChallenge')}</Text>
+          </Card>
+        )}
         <SectionHeading title={t('childView.rewards')} />
         {rows.length === 0 && <Caption>{t('childView.noRewards')}</Caption>}
       </Column>
@@ -51,20 +65,24 @@ function ChildView({ profile }: { profile: Profile }) {
   return (
     <View role="main" style={styles.screen}>
       <StatusBar style="light" />
-      <FlatList
-        {...LONG_LIST}
-        initialNumToRender={2}
+      <ChildTopBar level={profile.level} onExit={() => setAsking(true)} />
+      <VirtualList
         data={rows}
-        renderItem={({ item }) => (
-          <View style={[column, styles.row]}>
-            <RewardTiles rewards={item} columns={columns} />
+        keyExtractor={(_, index) => String(index)}
+        renderRow={(items) => (
+          <View style={column}>
+            <RewardTiles items={items} columns={columns} />
           </View>
         )}
-        ListHeaderComponent={top}
+        estimatedRowHeight={TILE_HEIGHT}
+        header={header}
+        gap={space.sm}
+        tabIndex={0}
+        bounces={false}
         contentContainerStyle={{ paddingBottom: bottom + space.md }}
       />
       {celebrated.length > 0 && <Confetti />}
-      {asking && <GateSheet secondsLocked={secondsLocked} onClose={() => setAsking(false)} />}
+      <Gate visible={asking} onClose={() => setAsking(false)} />
     </View>
   );
 }
@@ -74,7 +92,4 @@ export function ChildViewScreen() {
   return profile ? <ChildView key={profile.child.id} profile={profile} /> : null;
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.page },
-  row: { paddingBottom: space.sm },
-});
+const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: colors.page } });

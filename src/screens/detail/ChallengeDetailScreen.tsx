@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { nextSteps, type Step } from '#/application/rules/nextSteps';
 import { isRunning } from '#/application/rules/summary';
 import type { ChallengeWithChild } from '#/application/selectors/family';
 import { Button } from '#/components/common/Button';
@@ -8,44 +10,53 @@ import { GoBackIfDeleted } from '#/components/layout/GoBackIfDeleted';
 import { Screen } from '#/components/layout/Screen';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
 import { useChallenge } from '#/hooks/useStore';
+import { DateSheet, FinishSheet } from './components/DateSheets';
 import { DetailHero } from './components/DetailHero';
+import { OtherHabits } from './components/OtherHabits';
 import { RewardSection } from './components/RewardSection';
 import { SubjectBars } from './components/SubjectBars';
 import { useChallengeActions } from './hooks/useChallengeActions';
-import { useHeldBriefly } from './hooks/useHeldBriefly';
+import { useInitialValue } from './hooks/useInitialValue';
+
+const STEP_LABELS = {
+  enterMarks: 'marks.enter',
+  showToChild: 'detail.showToChild',
+  finish: 'detail.finish',
+  changeGoal: 'need.changeGoal',
+  repeat: 'detail.repeat',
+  reopen: 'detail.reopen',
+} as const;
 
 function Detail({ selection, from }: { selection: ChallengeWithChild; from?: number }) {
   const { t } = useTranslation();
-  const fillFrom = useHeldBriefly(from);
-  const actions = useChallengeActions(selection);
+  const fillFrom = useInitialValue(from);
+  const [sheet, setSheet] = useState<'finish' | 'date'>();
+  const actions = {
+    ...useChallengeActions(selection),
+    finish: () => setSheet('finish'),
+    changeDate: () => setSheet('date'),
+  };
+  const closeSheet = () => setSheet(undefined);
   const { summary } = selection;
   const running = isRunning(summary.challenge);
+  const { main, other } = nextSteps(summary);
+
+  const renderStep = (step: Step) => (
+    <Button
+      key={step}
+      kind={step === main[0] ? 'primary' : 'outline'}
+      label={t(STEP_LABELS[step])}
+      onPress={actions[step]}
+    />
+  );
   const rewards = (
     <RewardSection
       rewards={summary.rewards}
-      veiled={fillFrom !== undefined}
+      greyed={fillFrom !== undefined}
       onEdit={running ? actions.editRewards : undefined}
+      onToggleGiven={actions.toggleGiven}
     />
   );
-
-  const enterMarks = (
-    <Button
-      kind={summary.reached ? 'outline' : 'primary'}
-      label={t('marks.enter')}
-      onPress={actions.enterMarks}
-    />
-  );
-  const showToChild = (
-    <Button icon="sparkles" label={t('detail.showToChild')} onPress={actions.showToChild} />
-  );
-  const repeat = (
-    <Button
-      kind={running ? 'outline' : 'primary'}
-      label={t('detail.repeat')}
-      onPress={actions.repeat}
-    />
-  );
-  const mainAction = summary.reached ? showToChild : enterMarks;
 
   return (
     <Screen
@@ -55,24 +66,28 @@ function Detail({ selection, from }: { selection: ChallengeWithChild; from?: num
           <IconButton icon="create-outline" label={t('editor.editTitle')} onPress={actions.edit} />
         )
       }
-      footer={running ? mainAction : repeat}
+      footer={main.map(renderStep)}
     >
-      <DetailHero selection={selection} barPercent={fillFrom} onChangeGoal={actions.changeGoal} />
+      <DetailHero selection={selection} barPercent={fillFrom} onChangeDate={actions.changeDate} />
+      <OtherHabits selection={selection} />
       {summary.reached && rewards}
-      {summary.reached && running && enterMarks}
       <SubjectBars summary={summary} />
       {!summary.reached && rewards}
       <Column>
-        {running ? (
-          <>
-            <Button kind="outline" label={t('detail.finish')} onPress={actions.finish} />
-            {repeat}
-          </>
-        ) : (
-          <Button kind="outline" label={t('detail.reopen')} onPress={actions.reopen} />
-        )}
+        {other.map(renderStep)}
         <Button kind="danger" label={t('common.delete')} onPress={actions.remove} />
       </Column>
+      {sheet === 'finish' && (
+        <FinishSheet
+          selection={selection}
+          onFinish={actions.finishOn}
+          onStartNext={actions.startNextOn}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'date' && (
+        <DateSheet selection={selection} onSave={actions.setDate} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }
@@ -81,8 +96,13 @@ export function ChallengeDetailScreen({ route }: ScreenProps<'ChallengeDetail'>)
   const { id, moment } = route.params;
   const selection = useChallenge(id);
   if (!selection) return <GoBackIfDeleted />;
-  // The key starts the screen afresh, at its top, whenever the status changes.
   const { status } = selection.summary.challenge;
-  if (status !== 'goal_reached') return <Detail key={status} selection={selection} />;
-  return <Detail key={moment?.savedAt} selection={selection} from={moment?.from} />;
+  // The key starts the screen afresh, at its top, whenever the status changes.
+  return (
+    <Detail
+      key={[id, status, moment?.savedAt].join()}
+      selection={selection}
+      from={status === 'goal_reached' ? moment?.from : undefined}
+    />
+  );
 }

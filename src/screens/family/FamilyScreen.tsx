@@ -1,22 +1,36 @@
 import { useTranslation } from 'react-i18next';
+import { Button } from '#/components/common/Button';
 import { IconButton } from '#/components/common/IconButton';
 import { Screen } from '#/components/layout/Screen';
 import { useAddChild } from '#/hooks/useAddChild';
-import { useFamily } from '#/hooks/useStore';
+import { useShortScreen } from '#/hooks/useShortScreen';
+import { useFamily, useStore } from '#/hooks/useStore';
 import { ChildGrid } from './components/ChildGrid';
 import { NextRewardCard } from './components/NextRewardCard';
+import { RewardsToGive } from './components/RewardsToGive';
 import { Welcome } from './components/Welcome';
 
 export function FamilyScreen() {
   const { t } = useTranslation();
   const family = useFamily();
   const addChild = useAddChild();
+  const short = useShortScreen();
+  const unreadable = useStore(({ loadError }) => loadError !== undefined);
   const empty = family.length === 0;
 
   return (
     <Screen
       tab="Family"
       title={t('tabs.Family')}
+      footer={
+        empty && (
+          <Button
+            kind={unreadable ? 'outline' : 'primary'}
+            label={t('family.addChild')}
+            onPress={addChild}
+          />
+        )
+      }
       action={
         !empty && (
           <IconButton icon="person-add-outline" label={t('family.addChild')} onPress={addChild} />
@@ -24,11 +38,14 @@ export function FamilyScreen() {
       }
     >
       {empty ? (
-        <Welcome onAddChild={addChild} />
+        <Welcome />
       ) : (
         <>
-          <NextRewardCard family={family} />
+          {/* On a short screen the hero card would push the children's names out of view. */}
+          {!short && <NextRewardCard family={family} />}
           <ChildGrid family={family} />
+          <RewardsToGive family={family} />
+          {short && <NextRewardCard family={family} />}
         </>
       )}
     </Screen>

@@ -1,51 +1,54 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Profile } from '#/application/selectors/family';
 import { Avatar } from '#/components/Avatar';
-import { HeroCard } from '#/components/common/Card';
-import { IconButton } from '#/components/common/IconButton';
+import { FitText } from '#/components/common/FitText';
 import { Column } from '#/components/common/Stacks';
 import { Text } from '#/components/common/Text';
 import { column } from '#/components/layout/column';
-import { LevelBadge } from '#/components/LevelBadge';
-import { space } from '#/theme/metrics';
+import { LevelBar } from '#/components/LevelBadge';
+import { useShortScreen } from '#/hooks/useShortScreen';
+import { colors } from '#/theme/colors';
+import { radius, space } from '#/theme/metrics';
 
-export function ChildBanner({
-  profile: { child, level, xp },
-  onExit,
-}: {
-  profile: Profile;
-  onExit: () => void;
-}) {
+/** The child's picture, name and XP. On a short screen it leaves room for a bar and its prize. */
+export function ChildBanner({ profile: { child, level, xp } }: { profile: Profile }) {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const short = useShortScreen();
   return (
-    <HeroCard style={[styles.banner, { paddingTop: top + space.xl }]}>
-      <View style={[styles.exit, { top: top + space.md }]}>
-        <IconButton
-          kind="onBrown"
-          icon="lock-closed"
-          label={t('childView.exit')}
-          onPress={onExit}
-        />
-      </View>
-      <Column style={[column, styles.centred]}>
-        <Avatar avatarId={child.avatarId} size={128} />
-        <Text variant="display" color="onBrown" heading={1} center>
-          {child.name}
-        </Text>
-        <Text variant="label" color="gold">
-          {t('childView.xp', { xp })}
-        </Text>
-        <LevelBadge level={level} onBrown />
+    <View style={styles.banner}>
+      <Column style={column}>
+        <View style={[styles.child, short && styles.sideBySide]}>
+          <Avatar avatarId={child.avatarId} size={short ? 56 : 112} />
+          <View style={short ? styles.beside : styles.below}>
+            <FitText
+              variant={short ? 'title' : 'display'}
+              color="onBrown"
+              heading={1}
+              center={!short}
+            >
+              {child.name}
+            </FitText>
+            <Text variant="label" color="gold" center={!short}>
+              {t('childView.xp', { xp })}
+            </Text>
+          </View>
+        </View>
+        <LevelBar level={level} onBrown />
       </Column>
-    </HeroCard>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { borderTopLeftRadius: 0, borderTopRightRadius: 0, paddingHorizontal: 0 },
-  exit: { position: 'absolute', right: space.md, zIndex: 1 },
-  centred: { alignItems: 'center' },
+  banner: {
+    paddingBottom: 12,
+    borderBottomLeftRadius: radius.hero,
+    borderBottomRightRadius: radius.hero,
+    backgroundColor: colors.brown,
+  },
+  child: { alignItems: 'center', columnGap: 12, rowGap: space.xs },
+  sideBySide: { flexDirection: 'row' },
+  beside: { flex: 1 },
+  below: { alignSelf: 'stretch' },
 });

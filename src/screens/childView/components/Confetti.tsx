@@ -9,7 +9,6 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useReducedMotion } from '#/hooks/useReducedMotion';
 import { confettiColors } from '#/theme/colors';
-import { motion } from '#/theme/metrics';
 
 const PIECES = 36;
 const FALL_MS = 3200;
@@ -53,17 +52,14 @@ function ConfettiPieces() {
   );
 }
 
-/** One shower of confetti, which starts once the screen under it has been drawn. */
+/** Confetti that falls once. */
 export function Confetti() {
   const reducedMotion = useReducedMotion();
-  const [falling, setFalling] = useState(false);
+  const [falling, setFalling] = useState(true);
 
   useEffect(() => {
-    const timers = [
-      setTimeout(() => setFalling(true), motion.slideMs),
-      setTimeout(() => setFalling(false), motion.slideMs + FALL_MS),
-    ];
-    return () => timers.forEach(clearTimeout);
+    const timer = setTimeout(() => setFalling(false), FALL_MS);
+    return () => clearTimeout(timer);
   }, []);
 
   return falling && !reducedMotion ? <ConfettiPieces /> : null;

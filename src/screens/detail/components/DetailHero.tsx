@@ -1,55 +1,82 @@
 import { useTranslation } from 'react-i18next';
-import { needOf } from '#/application/rules/need';
+import { isFutureDated } from '#/application/rules/summary';
 import type { ChallengeWithChild } from '#/application/selectors/family';
 import { Avatar } from '#/components/Avatar';
-import { Button } from '#/components/common/Button';
 import { Caption } from '#/components/common/Caption';
+import { FitText } from '#/components/common/FitText';
 import { Icon } from '#/components/common/Icon';
-import { Row } from '#/components/common/Stacks';
+import { IconButton } from '#/components/common/IconButton';
+import { Column, Row } from '#/components/common/Stacks';
 import { Text } from '#/components/common/Text';
-import { GoalHint } from '#/components/GoalHint';
 import { ProgressHero } from '#/components/ProgressHero';
-import { joinWithDots, formatDate } from '#/i18n/format';
+import { useToday } from '#/hooks/useToday';
+import { formatAverage, formatDate, joinWithDots } from '#/i18n/format';
+import { formatGoalHint, formatNeed } from '#/i18n/formatNeed';
 
 interface Props {
   selection: ChallengeWithChild;
   barPercent?: number;
-  onChangeGoal: () => void;
+  onChangeDate: () => void;
 }
 
-export function DetailHero({ selection: { profile, summary }, barPercent, onChangeGoal }: Props) {
+export function DetailHero({ selection: { profile, summary }, barPercent, onChangeDate }: Props) {
   const { t } = useTranslation();
-  const { child } = profile;
-  const { category, status } = summary.challenge;
-  const finished = status === 'finished';
+  const today = useToday();
+  const { name, avatarId } = profile.child;
+  const { category, status, goalPoint } = summary.challenge;
+  const average = formatAverage(t, summary);
 
   const owner = (
     <Row>
-      <Avatar avatarId={child.avatarId} size={36} />
-      <Caption color="onBrown" grow>
-        {joinWithDots(child.name, t(`category.${category}`))}
-      </Caption>
+      <Avatar avatarId={avatarId} size={36} />
+      <FitText variant="caption" color="onBrown" grow>
+        {joinWithDots(name, t(`category.${category}`))}
+      </FitText>
     </Row>
   );
 
   return (
     <ProgressHero summary={summary} barPercent={barPercent} top={owner}>
+      {average && (
+        <Text variant="tag" color="onBrown">
+          {average}
+        </Text>
+      )}
       {summary.reached && (
         <Row aria-live="polite">
           <Icon name="trophy" color="gold" />
-          <Text variant="label" color="gold" grow>
-            {joinWithDots(t('status.goal_reached'), t('detail.cheer', { name: child.name }))}
-          </Text>
+          <FitText variant="label" color="gold" grow>
+            {joinWithDots(
+              t('detail.goalReached', { goal: goalPoint }),
+              t('detail.cheer', { name }),
+            )}
+          </FitText>
         </Row>
       )}
-      {finished && (
+      {status === 'active' && (
         <Caption color="onBrown">
-          {t('detail.finishedOn', { date: formatDate(t, summary.date) })}
+          {average ? formatNeed(t, summary) : formatGoalHint(t, summary)}
         </Caption>
       )}
-      {status === 'active' && <GoalHint summary={summary} />}
-      {status === 'active' && needOf(summary).kind === 'outOfReach' && (
-        <Button kind="onBrown" label={t('need.changeGoal')} onPress={onChangeGoal} />
+      {status === 'finished' && (
+        <Row>
+          <Column gap="none" grow>
+            <Caption color="onBrown">
+              {t('detail.finishedOn', { date: formatDate(t, summary.date) })}
+            </Caption>
+            {isFutureDated(summary, today) && (
+              <Text variant="tag" color="gold">
+                {t('figures.futureDate')}
+              </Text>
+            )}
+          </Column>
+          <IconButton
+            kind="onBrown"
+            icon="calendar-outline"
+            label={t('detail.changeDate')}
+            onPress={onChangeDate}
+          />
+        </Row>
       )}
     </ProgressHero>
   );

@@ -8,13 +8,14 @@ import { RewardTiles, useRewardRows } from '#/components/RewardTiles';
 
 interface Props {
   rewards: Reward[];
-  veiled: boolean;
+  greyed: boolean;
   onEdit?: () => void;
+  onToggleGiven: (reward: Reward) => void;
 }
 
-export function RewardSection({ rewards, veiled, onEdit }: Props) {
+export function RewardSection({ rewards, greyed, onEdit, onToggleGiven }: Props) {
   const { t } = useTranslation();
-  const { rows, columns } = useRewardRows(rewards);
+  const { rows, columns } = useRewardRows(rewards.map((reward) => ({ reward, count: 1 })));
   if (rewards.length === 0 && !onEdit) return null;
   return (
     <Column>
@@ -23,7 +24,13 @@ export function RewardSection({ rewards, veiled, onEdit }: Props) {
       </SectionHeading>
       {rewards.length === 0 && <Caption>{t('rewards.none')}</Caption>}
       {rows.map((row, index) => (
-        <RewardTiles key={index} rewards={row} columns={columns} veiled={veiled} />
+        <RewardTiles
+          key={index}
+          items={row}
+          onToggleGiven={onToggleGiven}
+          columns={columns}
+          greyed={greyed}
+        />
       ))}
     </Column>
   );

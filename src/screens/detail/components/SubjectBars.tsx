@@ -1,46 +1,63 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import type { ChallengeSummary } from '#/application/rules/summary';
+import { StyleSheet, View } from 'react-native';
+import { isHabit } from '#/application/catalogue';
+import { countActivity } from '#/application/rules/counts';
+import type { ChallengeSummary, SubjectLine } from '#/application/rules/summary';
 import { Caption } from '#/components/common/Caption';
 import { Card } from '#/components/common/Card';
+import { FitText } from '#/components/common/FitText';
 import { ProgressBar } from '#/components/common/ProgressBar';
-import { Column, Row } from '#/components/common/Stacks';
 import { Text } from '#/components/common/Text';
-import { wordingFor } from '#/i18n/format';
+import { useToday } from '#/hooks/useToday';
+import { formatNumber, wordingFor } from '#/i18n/format';
+import { formatActivity } from '#/i18n/formatDays';
+import { space } from '#/theme/metrics';
 
-export function SubjectBars({ summary: { challenge, lines } }: { summary: ChallengeSummary }) {
+export function SubjectBars({ summary }: { summary: ChallengeSummary }) {
   const { t } = useTranslation();
-  return (
-    <Card style={styles.card}>
-      {lines.map(({ subject, entry, points }) => {
-        const mark = entry
-          ? `${entry.mark} / ${subject.maxMark}`
-          : t(`${wordingFor(challenge.category)}.none`);
-        return (
-          <Column key={subject.id} gap="xs">
-            <Row spread>
-              <Text variant="label">{subject.name}</Text>
-              <Row gap="md" style={styles.figures}>
-                <Caption>{mark}</Caption>
-                <Text variant="label" style={styles.points}>
-                  {entry ? points : '–'}
-                </Text>
-              </Row>
-            </Row>
-            <ProgressBar
-              percent={points}
-              height={6}
-              accessibility={{ label: subject.name, value: t('common.points', { count: points }) }}
-            />
-          </Column>
-        );
-      })}
-    </Card>
-  );
+  const today = useToday();
+  const { category } = summary.challenge;
+
+  function renderLine(line: SubjectLine) {
+    const { subject, entry } = line;
+    const points = t('common.points', { count: line.points });
+    return (
+      <View key={subject.id} style={styles.line}>
+        <View style={styles.figures}>
+          <FitText variant="label" style={styles.name}>
+            {subject.name}
+          </FitText>
+          <Caption>
+            {entry
+              ? `${formatNumber(entry.mark)} / ${formatNumber(subject.maxMark)}`
+              : t(`${wordingFor(category)}.none`)}
+          </Caption>
+          {entry && <Text variant="tag">{points}</Text>}
+        </View>
+        <ProgressBar
+          percent={line.points}
+          height={6}
+          accessibility={{ label: subject.name, value: points }}
+        />
+        {entry && isHabit(category) && (
+          <Caption>{formatActivity(t, countActivity(summary, line, today), today)}</Caption>
+        )}
+      </View>
+    );
+  }
+
+  return <Card style={styles.card}>{summary.lines.map(renderLine)}</Card>;
 }
 
 const styles = StyleSheet.create({
   card: { gap: 12 },
-  figures: { marginLeft: 'auto', maxWidth: '100%' },
-  points: { minWidth: 28, flexShrink: 0, textAlign: 'right' },
+  line: { gap: space.xs },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    columnGap: 12,
+  },
+  name: { marginRight: 'auto' },
 });

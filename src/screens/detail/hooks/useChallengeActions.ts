@@ -1,37 +1,28 @@
 import { useTranslation } from 'react-i18next';
-import { unmarkedSubjects } from '#/application/rules/summary';
+import type { Reward } from '#/application/records';
 import type { ChallengeWithChild } from '#/application/selectors/family';
-import { useAskToDelete } from '#/hooks/useAskToDelete';
+import { useDeleteChallenge } from '#/hooks/useDeleteChallenge';
 import { useDispatch } from '#/hooks/useDispatch';
 import { useNewChallenge } from '#/hooks/useNewChallenge';
-import { usePrompt } from '#/hooks/useOverlays';
+import { useShowToast } from '#/hooks/useOverlays';
+import { useServices } from '#/hooks/useServices';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
-import { joinWithCommas } from '#/i18n/format';
 
 export function useChallengeActions(selection: ChallengeWithChild) {
-  const { profile, summary } = selection;
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const prompt = usePrompt();
+  const { newId } = useServices();
+  const showToast = useShowToast();
   const dispatch = useDispatch();
-  const askToDelete = useAskToDelete();
+  const deleteChallenge = useDeleteChallenge();
   const newChallenge = useNewChallenge();
-  const { id } = summary.challenge;
+  const { id, childId, title } = selection.summary.challenge;
 
-  function finish() {
-    const names = unmarkedSubjects(summary).map((subject) => subject.name);
-    const unmarked =
-      names.length > 0 ? [t('detail.finishUnmarked', { names: joinWithCommas(...names) })] : [];
-    prompt({
-      title: t('detail.finishTitle'),
-      lines: [...unmarked, t('detail.finishBody')],
-      choices: [
-        {
-          label: t('detail.finishConfirm'),
-          kind: 'primary',
-          onPress: () => dispatch({ type: 'challenge/finish', id }),
-        },
-      ],
+  function startNextOn(day: number) {
+    const nextId = newId();
+    return dispatch({ type: 'challenge/finish', id, day, nextId }, () => {
+      navigation.setParams({ id: nextId, moment: undefined });
+      showToast(t('detail.nextStarted', { title }));
     });
   }
 
@@ -40,10 +31,19 @@ export function useChallengeActions(selection: ChallengeWithChild) {
     editRewards: () => navigation.navigate('EditRewards', { id }),
     edit: () => navigation.navigate('ChallengeEditor', { id }),
     changeGoal: () => navigation.navigate('ChallengeEditor', { id, focus: 'goalPoint' }),
-    showToChild: () => dispatch({ type: 'childView/open', id: profile.child.id }),
+    showToChild: () => dispatch({ type: 'childView/open', id: childId }),
+    toggleGiven: (reward: Reward) =>
+      dispatch({ type: 'rewards/setGiven', ids: [reward.id], given: !reward.givenAt }),
     repeat: () => newChallenge({ repeatId: id }),
-    reopen: () => dispatch({ type: 'challenge/reopen', id }),
-    finish,
-    remove: () => askToDelete(selection, () => dispatch({ type: 'challenge/delete', id })),
+    reopen: () =>
+      dispatch({ type: 'challenge/reopen', id }, () => showToast(t('detail.reopened', { title }))),
+    finishOn: (day: number) =>
+      dispatch({ type: 'challenge/finish', id, day }, () =>
+        showToast(t('detail.finished', { title })),
+      ),
+    startNextOn,
+    setDate: (day: number) =>
+      dispatch({ type: 'challenge/setDate', id, day }, () => showToast(t('detail.dateSaved'))),
+    remove: () => deleteChallenge(selection),
   };
 }

@@ -4,11 +4,11 @@ import type { Profile } from '#/application/selectors/family';
 import { Avatar } from '#/components/Avatar';
 import { Caption } from '#/components/common/Caption';
 import { Card } from '#/components/common/Card';
+import { FitText } from '#/components/common/FitText';
 import { IconButton } from '#/components/common/IconButton';
 import { PressableBase } from '#/components/common/PressableBase';
 import { Row } from '#/components/common/Stacks';
-import { Text } from '#/components/common/Text';
-import { LevelBadge } from '#/components/LevelBadge';
+import { LevelBadge, LevelBar } from '#/components/LevelBadge';
 import { useDispatch } from '#/hooks/useDispatch';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { space } from '#/theme/metrics';
@@ -31,11 +31,12 @@ export function ChildCard({ profile: { child, level, running } }: { profile: Pro
           style={styles.avatar}
         >
           <Avatar avatarId={child.avatarId} size={92} />
-          <Text variant="label" center>
+          <FitText variant="label" center>
             {name}
-          </Text>
+          </FitText>
         </PressableBase>
         <LevelBadge level={level} />
+        <LevelBar level={level} />
         <Caption center>{t('family.active', { count: running.length })}</Caption>
         <Row style={styles.actions}>
           <IconButton

@@ -1,11 +1,13 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { needOf } from '#/application/rules/need';
+import { selectPrizes } from '#/application/selectors/childView';
 import type { ChallengeWithChild, Profile } from '#/application/selectors/family';
 import { selectNextReward } from '#/application/selectors/nextReward';
 import { Button } from '#/components/common/Button';
 import { Caption } from '#/components/common/Caption';
 import { HeroCard } from '#/components/common/Card';
+import { FitText } from '#/components/common/FitText';
 import { PressableBase } from '#/components/common/PressableBase';
 import { ProgressBar } from '#/components/common/ProgressBar';
 import { Text } from '#/components/common/Text';
@@ -20,7 +22,7 @@ function formatHeadline(t: TFunction, { profile, summary }: ChallengeWithChild) 
     return { kicker: t('status.goal_reached'), headline: t('family.reached', { name }) };
   if (kind === 'outOfReach') return { kicker: name, headline: formatPoints(t, summary) };
   return {
-    kicker: t(summary.rewards.length > 0 ? 'family.closest' : 'status.active'),
+    kicker: t(selectPrizes(summary).length > 0 ? 'family.closest' : 'status.active'),
     headline: t('family.needs', { name, count: summary.toGo }),
   };
 }
@@ -43,12 +45,12 @@ function NextGoal() {
 export function NextRewardCard({ family }: { family: Profile[] }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const highlight = selectNextReward(family);
-  if (!highlight) return <NextGoal />;
+  const nearest = selectNextReward(family);
+  if (!nearest) return <NextGoal />;
 
-  const { challenge, rewards, progress } = highlight.summary;
-  const [reward] = rewards;
-  const { kicker, headline } = formatHeadline(t, highlight);
+  const { challenge, progress } = nearest.summary;
+  const [reward] = selectPrizes(nearest.summary);
+  const { kicker, headline } = formatHeadline(t, nearest);
 
   return (
     <PressableBase
@@ -57,9 +59,9 @@ export function NextRewardCard({ family }: { family: Profile[] }) {
     >
       <HeroCard>
         <Caption color="onBrown">{kicker}</Caption>
-        <Text variant="title" color="onBrown">
+        <FitText variant="title" color="onBrown">
           {headline}
-        </Text>
+        </FitText>
         <ProgressBar percent={progress} onBrown />
         <Caption color="onBrown">
           {joinWithDots(challenge.title, reward && `${reward.icon} ${reward.title}`)}

@@ -4,7 +4,7 @@ import { Button } from '#/components/common/Button';
 import { Caption } from '#/components/common/Caption';
 import { HeroCard } from '#/components/common/Card';
 import { Icon } from '#/components/common/Icon';
-import { Column, Row } from '#/components/common/Stacks';
+import { Row } from '#/components/common/Stacks';
 import { Text } from '#/components/common/Text';
 import { useBackup } from '#/hooks/useBackup';
 import { useStore } from '#/hooks/useStore';
@@ -17,7 +17,7 @@ const STEPS = [
 ] as const;
 
 /** The first run: the idea in three steps, or a notice where stored records cannot be read. */
-export function Welcome({ onAddChild }: { onAddChild: () => void }) {
+export function Welcome() {
   const { t } = useTranslation();
   const loadError = useStore((snapshot) => snapshot.loadError);
   const backup = useBackup();
@@ -41,14 +41,7 @@ export function Welcome({ onAddChild }: { onAddChild: () => void }) {
           ))}
         </HeroCard>
       )}
-      <Column>
-        <Button
-          kind={loadError ? 'outline' : 'primary'}
-          label={t('family.addChild')}
-          onPress={onAddChild}
-        />
-        <Button kind="outline" label={t('backup.restore')} onPress={backup.restore} />
-      </Column>
+      <Button kind="outline" label={t('backup.restore')} onPress={backup.restore} />
       <Caption center>{t('family.welcomeBody')}</Caption>
     </>
   );

@@ -1,21 +1,18 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { isHabit, type Category } from '#/application/catalogue';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Subject } from '#/application/records';
-import { stepCount } from '#/application/rules/numbers';
 import { Caption } from '#/components/common/Caption';
-import { ErrorText, Input, type Focusable } from '#/components/common/Field';
-import { IconButton } from '#/components/common/IconButton';
-import { Column, Row } from '#/components/common/Stacks';
+import { ErrorText, FieldGroup, type Focusable } from '#/components/common/Field';
+import { FitText } from '#/components/common/FitText';
+import { Row } from '#/components/common/Stacks';
 import { Text } from '#/components/common/Text';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
 import type { FieldState } from '#/hooks/useForm';
-import { wordingFor } from '#/i18n/format';
+import { MarkInput } from './MarkInput';
 
-interface Props extends FieldState {
+interface Props extends FieldState, Pick<ViewProps, 'onLayout'> {
   subject: Subject;
-  category: Category;
   text: string;
   points: number | undefined;
   index: number;
@@ -28,65 +25,67 @@ interface Props extends FieldState {
   onNext: (index: number) => void;
 }
 
+/** Fits "100 points". The width is fixed, so that the box stays put as the points change. */
+const POINTS_WIDTH = 70;
+
+/** A subject's name, its mark's box and the points that the mark gives. */
 export const MarkRow = memo(function MarkRow(props: Props) {
-  const { subject, category, text, points, index, last, stacked, error, register, onEdit, onNext } =
-    props;
+  const { subject, text, points, index, last, stacked, error, register, onEdit, onNext } = props;
   const { t } = useTranslation();
   const { zoom, wordZoom } = useBreakpoints();
   const { id, name, maxMark } = subject;
-  const words = wordingFor(category);
-  const habit = isHabit(category);
-  const step = (by: 1 | -1) => onEdit(id, stepCount(text, by, maxMark));
 
-  const naming = (
-    <Column gap="none" grow={!stacked && !habit}>
-      <Text variant="label">{name}</Text>
-      <Caption>{t(`${words}.outOf`, { max: maxMark })}</Caption>
-    </Column>
+  const title = <FitText variant="label">{name}</FitText>;
+  const outOf = <Caption>{t('school.outOf', { max: maxMark })}</Caption>;
+  const earned = (
+    <Text
+      variant="tag"
+      color="brown"
+      style={!stacked && [styles.points, { width: POINTS_WIDTH * wordZoom }]}
+    >
+      {points === undefined ? '–' : t('common.points', { count: points })}
+    </Text>
   );
 
   return (
-    <Column gap="xs">
-      {(stacked || habit) && naming}
-      <Row wrap={stacked}>
-        {!stacked && !habit && naming}
-        {habit && (
-          <IconButton icon="remove" label={t('marks.oneLess', { name })} onPress={() => step(-1)} />
+    <FieldGroup onLayout={props.onLayout}>
+      {stacked && title}
+      <Row wrap={stacked} style={stacked && styles.stacked}>
+        {!stacked && (
+          <View style={styles.fill}>
+            {title}
+            {outOf}
+          </View>
         )}
-        <Input
+        <MarkInput
           ref={(input) => register(index, input)}
-          label={t(`${words}.fieldFor`, { name })}
+          zoom={zoom}
+          label={t('school.fieldFor', { name })}
           value={text}
           error={error}
           focusSignal={props.focusSignal}
           onChangeText={(typed) => onEdit(id, typed)}
           onSubmitEditing={() => onNext(index)}
-          keyboardType="decimal-pad"
           enterKeyHint={last ? 'done' : 'next'}
           inputAccessoryViewButtonLabel={t(last ? 'marks.done' : 'marks.next')}
           blurOnSubmit={last}
-          selectTextOnFocus
           autoFocus={props.autoFocus}
-          style={[styles.input, { width: 26 + 48 * zoom }]}
         />
-        {habit && (
-          <IconButton icon="add" label={t('marks.oneMore', { name })} onPress={() => step(1)} />
+        {stacked && (
+          <View style={[styles.fill, { minWidth: POINTS_WIDTH * wordZoom }]}>
+            {outOf}
+            {!error && earned}
+          </View>
         )}
-        <Text
-          variant="tag"
-          color="brown"
-          grow={habit && !stacked}
-          style={[styles.points, !habit && !stacked && { width: 70 * wordZoom }]}
-        >
-          {points === undefined || error ? '–' : t('common.points', { count: points })}
-        </Text>
+        {!stacked && earned}
       </Row>
       <ErrorText>{error}</ErrorText>
-    </Column>
+    </FieldGroup>
   );
 });
 
 const styles = StyleSheet.create({
-  input: { textAlign: 'center' },
-  points: { textAlign: 'right', marginLeft: 'auto' },
+  stacked: { alignItems: 'flex-start' },
+  fill: { flex: 1 },
+  points: { textAlign: 'right' },
 });

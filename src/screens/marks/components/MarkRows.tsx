@@ -1,65 +1,108 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, type ViewProps } from 'react-native';
 import { isHabit } from '#/application/catalogue';
 import { rowField } from '#/application/fieldErrors';
 import { markText } from '#/application/forms/marksForm';
+import { countActivity } from '#/application/rules/counts';
 import { Card } from '#/components/common/Card';
 import type { Focusable } from '#/components/common/Field';
-import { SectionHeading } from '#/components/common/SectionHeading';
+import { FitText } from '#/components/common/FitText';
 import { longestWord } from '#/components/longestWord';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useShortScreen } from '#/hooks/useShortScreen';
+import { joinWithDots } from '#/i18n/format';
+import { formatActivity } from '#/i18n/formatDays';
+import { CountRow } from './CountRow';
 import { MarkRow } from './MarkRow';
 import { useMarksDraft } from './MarksDraft';
 
-const LONGEST_WORD_BESIDE = { narrow: 8, wide: 14 };
+interface Props {
+  onRowLayout: ViewProps['onLayout'];
+}
 
-export function MarkRows() {
-  const { summary, after, edits, field, edit } = useMarksDraft();
-  const { challenge, lines } = summary;
-  const { t } = useTranslation();
+const MAX_WORD_BESIDE_BOX = { narrow: 8, wide: 14 };
+
+function SubjectRows({ onRowLayout }: Props) {
+  const { summary, after, edits, field, edit, mayBeNextPaper } = useMarksDraft();
+  const { lines, subjects } = summary;
   const inputs = useRef<(Focusable | null)[]>([]);
   const { narrow, tight } = useBreakpoints();
-  const names = summary.subjects.map((subject) => subject.name);
-  const stacked = tight || longestWord(names) > LONGEST_WORD_BESIDE[narrow ? 'narrow' : 'wide'];
-  const habit = isHabit(challenge.category);
-  // A tally is mostly stepped, so the keyboard stays away until it is asked for.
-  const firstEmpty = habit ? -1 : lines.findIndex((line) => !line.entry);
+  const wordLength = longestWord(subjects.map((subject) => subject.name));
+  const stacked = tight || wordLength > MAX_WORD_BESIDE_BOX[narrow ? 'narrow' : 'wide'];
+  const firstToType = mayBeNextPaper ? 0 : lines.findIndex((line) => !line.entry);
 
   const register = (index: number, input: Focusable | null) => {
     inputs.current[index] = input;
   };
-  const moveOn = (index: number) => {
+  const focusNext = (index: number) => {
     const next = inputs.current[index + 1];
     if (next) next.focus();
     else Keyboard.dismiss();
   };
 
+  return lines.map((line, index) => {
+    const { entry, points } = after.lines[index] ?? line;
+    return (
+      <MarkRow
+        key={line.subject.id}
+        {...field(rowField('mark', line.subject.id))}
+        subject={line.subject}
+        text={markText(line, edits)}
+        points={entry && points}
+        stacked={stacked}
+        index={index}
+        last={index === lines.length - 1}
+        autoFocus={index === firstToType}
+        register={register}
+        onEdit={edit}
+        onNext={focusNext}
+        onLayout={onRowLayout}
+      />
+    );
+  });
+}
+
+function TaskRows({ onRowLayout }: Props) {
+  const { t } = useTranslation();
+  const { summary, after, edits, field, edit, step, today } = useMarksDraft();
+  return summary.lines.map((line, index) => {
+    const previewed = after.lines[index] ?? line;
+    return (
+      <CountRow
+        key={line.subject.id}
+        {...field(rowField('mark', line.subject.id))}
+        line={line}
+        text={markText(line, edits)}
+        points={previewed.entry && previewed.points}
+        activity={formatActivity(t, countActivity(after, previewed, today), today)}
+        onEdit={edit}
+        onStep={step}
+        onLayout={onRowLayout}
+      />
+    );
+  });
+}
+
+/** Whose marks these are, for a screen too short to say so in the preview. */
+function ChallengeName() {
+  const { child, summary } = useMarksDraft();
   return (
-    <Card style={styles.card}>
-      {habit && <SectionHeading title={t('marks.doneSoFar')} />}
-      {lines.map((line, index) => {
-        const previewed = after.lines[index];
-        return (
-          <MarkRow
-            key={line.subject.id}
-            {...field(rowField('mark', line.subject.id))}
-            subject={line.subject}
-            category={challenge.category}
-            text={markText(line, edits)}
-            points={previewed?.entry && previewed.points}
-            stacked={stacked}
-            index={index}
-            last={index === lines.length - 1}
-            autoFocus={index === firstEmpty}
-            register={register}
-            onEdit={edit}
-            onNext={moveOn}
-          />
-        );
-      })}
+    <FitText variant="caption" color="quiet">
+      {joinWithDots(child.name, summary.challenge.title)}
+    </FitText>
+  );
+}
+
+export function MarkRows(props: Props) {
+  const habit = isHabit(useMarksDraft().summary.challenge.category);
+  const short = useShortScreen();
+  return (
+    <Card style={habit ? styles.tasks : styles.subjects}>
+      {short && <ChallengeName />}
+      {habit ? <TaskRows {...props} /> : <SubjectRows {...props} />}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 12 } });
+const styles = StyleSheet.create({ subjects: { gap: 12 }, tasks: { gap: 20 } });

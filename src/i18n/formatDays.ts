@@ -1,0 +1,32 @@
+import type { TFunction } from 'i18next';
+import type { CountActivity } from '#/application/rules/counts';
+import { daysBetween } from '#/application/rules/dates';
+import type { ChallengeSummary } from '#/application/rules/summary';
+import { formatDate, formatSigned } from './format';
+
+/** "today", "yesterday", a weekday within the last week, or else the date. */
+export function formatDay(t: TFunction, time: number | string, today: number): string {
+  const weekdays = t('days.weekdays').split(',');
+  const daysAgo = daysBetween(time, today);
+  if (daysAgo < 0 || daysAgo >= weekdays.length) return formatDate(t, time);
+  return [t('days.today'), t('days.yesterday')][daysAgo] ?? weekdays[new Date(time).getDay()] ?? '';
+}
+
+/** "+1 today" or "Last counted Tuesday". */
+export function formatActivity(t: TFunction, activity: CountActivity, today: number): string {
+  switch (activity.kind) {
+    case 'none':
+      return t('habit.none');
+    case 'today':
+      return t('habit.today', { change: formatSigned(activity.change) });
+    case 'earlier':
+      return t('habit.lastCounted', { when: formatDay(t, activity.time, today) });
+  }
+}
+
+/** When any task of a running habit was last counted. */
+export const formatLastCounted = (
+  t: TFunction,
+  { marked, date }: ChallengeSummary,
+  today: number,
+) => (marked > 0 ? t('habit.lastCounted', { when: formatDay(t, date, today) }) : t('habit.none'));

@@ -1,0 +1,52 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { isOutOfReach } from '#/application/rules/need';
+import type { ChallengeSummary } from '#/application/rules/summary';
+import { selectPrizes } from '#/application/selectors/childView';
+import { Caption } from '#/components/common/Caption';
+import { Card } from '#/components/common/Card';
+import { FitText } from '#/components/common/FitText';
+import { ProgressBar } from '#/components/common/ProgressBar';
+import { Row } from '#/components/common/Stacks';
+import { formatPoints } from '#/i18n/format';
+
+function formatPrize(t: TFunction, summary: ChallengeSummary) {
+  const [first, ...others] = selectPrizes(summary);
+  if (!first) return undefined;
+  const prize = `${first.icon} ${first.title}`;
+  return others.length > 0 ? t('childView.morePrizes', { prize, number: others.length }) : prize;
+}
+
+function formatWhatIsLeft(t: TFunction, summary: ChallengeSummary): string {
+  const prize = formatPrize(t, summary);
+  const count = summary.toGo;
+  if (summary.reached) return prize ? t('childView.won', { prize }) : t('need.reached');
+  if (isOutOfReach(summary))
+    return prize ? t('childView.prizeMissed', { prize }) : t('childView.goalMissed');
+  return prize ? t('childView.toPrize', { prize, count }) : t('childView.toGoal', { count });
+}
+
+/** A running challenge's bar, with its prize and what is left in a child's words. */
+export function GoalCard({ summary }: { summary: ChallengeSummary }) {
+  const { t } = useTranslation();
+  const { title } = summary.challenge;
+  const points = formatPoints(t, summary);
+  const tone = summary.reached ? 'reached' : 'brown';
+  return (
+    <Card>
+      <Row spread>
+        <FitText variant="label">{title}</FitText>
+        <Caption>{points}</Caption>
+      </Row>
+      <ProgressBar
+        percent={summary.progress}
+        tone={tone}
+        height={16}
+        accessibility={{ label: title, value: points }}
+      />
+      <FitText variant="label" color={tone}>
+        {formatWhatIsLeft(t, summary)}
+      </FitText>
+    </Card>
+  );
+}

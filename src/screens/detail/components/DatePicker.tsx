@@ -1,0 +1,57 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+import { Icon } from '#/components/common/Icon';
+import { PressableBase } from '#/components/common/PressableBase';
+import { Text } from '#/components/common/Text';
+import { formatDate, joinWithCommas } from '#/i18n/format';
+import { colors } from '#/theme/colors';
+import { fieldBox } from '#/theme/fieldBox';
+
+export interface DatePickerProps {
+  label: string;
+  /** Days are given as any time within them, in epoch milliseconds. */
+  value: number;
+  max: number;
+  onChange: (day: number) => void;
+}
+
+/** The phone's own date picker: a compact control on iOS, and a dialog on Android. */
+export function DatePicker({ label, value, max, onChange }: DatePickerProps) {
+  const { t } = useTranslation();
+  const picker = {
+    mode: 'date',
+    value: new Date(value),
+    maximumDate: new Date(max),
+    onValueChange: (_: unknown, date: Date) => onChange(date.getTime()),
+  } as const;
+
+  if (Platform.OS === 'ios') {
+    return (
+      <DateTimePicker
+        {...picker}
+        display="compact"
+        accessibilityLabel={label}
+        accentColor={colors.brown}
+        themeVariant="light"
+        style={styles.compact}
+      />
+    );
+  }
+  const date = formatDate(t, value);
+  return (
+    <PressableBase
+      label={joinWithCommas(label, date)}
+      onPress={() => DateTimePickerAndroid.open(picker)}
+      style={styles.box}
+    >
+      <Text grow>{date}</Text>
+      <Icon name="calendar-outline" />
+    </PressableBase>
+  );
+}
+
+const styles = StyleSheet.create({
+  compact: { alignSelf: 'flex-start' },
+  box: { ...fieldBox, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 12 },
+});

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { toIsoDay } from '#/application/rules/dates';
+import { useLanguage } from '#/hooks/useLanguage';
+import { colors } from '#/theme/colors';
+import { fieldBox } from '#/theme/fieldBox';
+import { typeStylesFor } from '#/theme/type';
+import type { DatePickerProps } from './DatePicker';
+
+/** The browser's own date picker. It keeps its own text, which is no date while half typed. */
+export function DatePicker({ label, value, max, onChange }: DatePickerProps) {
+  const { fontFamily, fontSize } = typeStylesFor(useLanguage()).body;
+  const [initial] = useState(value);
+  return (
+    <input
+      type="date"
+      required
+      aria-label={label}
+      defaultValue={toIsoDay(initial)}
+      max={toIsoDay(max)}
+      onChange={({ target }) => onChange(Date.parse(`${target.value}T00:00`))}
+      style={{
+        ...fieldBox,
+        boxSizing: 'border-box',
+        width: '100%',
+        padding: '0 12px',
+        color: colors.text,
+        fontFamily,
+        fontSize,
+      }}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { UNDO_MS } from '#/application/rules/saving';
+import type { Profile } from '#/application/selectors/family';
+import {
+  RECENT_REWARD_DAYS,
+  selectRewardsToGive,
+  type RewardToGive,
+} from '#/application/selectors/rewardsToGive';
+import { Button } from '#/components/common/Button';
+import { Card } from '#/components/common/Card';
+import { FitText } from '#/components/common/FitText';
+import { Emoji } from '#/components/common/Icon';
+import { SectionHeading } from '#/components/common/SectionHeading';
+import { Column, Row } from '#/components/common/Stacks';
+import { GivenToggle } from '#/components/GivenToggle';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useDispatch } from '#/hooks/useDispatch';
+import { useShowActionToast } from '#/hooks/useOverlays';
+import { useToday } from '#/hooks/useToday';
+import { joinWithDots } from '#/i18n/format';
+import { formatDay } from '#/i18n/formatDays';
+
+const FIRST_PAGE = 3;
+const NEXT_PAGE = 10;
+
+/** The rewards that are won and still owed. */
+export function RewardsToGive({ family }: { family: Profile[] }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const dispatch = useDispatch();
+  const showToast = useShowActionToast();
+  const { tight } = useBreakpoints();
+  const [shown, setShown] = useState(FIRST_PAGE);
+  const waiting = selectRewardsToGive(family, today);
+  const old = waiting.filter((item) => item.old);
+  if (waiting.length === 0) return null;
+
+  function markGiven(items: RewardToGive[], text: string) {
+    const ids = items.map(({ reward }) => reward.id);
+    const undo = () => dispatch({ type: 'rewards/setGiven', ids, given: false });
+    return dispatch({ type: 'rewards/setGiven', ids, given: true }, () =>
+      showToast({ text, action: { label: t('common.undo'), onPress: undo }, durationMs: UNDO_MS }),
+    );
+  }
+
+  function renderRow(item: RewardToGive) {
+    const { child, reward, since } = item;
+    return (
+      <Row key={reward.id} style={tight && styles.stacked}>
+        <Row grow={!tight}>
+          <Emoji symbol={reward.icon} size={28} />
+          <Column gap="none" grow>
+            <FitText variant="label">{reward.title}</FitText>
+            <FitText variant="caption" color="quiet">
+              {joinWithDots(child.name, t('giving.since', { when: formatDay(t, since, today) }))}
+            </FitText>
+          </Column>
+        </Row>
+        <GivenToggle
+          reward={reward}
+          onPress={() => markGiven([item], t('giving.marked', { title: reward.title }))}
+        />
+      </Row>
+    );
+  }
+
+  return (
+    <Column>
+      <SectionHeading title={t('giving.title')} />
+      <Card>
+        {waiting.slice(0, shown).map(renderRow)}
+        {waiting.length > shown && (
+          <Button
+            kind="link"
+            label={t('giving.more', { number: waiting.length - shown })}
+            onPress={() => setShown(shown + NEXT_PAGE)}
+          />
+        )}
+        {old.length > 1 && (
+          <Button
+            kind="outline"
+            label={t('giving.markOld', { number: old.length, days: RECENT_REWARD_DAYS })}
+            onPress={() => markGiven(old, t('giving.markedOld', { number: old.length }))}
+          />
+        )}
+      </Card>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ stacked: { flexDirection: 'column', alignItems: 'stretch' } });

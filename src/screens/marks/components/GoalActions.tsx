@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { isOutOfReach } from '#/application/rules/need';
+import { Button } from '#/components/common/Button';
+import { useDispatch } from '#/hooks/useDispatch';
+import { useStackNavigation } from '#/hooks/useStackNavigation';
+import { useMarksDraft } from './MarksDraft';
+
+function ChangeGoalButton({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+
+  function changeGoal() {
+    // A screen that mounts under an open keyboard is not told of it on Android.
+    Keyboard.dismiss();
+    navigation.navigate('ChallengeEditor', { id, focus: 'goalPoint' });
+  }
+
+  return <Button kind="outline" label={t('need.changeGoal')} onPress={changeGoal} />;
+}
+
+function ShowToChildButton({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  return (
+    <Button
+      kind="outline"
+      icon="sparkles"
+      label={t('detail.showToChild')}
+      onPress={() => dispatch({ type: 'childView/open', id })}
+    />
+  );
+}
+
+/** Offers to change a goal that is out of reach, and to show the child once the new one is met. */
+export function GoalActions() {
+  const { after, changed, child, mayBeNextPaper } = useMarksDraft();
+  const [reachedAtFirst] = useState(after.reached);
+  if (after.reached && !changed && !reachedAtFirst) return <ShowToChildButton id={child.id} />;
+  // A low mark on what may be the next paper is no reason to change the last one's goal.
+  if (isOutOfReach(after) && !(changed && mayBeNextPaper))
+    return <ChangeGoalButton id={after.challenge.id} />;
+  return null;
+}
