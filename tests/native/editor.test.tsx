@@ -42,7 +42,7 @@ async function drag(from, to, endState) {
 
 it('moves a subject by a drag, but not by one that the phone cancels', async () => {
   const { stored } = await launch(term());
-  await tap('Challenges', /tab|button/);
+  await tap('Challenges', 'tab');
   await tap(/^Term 1,/);
   await tap('Edit challenge');
   await drag(2, 0, State.END);

@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
-import type { SubjectRow } from '#/application/forms/challengeForm';
+import type { DraftSubject } from '#/application/forms/challengeDraft';
 import { Icon } from '#/components/common/Icon';
 import { Text } from '#/components/common/Text';
 import { colors } from '#/theme/colors';
-import { motion, radius, shadow, space, MIN_TOUCH_SIZE } from '#/theme/metrics';
+import { motion, radius, shadow, space } from '#/theme/metrics';
 import { stepAside, type Span } from '../dragLayout';
 import type { Drag } from '../rowDrag';
 
 function MovingRow({
-  row,
+  name,
   span,
   layout: { dragged },
   offset,
-}: Drag & { row?: SubjectRow; span: Span }) {
+}: Drag & { name?: string; span: Span }) {
   const lifted = span === dragged;
   const shift = useDerivedValue(
     () => stepAside(span, dragged, offset.get()) * (dragged.bottom - dragged.top),
@@ -27,16 +27,20 @@ function MovingRow({
   return (
     <Animated.View style={[styles.row, { height }, lifted && styles.lifted, moving]}>
       <Icon name="reorder-two-outline" size={22} />
-      <Text grow>{row?.name}</Text>
-      <Text color="quiet">{row?.maxMark}</Text>
+      <Text grow>{name}</Text>
     </Animated.View>
   );
 }
 
-export const DragOverlay = ({ rows, drag }: { rows: SubjectRow[]; drag: Drag }) => (
+export const DragOverlay = ({ rows, drag }: { rows: DraftSubject[]; drag: Drag }) => (
   <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
-    {drag.layout.rows.map((span, index) => (
-      <MovingRow key={span.id} {...drag} row={rows[index]} span={span} />
+    {drag.layout.rows.map((span) => (
+      <MovingRow
+        key={span.id}
+        {...drag}
+        name={rows.find(({ id }) => id === span.id)?.name}
+        span={span}
+      />
     ))}
   </View>
 );
@@ -45,11 +49,9 @@ const styles = StyleSheet.create({
   overlay: { pointerEvents: 'none' },
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: space.lg,
     marginVertical: space.xs,
-    paddingLeft: 11,
-    paddingRight: MIN_TOUCH_SIZE + 20,
+    padding: 11,
     borderRadius: radius.control,
     backgroundColor: colors.bar,
   },

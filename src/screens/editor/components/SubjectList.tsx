@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { rowField } from '#/application/fieldErrors';
 import { subjectRowsOf } from '#/application/forms/challengeDraft';
@@ -93,14 +93,19 @@ export function SubjectList() {
         <View ref={setList} collapsable={false} style={drag && styles.hidden}>
           <SubjectRows isDropClick={isDropClick} />
         </View>
-        {drag && <DragOverlay rows={subjectRowsOf(draft)} drag={drag} />}
+        {drag && <DragOverlay rows={draft.subjects} drag={drag} />}
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  // The handles and crosses reach into the gutters, so that their icons line up with the page.
-  list: { marginHorizontal: -12, marginVertical: -space.xs },
+  list: {
+    // The handles and crosses reach into the gutters, so that their icons line up with the page.
+    marginHorizontal: -12,
+    marginVertical: -space.xs,
+    // A browser would scroll after a drop, to keep a row that moved where it was.
+    overflowAnchor: 'none',
+  } as ViewStyle,
   hidden: { opacity: 0 },
 });

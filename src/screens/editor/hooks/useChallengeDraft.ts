@@ -5,7 +5,7 @@ import { formOfDraft, proposeTitle, startDraft } from '#/application/forms/chall
 import { readChallengeForm, relocksOnSave } from '#/application/forms/challengeForm';
 import type { DraftEdit } from '#/application/forms/draftEdits';
 import { selectChallenge, selectProfile } from '#/application/selectors/family';
-import { useAskToDelete } from '#/hooks/useAskToDelete';
+import { useDeleteChallenge } from '#/hooks/useDeleteChallenge';
 import { useForm } from '#/hooks/useForm';
 import { useShowToast } from '#/hooks/useOverlays';
 import { useServices } from '#/hooks/useServices';
@@ -21,7 +21,7 @@ export function useChallengeDraft(params: EditorParams) {
   const showToast = useShowToast();
   const { newId } = useServices();
   const records = useRecords();
-  const askToDelete = useAskToDelete();
+  const deleteChallenge = useDeleteChallenge();
   const selection = selectChallenge(records, params.id);
   const stored = selection?.summary;
   const restoredDraft = stored?.challenge.status === 'draft' ? selection : undefined;
@@ -61,12 +61,7 @@ export function useChallengeDraft(params: EditorParams) {
     save: () =>
       submit({ type: 'challenge/save', form }, showSaved, relocksOnSave(form, stored, openedAt)),
     /** Only for a restored draft, which has no Detail screen to be deleted from. */
-    remove:
-      restoredDraft &&
-      (() =>
-        askToDelete(restoredDraft, () =>
-          submit({ type: 'challenge/delete', id: form.id }, navigation.goBack),
-        )),
+    remove: restoredDraft && (() => deleteChallenge(restoredDraft, submit)),
   };
 }
 
