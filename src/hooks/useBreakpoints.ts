@@ -9,13 +9,15 @@ export function useBreakpoints() {
   const zoom = fontScale * TEXT_ZOOM;
   const wordLength = useLanguage() === 'en' ? 1 : 1.2;
   const textWidth = Math.min(width, MAX_CONTENT_WIDTH) / zoom / wordLength;
+  const short = height / zoom < 700;
   return {
     zoom,
     /** How much wider than English at its usual size a word is. */
     wordZoom: zoom * wordLength,
     textHeight: height / zoom,
-    /** A short screen gives its bars less room, and its content more. */
-    bars: BAR_SIZES[height / zoom < 700 ? 'compact' : 'regular'],
+    /** No room for full-size bars and hero cards. */
+    short,
+    bars: BAR_SIZES[short ? 'compact' : 'regular'],
     /** Room for two tiles across, but not three. */
     narrow: textWidth < 350,
     /** No room for three columns of words. */

@@ -30,19 +30,18 @@ const NO_ERRORS: FieldLookup = () => ({});
 
 interface Options {
   /** What the form holds now, as plain data. Leaving asks first once it differs from the start. */
-  values?: unknown;
-  changed?: boolean;
+  values: unknown;
   /** The problems of what is typed now. They show once Save has been refused, or always if `eager`. */
   fieldErrors: FieldErrors;
   eager?: boolean;
 }
 
 /** What every form shares: its errors, saving once, and asking before work or rewards are lost. */
-export function useForm({ values, changed, fieldErrors, eager }: Options) {
+export function useForm({ values, fieldErrors, eager }: Options) {
   const { t } = useTranslation();
   const [failure, setFailure] = useState<SaveFailure>();
   const [first, setFirst] = useState<FirstProblem>();
-  const leave = useLeaveGuard(values ?? changed);
+  const leave = useLeaveGuard(values);
   const prompt = usePrompt();
 
   const dispatch = useDispatch((failed) => {

@@ -4,24 +4,21 @@ import { Keyboard, Platform } from 'react-native';
 // Android reports the keyboard only after it has moved.
 const PHASE = Platform.OS === 'ios' ? 'Will' : 'Did';
 
-// One height for the whole app, so a screen that mounts while the keyboard moves has missed nothing.
-let height = 0;
+// One state for the whole app, so a screen that mounts while the keyboard moves has missed nothing.
+let open = false;
 const listeners = new Set<() => void>();
 
-function setHeight(next: number) {
-  height = next;
+function setOpen(next: boolean) {
+  open = next;
   listeners.forEach((listener) => listener());
 }
 
-Keyboard.addListener(`keyboard${PHASE}Show`, (event) => setHeight(event.endCoordinates.height));
-Keyboard.addListener(`keyboard${PHASE}Hide`, () => setHeight(0));
+Keyboard.addListener(`keyboard${PHASE}Show`, () => setOpen(true));
+Keyboard.addListener(`keyboard${PHASE}Hide`, () => setOpen(false));
 
 function subscribe(listener: () => void) {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
 
-/** The height of the on-screen keyboard, or 0 while it is closed. */
-export const useKeyboardHeight = () => useSyncExternalStore(subscribe, () => height);
-
-export const useKeyboardOpen = () => useKeyboardHeight() > 0;
+export const useKeyboardOpen = () => useSyncExternalStore(subscribe, () => open);

@@ -89,4 +89,4 @@ export async function systemBack() {
 
 /** What the screen reader has been told since this was last called. */
 export const announcements = () =>
-  AccessibilityInfo.announceForAccessibility.mock.calls.splice(0).map(([text]) => text);
+  AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.splice(0).map(([text]) => text);

@@ -22,3 +22,10 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   }
   return { __esModule: true, default: Modal };
 });
+
+// On Android the date picker demands its native modules as soon as it is imported.
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime'])
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${picker}Picker`,
+    () => ({}),
+  );

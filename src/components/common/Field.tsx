@@ -14,7 +14,8 @@ import type { FieldState, FocusSignal } from '#/hooks/useForm';
 import { useLanguage } from '#/hooks/useLanguage';
 import { ScrollAreaContext } from '#/hooks/useScrollArea';
 import { colors } from '#/theme/colors';
-import { CONTROL_HEIGHT, radius, space } from '#/theme/metrics';
+import { fieldBox } from '#/theme/fieldBox';
+import { space } from '#/theme/metrics';
 import { typeStylesFor } from '#/theme/type';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -137,14 +138,10 @@ const styles = StyleSheet.create({
   group: { gap: space.xs },
   error: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   input: {
-    minHeight: CONTROL_HEIGHT,
+    ...fieldBox,
     minWidth: 0,
     paddingHorizontal: 12,
     paddingVertical: space.sm,
-    borderRadius: radius.control,
-    borderWidth: 1.5,
-    borderColor: colors.fieldBorder,
-    backgroundColor: colors.field,
     color: colors.text,
   },
   focused: {
