@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '#/application/actions';
 import { MAX_FILE_MB } from '#/application/ranges';
-import type { LimitError } from '#/application/rules/plan';
 import type { SaveFailure } from '#/services/storage/store';
 import { useShowToast } from './useOverlays';
 import { usePremiumOffer } from './usePremiumOffer';
@@ -37,7 +36,7 @@ export function useDispatch(onFailure?: (failure: SaveFailure) => void) {
     if (!result) return;
     if (result.ok) onSaved?.();
     else if (result.error.kind === 'limit') {
-      const { limit, category, excess }: LimitError = result.error;
+      const { limit, category, excess } = result.error;
       const startsNext = 'nextId' in action;
       offerPremium(limit, () => dispatch(action, onSaved), { category, excess, startsNext });
     } else if (onFailure) onFailure(result.error);

@@ -69,3 +69,33 @@ test('a repeat that is past a limit is saved once the parent subscribes', async 
   await expect(app.heading('Again')).toBeVisible();
   expect((await app.stored()).subjects).toHaveLength(20);
 });
+
+test('subscribing from a locked board returns to that board, now open', async ({ app }) => {
+  await app.open(showcase());
+  await app.tab('Leaderboards').click();
+  await app.tab('Subject boards').click();
+  await app.tap('See Premium');
+  await app.tap('Subscribe');
+  await expect(app.tab('Subject boards')).toHaveAttribute('aria-selected', 'true');
+  await app.sees('83%');
+  await expect(app.button('See Premium')).toHaveCount(0);
+});
+
+test('after a lapse, nine chores are called tasks, and start again once subscribed', async ({
+  app,
+}) => {
+  const options = { category: 'chores', subjects: subjectsNamed(9) };
+  await app.open(new Family().premium().child('Nimal').challenge('Week 1', options).premium(false));
+  await app.openChallenge('Week 1');
+  await app.tap('Edit challenge');
+  await app.tap('Add task');
+  await app.sees(/The free plan allows 8 tasks in each challenge/);
+  await app.tap('Back');
+  await app.tap('Back');
+  await app.tap('Mark as finished');
+  await app.confirm('Finish and start next');
+  await app.sees(/The next one would have to leave out 1 task\./);
+  await expect(app.text(/What you typed/)).toHaveCount(0);
+  await app.tap('Subscribe');
+  await expect(app.heading('Week 2')).toBeVisible();
+});

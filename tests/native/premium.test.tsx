@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { BillingRefusal } from '#/services/billing/billing';
 import { BILLING_TIMEOUT_MS, PURCHASE_TIMEOUT_MS } from '#/services/billing/billingCalls';
 import { DAY, Family } from '../support/family';
 import { stubBilling } from '../support/stubBilling';
-import { control, launch, pass, returnToForeground, tap } from './phone';
+import { control, launch, pass, returnToForeground, systemBack, tap } from './phone';
 
 const FAILURES = [
   [/can’t be reached/, { failure: new Error('offline') }],
@@ -16,16 +16,6 @@ const showsAd = () => screen.queryByText('Ad space') !== null;
 
 const offline = () => Object.assign(stubBilling(), { failure: new Error('offline') });
 const callsTo = (billing, name) => billing.calls.filter((call) => call === name).length;
-
-async function goBackBySystem() {
-  if (Platform.OS === 'android')
-    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
-  else {
-    const top = screen.UNSAFE_root.findAll((node) => node.props.onDismissed).at(-1);
-    fireEvent(top, 'dismissed', { nativeEvent: { dismissCount: 1 } });
-  }
-  await pass();
-}
 
 function memberCheckedAgo(milliseconds, family = new Family()) {
   family.now = Date.now() - milliseconds;
@@ -136,7 +126,7 @@ it.each([8 * DAY, -8 * DAY])(
 
 describe.each([
   ['the Back button', () => tap('Back')],
-  [Platform.OS === 'android' ? 'the system’s Back' : 'the back swipe', goBackBySystem],
+  [Platform.OS === 'android' ? 'the system’s Back' : 'the back swipe', systemBack],
 ])('after %s during a purchase', (_, goBack) => {
   async function subscribeAndLeave(behaviour) {
     const billing = stubBilling();

@@ -58,12 +58,12 @@ export function PremiumScreen({ navigation, route }: ScreenProps<'Premium'>) {
 
   return (
     <Screen title={t('premium.title')} footer={footer} adFree>
-      <PremiumHeader member={member} params={route.params} />
       {membership === 'unconfirmed' && (
         <Card>
           <UnconfirmedNotice />
         </Card>
       )}
+      <PremiumHeader member={member} params={route.params} />
       <Price price={price} onRetry={reloadPrice} />
       <PlanTable />
     </Screen>
