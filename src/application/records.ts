@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { AVATAR_IDS, CATEGORIES, DEFAULT_AVATAR, LANGUAGES } from './catalogue';
+import { listSchema } from './formats/listSchema';
 import { isTimestamp } from './formats/timestamp';
 import {
   GATE_FACTOR_RANGE,
@@ -11,7 +12,8 @@ import {
 } from './ranges';
 import { readText } from './rules/text';
 
-const id = v.pipe(v.string(), v.nonEmpty());
+// One check and not a pipe of two, since ids are most of the values that a load checks.
+const id = v.custom<string>((value) => typeof value === 'string' && value !== '');
 const integer = v.pipe(v.number(), v.safeInteger());
 
 export const timestamp = v.custom<string>(isTimestamp);
@@ -89,11 +91,11 @@ const markEntrySchema = v.object({
 
 /** The lists that the stored document and a backup file share. */
 export const recordsSchema = v.object({
-  children: v.array(childSchema),
-  challenges: v.array(challengeSchema),
-  subjects: v.array(subjectSchema),
-  rewards: v.array(rewardSchema),
-  markEntries: v.array(markEntrySchema),
+  children: listSchema(childSchema),
+  challenges: listSchema(challengeSchema),
+  subjects: listSchema(subjectSchema),
+  rewards: listSchema(rewardSchema),
+  markEntries: listSchema(markEntrySchema),
 });
 
 /** The grown-up question: two numbers to multiply. */

@@ -1,16 +1,32 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { writeBackup } from '#/application/formats/backup';
 import { Family, showcase } from '../support/family';
-import { control, launch, pass, tap } from './phone';
+import { control, launch, pass, tap, type } from './phone';
 
 const picks = (file) =>
   getDocumentAsync.mockResolvedValueOnce({
     canceled: false,
     assets: [{ uri: file.uri, size: null }],
   });
+
+const cached = (name) => {
+  const folder = new Directory(Paths.cache, name);
+  return folder.exists ? folder.list().map((file) => file.name) : [];
+};
+
+/** A picked file, where iOS's picker puts its copy. */
+async function picksCopyOf(text) {
+  new Directory(Paths.cache, 'DocumentPicker').create({ idempotent: true });
+  const copy = new File(Paths.cache, 'DocumentPicker', 'copy.json');
+  await copy.write(text);
+  picks(copy);
+}
+
+beforeEach(() => shareAsync.mockClear());
 
 it('shares one dated file from the cache, and restores it on another phone', async () => {
   const family = showcase().do({
@@ -53,4 +69,68 @@ it('takes a closed picker as no error, and a picture as no backup', async () => 
   await tap('Restore backup');
   await pass();
   expect(screen.getByText("This file isn't a valid backup")).toBeOnTheScreen();
+});
+
+it('says when a backup was last made, which a share sheet that fails does not change', async () => {
+  await launch(showcase());
+  await tap('Settings', 'tab');
+  shareAsync.mockRejectedValueOnce(new Error('no app to share with'));
+  await tap('Save backup');
+  expect(screen.getByText('The file could not be made. Try again.')).toBeOnTheScreen();
+  expect(screen.getByText('No backup made yet.')).toBeOnTheScreen();
+
+  jest.setSystemTime(new Date(2026, 2, 4, 7, 5));
+  await tap('Save backup');
+  expect(screen.getByText(/^Last backup made 4 Mar 2026, 07:05/)).toBeOnTheScreen();
+});
+
+it('makes no file when there are no records', async () => {
+  await launch(new Family());
+  await tap('Settings', 'tab');
+  await tap('Save backup');
+  expect(screen.getByText('Nothing to back up yet')).toBeOnTheScreen();
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
+it('clears the saved backup from the cache when a child is deleted', async () => {
+  await launch(showcase());
+  await tap('Settings', 'tab');
+  await tap('Save backup');
+  await tap('Family', 'tab');
+  await tap('Edit Nimal');
+  await tap('Delete');
+  expect(cached('backups')).toHaveLength(1);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+  await pass();
+  expect(screen.getByText('Nimal deleted')).toBeOnTheScreen();
+  expect(cached('backups')).toEqual([]);
+});
+
+it('clears a picked copy once it is read, and the saved backup once it is restored over', async () => {
+  await launch(showcase());
+  await tap('Settings', 'tab');
+  await tap('Save backup');
+  await picksCopyOf(writeBackup(new Family().child('Kavi').state.records, new Date()).text);
+  await tap('Restore backup');
+  expect([cached('DocumentPicker').length, cached('backups').length]).toEqual([0, 1]);
+  await tap('Replace all data');
+  expect(cached('backups')).toEqual([]);
+
+  await pass(9900);
+  expect(control('Undo')).toBeOnTheScreen();
+  await pass(200);
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
+it('takes Undo away as soon as records change', async () => {
+  await launch(new Family());
+  await picksCopyOf(writeBackup(new Family().child('Kavi').state.records, new Date()).text);
+  await tap('Restore backup');
+  await tap('Replace all data');
+  await tap('Add child');
+  type('Name', 'Nimal');
+  expect(control('Undo')).toBeOnTheScreen();
+  await tap('Save');
+  expect(control('Edit Nimal')).toBeOnTheScreen();
+  expect(screen.queryByText('Undo')).toBeNull();
 });

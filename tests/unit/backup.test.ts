@@ -61,6 +61,10 @@ describe('restores the same', () => {
       'with null for optional fields',
       changed((json) => json.rewards.forEach((row) => (row.unlockedAt ??= null))),
     ],
+    [
+      'with an unknown field in place of an optional one',
+      changed((json) => (json.rewards[0].note = 'x')),
+    ],
     ['with spaces around a name', changed((json) => (json.children[0].name = ' Nimal '))],
     ['with wrong points', changed((json) => json.markEntries.forEach((row) => (row.points = 3)))],
     ['with a wrong status', changed((json) => (json.challenges[3].status = 'goal_reached'))],

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { MAX_FILE_BYTES, MAX_FILE_OBJECTS } from '../ranges';
 import { timestamp, type Records } from '../records';
 import { fail, type Result } from '../result';
+import { toIsoDay } from '../rules/dates';
 import { readEnvelope, writeEnvelope } from './envelope';
 import type { LoadError } from './loadError';
 import { hasMoreObjectsThan } from './size';
@@ -18,18 +19,13 @@ export interface PickedFile {
 
 const headerSchema = v.object({ exportedAt: timestamp });
 
-const localDate = (now: Date) =>
-  [now.getFullYear(), now.getMonth() + 1, now.getDate()]
-    .map((part) => String(part).padStart(2, '0'))
-    .join('-');
-
 export const writeBackup = (records: Records, now: Date) => ({
-  name: `study-rewards-${localDate(now)}.json`,
+  name: `study-rewards-${toIsoDay(now)}.json`,
   text: writeEnvelope({ exportedAt: now.toISOString() }, records),
 });
 
 /** The file name for text that the app cannot open, which must not pass for that day's backup. */
-export const oldDataFileName = (now: Date) => `study-rewards-old-data-${localDate(now)}.json`;
+export const oldDataFileName = (now: Date) => `study-rewards-old-data-${toIsoDay(now)}.json`;
 
 /** Judges a file by its content alone. One that is too large is refused unread. */
 export async function readBackup(file: PickedFile): Promise<Result<Backup, LoadError>> {

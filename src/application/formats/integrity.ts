@@ -1,29 +1,30 @@
 import { groupByChallenge } from '../challengeRecords';
 import type { Records } from '../records';
-import { summarize } from '../rules/summary';
+import { latestEntries } from '../rules/summary';
 import type { LoadError } from './loadError';
 
 const idsOf = (rows: { id: string }[]) => new Set(rows.map((row) => row.id));
 
 /** Finds what a schema cannot: repeated ids, broken references and marks that do not fit. */
 export function findIntegrityError(records: Records): LoadError['cause'] | undefined {
-  const { children, challenges, subjects, rewards, markEntries } = records;
   if (Object.values(records).some((rows) => idsOf(rows).size < rows.length)) return 'duplicateId';
 
-  const groups = groupByChallenge(records);
-  const childIds = idsOf(children);
-  const challengeOfSubject = new Map(subjects.map((subject) => [subject.id, subject.challengeId]));
-  if (
-    challenges.some((row) => !childIds.has(row.childId)) ||
-    [...subjects, ...rewards].some((row) => !groups.has(row.challengeId)) ||
-    markEntries.some((row) => challengeOfSubject.get(row.subjectId) !== row.challengeId)
-  ) {
-    return 'orphan';
+  const childIds = idsOf(records.children);
+  let ungrouped = records.subjects.length + records.rewards.length + records.markEntries.length;
+  for (const { challenge, subjects, rewards, markEntries } of groupByChallenge(records).values()) {
+    if (!childIds.has(challenge.childId)) return 'orphan';
+    if (challenge.status !== 'draft' && subjects.length === 0) return 'noSubjects';
+
+    const latest = latestEntries(markEntries);
+    let marked = 0;
+    for (const { id, maxMark } of subjects) {
+      const entry = latest.get(id);
+      if (!entry) continue;
+      if (entry.mark > maxMark) return 'markAboveMax';
+      marked += 1;
+    }
+    if (marked < latest.size) return 'orphan';
+    ungrouped -= subjects.length + rewards.length + markEntries.length;
   }
-  for (const group of groups.values()) {
-    if (group.challenge.status !== 'draft' && group.subjects.length === 0) return 'noSubjects';
-    if (summarize(group).lines.some(({ subject, entry }) => entry && entry.mark > subject.maxMark))
-      return 'markAboveMax';
-  }
-  return undefined;
+  return ungrouped > 0 ? 'orphan' : undefined;
 }

@@ -4,9 +4,13 @@ export const isLargerThan = (text: string, bytes: number) =>
 
 /** Whether JSON text opens more than this many lists and objects, found without parsing it. */
 export function hasMoreObjectsThan(json: string, limit: number): boolean {
-  const outsideStrings = json.replace(/\\./g, '').replace(/"[^"]*"/g, '');
-  const opening = /[[{]/g;
   let count = 0;
-  while (count <= limit && opening.test(outsideStrings)) count += 1;
+  let inString = false;
+  for (let index = 0; index < json.length && count <= limit; index += 1) {
+    const character = json[index];
+    if (character === '\\') index += 1;
+    else if (character === '"') inString = !inString;
+    else if (!inString && (character === '[' || character === '{')) count += 1;
+  }
   return count > limit;
 }

@@ -6,7 +6,7 @@ const isParsable = (text: string) =>
 
 function dayExists(text: string): boolean {
   const day = text.slice(0, 'YYYY-MM-DD'.length);
-  return new Date(day).toISOString().startsWith(day);
+  return Number(day.slice(-2)) <= 28 || new Date(day).toISOString().startsWith(day);
 }
 
 export const isTimestamp = (value: unknown) =>
