@@ -7,7 +7,8 @@ import { findBrowser } from './browser';
 import { exportProject } from './expo';
 import { serve } from './serve';
 
-const SCREENS = ['family', 'marks', 'reached', 'child-view', 'personal'];
+const SCREENS = ['family', 'marks', 'reached', 'child-view', 'subject-boards'];
+const NAMES = { first: 'Nimal', second: 'Sanduni', reward: 'New bicycle' };
 const viewport = { width: 390, height: 844 };
 const GAP = 16;
 
@@ -15,7 +16,7 @@ async function main() {
   const browser = await chromium.launch({ executablePath: findBrowser() });
   const page = await browser.newPage({ baseURL: await serve(exportProject('web')), viewport });
   const shots = [];
-  await tour(appOn(page), 'en', async (screen) => {
+  await tour(appOn(page), 'en', NAMES, async (screen) => {
     if (!SCREENS.includes(screen)) return;
     await page.waitForTimeout(1100);
     shots.push({

@@ -30,7 +30,7 @@ export function ProgressHero({ summary, barPercent, compact, top, children }: Pr
       : t('figures.ofGoal', { goal: challenge.goalPoint });
 
   return (
-    <HeroCard style={compact && styles.compact}>
+    <HeroCard style={compact && (children ? styles.compact : styles.figuresOnly)}>
       {top}
       <Text variant={compact ? 'title' : 'display'} color="onBrown">
         {formatNumber(total) + (cramped ? '\n' : ' ')}
@@ -67,7 +67,8 @@ export function ProgressHero({ summary, barPercent, compact, top, children }: Pr
 const PROGRESS_WIDTH = 84;
 
 const styles = StyleSheet.create({
-  compact: { paddingVertical: space.sm, paddingHorizontal: space.md, gap: 0 },
+  compact: { padding: space.md, gap: space.xs },
+  figuresOnly: { paddingVertical: space.sm, paddingHorizontal: space.md, gap: 0 },
   // On a phone, a line height of its own would cut the top off the larger total.
   inline: { lineHeight: undefined },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

@@ -18,7 +18,8 @@ export const wordingFor = (category: Category) => (isHabit(category) ? 'habit' :
 export const listWordingFor = (category: Category) =>
   isHabit(category) ? 'taskList' : 'subjectList';
 
-export const formatNumber = (value: number) => value.toLocaleString('en-US');
+/** Groups thousands. Every shown number passes here, and `Intl` is slow, most of all on Hermes. */
+export const formatNumber = (value: number) => String(value).replace(/\B(?=(\d{3})+\b)/g, ',');
 
 /** Month names come from the locale files, as `Intl` may give Sinhala's lunar months. */
 export function formatDate(t: TFunction, time: number | string): string {

@@ -1,117 +1,208 @@
 import { writeBackup } from '#/application/formats/backup';
+import { rewardRowsOf } from '#/application/forms/rewardsForm';
 import { translatorFor } from '#/i18n/translator';
-import { showcase } from '../support/family';
+import { Family, showcase } from '../support/family';
 import { expect } from './app';
 
-/** Walks through every screen and sheet in a language, and calls `look` at each. */
-export async function tour(app, language, look) {
-  const { t } = translatorFor(language);
-  const tap = (key, values) => app.tap(t(key, values));
-  const tab = (key) => app.tab(t(key)).click();
-  const screen = async (name, title) => {
-    await expect(app.heading(title).first()).toBeVisible();
-    await look(name);
-  };
-  const sheet = async (name, close = 'common.cancel') => {
-    await expect(app.sheet).toBeVisible();
-    await look(name);
-    await app.confirm(t(close));
-  };
+function familyNamed({ first, second, reward }, language) {
+  const family = showcase();
+  const [bicycle, ...others] = rewardRowsOf(family.summary('Year-end test').rewards);
+  return family
+    .do({ type: 'language/choose', language })
+    .do({ type: 'child/save', id: 'Nimal', name: first, avatarId: 'avatar-01' })
+    .do({ type: 'child/save', id: 'Sanduni', name: second, avatarId: 'avatar-02' })
+    .do({
+      type: 'rewards/save',
+      id: 'Year-end test',
+      rewards: [{ ...bicycle, title: reward }, ...others],
+    })
+    .challenge('Home jobs', {
+      goal: 150,
+      category: 'chores',
+      subjects: { Dishes: 10, Pages: 140 },
+    });
+}
 
-  const family = showcase().do({ type: 'language/choose', language });
-  await app.open({
-    state: {
-      ...family.state,
-      records: { children: [], challenges: [], subjects: [], rewards: [], markEntries: [] },
-    },
-  });
-  await screen('welcome', t('tabs.Family'));
-  await tap('marks.enter');
-  await sheet('missing-step');
-  await tab('tabs.Challenges');
-  await screen('challenges-empty', t('challenges.noChildTitle'));
+/**
+ * Walks through every screen and sheet in a language, with these names for the two children and a
+ * reward. It calls `look` at each with the stop's name and its main action.
+ */
+export async function tour(app, language, names, look) {
+  const { t } = translatorFor(language);
+  const { page } = app;
+  const name = names.first;
+  const button = (key, values) => app.button(t(key, values));
+  const tap = (key, values) => button(key, values).click();
+  const tab = (key) => app.tab(t(key)).click();
+  const back = () => tap('common.back');
+
+  async function stop(place, mainAction) {
+    await expect(mainAction).toBeVisible();
+    await page.evaluate(() => document.fonts.ready);
+    await look(place, mainAction);
+  }
+  async function sheet(place, main, leaveBy = 'common.cancel') {
+    await stop(place, app.sheet.getByRole('button', { name: t(main), exact: true }));
+    await app.confirm(t(leaveBy));
+  }
+  async function pickBackup(text) {
+    const chooser = page.waitForEvent('filechooser');
+    await tap('backup.restore');
+    await (
+      await chooser
+    ).setFiles({ name: 'backup', mimeType: 'application/json', buffer: Buffer.from(text) });
+  }
 
   await app.open('{');
-  await look('unreadable');
+  await stop('unreadable', app.button('Add child'));
 
+  await app.open(new Family().do({ type: 'language/choose', language }));
+  await stop('welcome', button('family.addChild'));
+  await tap('marks.enter');
+  await sheet('missing-step', 'family.addChild');
+  await tab('tabs.Settings');
+  await tap('backup.save');
+  await sheet('no-backup', 'common.close', 'common.close');
+  await tab('tabs.Challenges');
+  await stop('challenges-empty', button('marks.enter'));
+
+  const family = familyNamed(names, language);
   await app.open(family);
-  await screen('family', t('tabs.Family'));
-  await tap('family.edit', { name: 'Nimal' });
-  await screen('child-form', t('child.editTitle'));
+  await stop('family', button('marks.enter'));
+  await tap('family.edit', { name });
+  await stop('child-form', button('common.save'));
   await tap('common.delete');
-  await sheet('delete-child');
-  await tap('common.back');
-  await tap('family.history', { name: 'Nimal' });
-  await screen('history', t('family.history', { name: 'Nimal' }));
-  await tap('common.back');
+  await sheet('delete-child', 'common.delete', 'common.delete');
+  await tap('common.undo');
+  await tap('family.history', { name });
+  await stop('history', button('common.back'));
+  await back();
 
   await tap('marks.enter');
-  await look('picker');
+  await stop('picker', button('common.cancel'));
   await app.row('Home jobs').click();
-  await screen('tally', t('marks.enter'));
-  await tap('common.back');
+  await app.field(t('habit.addTodayFor', { name: 'Pages' })).fill('156');
+  await stop('habit', button('common.save'));
+  await back();
+  await sheet('discard', 'leave.discard', 'leave.discard');
+  await tap('marks.enter');
+  await app.row('Scholarship mock').click();
+  await app.field(t('school.fieldFor', { name: 'Maths' })).fill('62');
+  await tap('common.save');
+  await sheet('new-paper', 'newPaper.confirm', 'newPaper.confirm');
+  await expect(app.heading('Scholarship mock 2')).toBeVisible();
+  await back();
 
   await tab('tabs.Challenges');
-  await screen('challenges', t('tabs.Challenges'));
+  await stop('challenges', button('challenges.new'));
+  await app.row('Home jobs').click();
+  await tap('common.delete');
+  await sheet('delete-challenge', 'common.delete', 'common.delete');
+  await stop('undo', button('challenges.new'));
+  await tap('challenges.past');
+  await stop('past', button('challenges.new'));
+  await app.row('Term 2 test').click();
+  await stop('finished', button('detail.repeat'));
+  await tap('detail.changeDate');
+  await sheet('date', 'common.save');
+  await back();
+
+  await tap('challenges.new');
+  await app.radio(t('category.ol')).click();
+  await stop('new-challenge', button('common.save'));
+  await app.row(t('usualSet.ol')).click();
+  await stop('set-past-limit', button('editor.addWhatFits', { count: 8 }));
+  await tap('editor.addWhatFits', { count: 8 });
+  await app.field(t('editor.goalPoint')).fill('75');
+  await stop('low-goal', button('common.save'));
+  await back();
+  await app.confirm(t('leave.discard'));
+
+  await tap('challenges.active');
   await app.row('Year-end test').click();
-  await screen('detail', 'Year-end test');
+  await expect(app.heading('Year-end test')).toBeVisible();
+  await stop('detail', button('marks.enter'));
   await tap('detail.finish');
-  await sheet('finish');
+  await sheet('finish', 'detail.finishAndNext');
   await tap('rewards.edit');
-  await screen('rewards', t('rewards.edit'));
+  await stop('rewards', button('common.save'));
   await tap('rewards.icon', { number: 1 });
-  await sheet('icons');
+  await sheet('icons', 'common.cancel');
   await tap('rewards.add');
-  await screen('premium-limit', t('premium.reason.rewards'));
-  await tap('common.back');
-  await tap('common.back');
+  await stop('premium-limit', button('premium.subscribe'));
+  await back();
+  await back();
   await tap('editor.editTitle');
-  await screen('editor', t('editor.editTitle'));
+  await stop('editor', button('common.save'));
+  await tap('editor.move', { name: 'English' });
+  await sheet('move', 'editor.moveUp');
+  await tap('editor.removeNamed', { name: 'English' });
+  await sheet('remove-subject', 'editor.remove');
   await app.field(t('editor.goalPoint')).fill('7.5');
   await tap('common.save');
   await app.sees(t('fieldError.notWhole'));
-  await look('editor-refused');
-  await tap('common.back');
-  await look('discard');
+  await stop('editor-refused', button('common.save'));
+  await back();
   await app.confirm(t('leave.discard'));
 
+  const history = app.field(t('school.fieldFor', { name: 'History' }));
   await tap('marks.enter');
-  await app.field(t('school.fieldFor', { name: 'History' })).fill('44');
-  await screen('marks', t('marks.enter'));
+  await history.fill('44');
+  await stop('marks', button('common.save'));
   await tap('common.save');
-  await expect(app.page.getByRole('progressbar', { name: t('common.progress') })).toHaveAttribute(
+  await expect(button('detail.showToChild')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: t('common.progress') })).toHaveAttribute(
     'aria-valuenow',
     '100',
   );
-  await screen('reached', 'Year-end test');
+  await stop('reached', button('detail.showToChild'));
+  await tap('marks.enter');
+  await history.fill('4');
+  await tap('common.save');
+  await sheet('relock', 'relock.confirm');
+  await history.fill('44');
+  await back();
+  await tap('giving.mark', { title: 'Ice cream' });
+  await expect(button('giving.mark', { title: 'Ice cream' })).toHaveAttribute(
+    'aria-pressed',
+    'true',
+  );
   await tap('detail.showToChild');
-  await screen('child-view', 'Nimal');
+  await stop('child-view', button('childView.exit'));
   await tap('childView.exit');
-  await look('gate');
+  await stop('gate', button('gate.check'));
   await app.field(t('gate.answer')).fill(String((await app.question()).product));
   await tap('gate.check');
 
   await tab('tabs.Leaderboards');
-  await screen('personal', t('tabs.Leaderboards'));
+  await stop('personal', app.tab(t('boards.personal')));
+  await tab('boards.subjects');
+  await stop('locked-subjects', button('boards.seePremium'));
   await tab('boards.family');
-  await screen('board-offer', t('boards.family'));
+  await stop('locked-family', button('boards.seePremium'));
   await tap('boards.seePremium');
   await tap('premium.subscribe');
-  await screen('family-board', t('boards.topScorer'));
+  await stop('family-board', app.tab(t('boards.family')));
   await tab('boards.subjects');
-  await look('subject-boards');
+  await stop('subject-boards', app.tab(t('boards.subjects')));
+  await app
+    .row(t('boards.rank', { rank: 1 }))
+    .first()
+    .click();
+  await stop('subject-line', button('common.back'));
+  await back();
 
   await tab('tabs.Settings');
-  await screen('settings', t('tabs.Settings'));
+  await stop('settings', button('backup.save'));
   await app.row(t('settings.language')).click();
-  await sheet('language');
+  await sheet('language', 'common.cancel');
   await tap('premium.manage');
-  await sheet('manage', 'common.close');
-  const chooser = app.page.waitForEvent('filechooser');
-  await tap('backup.restore');
-  const { name, text } = writeBackup(family.state.records, new Date(family.now));
-  await (await chooser).setFiles({ name, mimeType: 'application/json', buffer: Buffer.from(text) });
-  await sheet('restore');
+  await sheet('manage', 'premium.cancel', 'common.close');
+  await pickBackup(writeBackup(family.state.records, new Date(family.now)).text);
+  await sheet('restore', 'backup.replace');
+  await pickBackup('{');
+  await sheet('invalid-backup', 'common.close', 'common.close');
   await app.row(t('premium.title')).click();
-  await screen('member', t('premium.memberTitle'));
+  await expect(app.heading(t('premium.memberTitle'))).toBeVisible();
+  await stop('member', button('premium.manage'));
 }

@@ -33,7 +33,7 @@ test('after thirty free weeks, a paper takes six taps and the next one is ready'
   for (const name of ['Save', 'Mark as finished', 'Finish and start next'])
     await tapInView(app.button(name));
   await expect(app.heading('Practice 32')).toBeVisible();
-  await app.sees('“Practice 31” is in Past. This is the next one.');
+  await app.sees('“Practice 31” is finished, and the next one is ready');
   await expect(app.text('Locked')).toHaveCount(2);
   expect(await taps()).toBe(6);
 });

@@ -3,7 +3,7 @@ import { Button } from '#/components/common/Button';
 import { IconButton } from '#/components/common/IconButton';
 import { Screen } from '#/components/layout/Screen';
 import { useAddChild } from '#/hooks/useAddChild';
-import { useShortScreen } from '#/hooks/useShortScreen';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useFamily, useStore } from '#/hooks/useStore';
 import { ChildGrid } from './components/ChildGrid';
 import { NextRewardCard } from './components/NextRewardCard';
@@ -14,7 +14,7 @@ export function FamilyScreen() {
   const { t } = useTranslation();
   const family = useFamily();
   const addChild = useAddChild();
-  const short = useShortScreen();
+  const { short } = useBreakpoints();
   const unreadable = useStore(({ loadError }) => loadError !== undefined);
   const empty = family.length === 0;
 

@@ -90,7 +90,7 @@ export const marks = {
     finishAndNext: 'Finish and start next',
     nextUp: 'The next one would be “{{title}}”, with the same goal and rewards.',
     finished: '“{{title}}” is finished',
-    nextStarted: '“{{title}}” is in Past. This is the next one.',
+    nextStarted: '“{{title}}” is finished, and the next one is ready',
     reopened: '“{{title}}” is active again',
     date: 'Date',
     changeDate: 'Change date',

@@ -93,7 +93,7 @@ export const marks: Translation<typeof english> = {
     finishAndNext: 'අවසන් කර ඊළඟ එක අරඹන්න',
     nextUp: 'ඊළඟ එක “{{title}}”. ඉලක්කය සහ තෑගි එලෙසමයි.',
     finished: '“{{title}}” අවසන් කළා',
-    nextStarted: '“{{title}}” දැන් ‘පසුගිය’ ලැයිස්තුවේ. මේ ඊළඟ එක.',
+    nextStarted: '“{{title}}” අවසන් කළා. ඊළඟ එක සූදානම්.',
     reopened: '“{{title}}” නැවත සක්‍රියයි',
     date: 'දිනය',
     changeDate: 'දිනය වෙනස් කරන්න',

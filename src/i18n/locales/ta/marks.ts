@@ -93,7 +93,7 @@ export const marks: Translation<typeof english> = {
     finishAndNext: 'முடித்து அடுத்ததைத் தொடங்கு',
     nextUp: 'அடுத்தது “{{title}}”. இலக்கும் பரிசுகளும் அப்படியே இருக்கும்.',
     finished: '“{{title}}” முடிந்தது',
-    nextStarted: '“{{title}}” முடிந்தது. இது அடுத்த சவால்.',
+    nextStarted: '“{{title}}” முடிந்தது. அடுத்தது தயார்.',
     reopened: '“{{title}}” மீண்டும் நடப்பில் உள்ளது',
     date: 'திகதி',
     changeDate: 'திகதியை மாற்று',

@@ -7,14 +7,14 @@ import { Column } from '#/components/common/Stacks';
 import { Text } from '#/components/common/Text';
 import { column } from '#/components/layout/column';
 import { LevelBar } from '#/components/LevelBadge';
-import { useShortScreen } from '#/hooks/useShortScreen';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { colors } from '#/theme/colors';
 import { radius, space } from '#/theme/metrics';
 
 /** The child's picture, name and XP. On a short screen it leaves room for a bar and its prize. */
 export function ChildBanner({ profile: { child, level, xp } }: { profile: Profile }) {
   const { t } = useTranslation();
-  const short = useShortScreen();
+  const { short } = useBreakpoints();
   return (
     <View style={styles.banner}>
       <Column style={column}>

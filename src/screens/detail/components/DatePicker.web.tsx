@@ -1,6 +1,9 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { toIsoDay } from '#/application/rules/dates';
+import { Caption } from '#/components/common/Caption';
 import { useLanguage } from '#/hooks/useLanguage';
+import { formatDate } from '#/i18n/format';
 import { colors } from '#/theme/colors';
 import { fieldBox } from '#/theme/fieldBox';
 import { typeStylesFor } from '#/theme/type';
@@ -8,25 +11,30 @@ import type { DatePickerProps } from './DatePicker';
 
 /** The browser's own date picker. It keeps its own text, which is no date while half typed. */
 export function DatePicker({ label, value, max, onChange }: DatePickerProps) {
+  const { t } = useTranslation();
   const { fontFamily, fontSize } = typeStylesFor(useLanguage()).body;
   const [initial] = useState(value);
   return (
-    <input
-      type="date"
-      required
-      aria-label={label}
-      defaultValue={toIsoDay(initial)}
-      max={toIsoDay(max)}
-      onChange={({ target }) => onChange(Date.parse(`${target.value}T00:00`))}
-      style={{
-        ...fieldBox,
-        boxSizing: 'border-box',
-        width: '100%',
-        padding: '0 12px',
-        color: colors.text,
-        fontFamily,
-        fontSize,
-      }}
-    />
+    <>
+      <input
+        type="date"
+        required
+        aria-label={label}
+        defaultValue={toIsoDay(initial)}
+        max={toIsoDay(max)}
+        onChange={({ target }) => onChange(Date.parse(`${target.value}T00:00`))}
+        style={{
+          ...fieldBox,
+          boxSizing: 'border-box',
+          width: '100%',
+          padding: '0 12px',
+          color: colors.text,
+          fontFamily,
+          fontSize,
+        }}
+      />
+      {/* The box follows the browser's order of day and month, which may not be the parent's. */}
+      {value >= 0 && <Caption>{formatDate(t, value)}</Caption>}
+    </>
   );
 }

@@ -9,6 +9,7 @@ import { IconButton } from '#/components/common/IconButton';
 import { Column, Row } from '#/components/common/Stacks';
 import { Text } from '#/components/common/Text';
 import { ProgressHero } from '#/components/ProgressHero';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useToday } from '#/hooks/useToday';
 import { formatAverage, formatDate, joinWithDots } from '#/i18n/format';
 import { formatGoalHint, formatNeed } from '#/i18n/formatNeed';
@@ -21,6 +22,7 @@ interface Props {
 
 export function DetailHero({ selection: { profile, summary }, barPercent, onChangeDate }: Props) {
   const { t } = useTranslation();
+  const { short } = useBreakpoints();
   const today = useToday();
   const { name, avatarId } = profile.child;
   const { category, status, goalPoint } = summary.challenge;
@@ -36,7 +38,7 @@ export function DetailHero({ selection: { profile, summary }, barPercent, onChan
   );
 
   return (
-    <ProgressHero summary={summary} barPercent={barPercent} top={owner}>
+    <ProgressHero summary={summary} barPercent={barPercent} compact={short} top={owner}>
       {average && (
         <Text variant="tag" color="onBrown">
           {average}
@@ -45,7 +47,7 @@ export function DetailHero({ selection: { profile, summary }, barPercent, onChan
       {summary.reached && (
         <Row aria-live="polite">
           <Icon name="trophy" color="gold" />
-          <FitText variant="label" color="gold" grow>
+          <FitText variant={short ? 'tag' : 'label'} color="gold" grow>
             {joinWithDots(
               t('detail.goalReached', { goal: goalPoint }),
               t('detail.cheer', { name }),

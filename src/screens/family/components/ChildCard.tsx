@@ -13,12 +13,29 @@ import { useDispatch } from '#/hooks/useDispatch';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { space } from '#/theme/metrics';
 
-export function ChildCard({ profile: { child, level, running } }: { profile: Profile }) {
+interface Props {
+  profile: Profile;
+  /** A low, full-width card with the name beside the picture. */
+  horizontal: boolean;
+}
+
+export function ChildCard({ profile: { child, level, running }, horizontal }: Props) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const dispatch = useDispatch();
   const { id, name } = child;
   const edit = () => navigation.navigate('ChildForm', { id });
+
+  const buttons = (
+    <Row style={!horizontal && styles.actions}>
+      <IconButton
+        icon="stats-chart-outline"
+        label={t('family.history', { name })}
+        onPress={() => navigation.navigate('History', { childId: id })}
+      />
+      <IconButton icon="create-outline" label={t('family.edit', { name })} onPress={edit} />
+    </Row>
+  );
 
   return (
     // The long press is a shortcut to the Edit button, so the card itself is no control.
@@ -28,24 +45,24 @@ export function ChildCard({ profile: { child, level, running } }: { profile: Pro
           label={t('family.openView', { name })}
           onPress={() => dispatch({ type: 'childView/open', id })}
           onLongPress={edit}
-          style={styles.avatar}
+          style={[styles.avatar, horizontal && styles.row]}
         >
-          <Avatar avatarId={child.avatarId} size={92} />
-          <FitText variant="label" center>
+          <Avatar avatarId={child.avatarId} size={horizontal ? 56 : 92} />
+          <FitText variant="label" center={!horizontal} grow={horizontal}>
             {name}
           </FitText>
         </PressableBase>
-        <LevelBadge level={level} />
+        {horizontal ? (
+          <Row spread>
+            <LevelBadge level={level} />
+            {buttons}
+          </Row>
+        ) : (
+          <LevelBadge level={level} />
+        )}
         <LevelBar level={level} />
-        <Caption center>{t('family.active', { count: running.length })}</Caption>
-        <Row style={styles.actions}>
-          <IconButton
-            icon="stats-chart-outline"
-            label={t('family.history', { name })}
-            onPress={() => navigation.navigate('History', { childId: id })}
-          />
-          <IconButton icon="create-outline" label={t('family.edit', { name })} onPress={edit} />
-        </Row>
+        <Caption center={!horizontal}>{t('family.active', { count: running.length })}</Caption>
+        {!horizontal && buttons}
       </Card>
     </Pressable>
   );
@@ -55,5 +72,6 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1, cursor: 'auto' },
   card: { paddingHorizontal: 12 },
   avatar: { alignItems: 'center', gap: space.sm },
+  row: { flexDirection: 'row' },
   actions: { justifyContent: 'center', marginTop: 'auto' },
 });

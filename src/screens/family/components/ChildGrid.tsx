@@ -3,14 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import type { Profile } from '#/application/selectors/family';
 import { Caption } from '#/components/common/Caption';
 import { SectionHeading } from '#/components/common/SectionHeading';
+import { longestWord } from '#/components/longestWord';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useUsage } from '#/hooks/useUsage';
 import { joinWithDots } from '#/i18n/format';
 import { ChildCard } from './ChildCard';
 
+const MAX_WORD_IN_A_HALF = { narrow: 10, wide: 14 };
+
 export function ChildGrid({ family }: { family: Profile[] }) {
   const { t } = useTranslation();
-  const { cramped } = useBreakpoints();
+  const { narrow, cramped } = useBreakpoints();
+  const wordLength = longestWord(family.map(({ child }) => child.name));
+  const asList = cramped || wordLength > MAX_WORD_IN_A_HALF[narrow ? 'narrow' : 'wide'];
   const usage = useUsage('children', family.length);
   return (
     <>
@@ -19,9 +24,9 @@ export function ChildGrid({ family }: { family: Profile[] }) {
         {family.map((profile) => (
           <View
             key={profile.child.id}
-            style={[styles.cell, !cramped && family.length > 1 && styles.half]}
+            style={[styles.cell, !asList && family.length > 1 && styles.half]}
           >
-            <ChildCard profile={profile} />
+            <ChildCard profile={profile} horizontal={asList} />
           </View>
         ))}
       </View>

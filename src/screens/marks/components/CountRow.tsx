@@ -38,7 +38,7 @@ export function CountRow({
   onLayout,
 }: Props) {
   const { t } = useTranslation();
-  const { zoom } = useBreakpoints();
+  const { zoom, cramped } = useBreakpoints();
   const { id, name, maxMark } = line.subject;
   const read = readCount(text, line);
   const count = read.ok ? read.value.count : line.entry?.mark;
@@ -46,6 +46,7 @@ export function CountRow({
   const capped = read.ok && read.value.capped ? t('habit.capped', { max: maxMark }) : undefined;
   useAnnouncement(capped);
 
+  const box = cramped ? styles.wholeRow : styles.halfRow;
   const adding = amount !== undefined && takesAmounts(line.subject);
   const input = { zoom, inputAccessoryViewButtonLabel: t('marks.done') };
   const total = (
@@ -65,8 +66,8 @@ export function CountRow({
         <Caption>{t('habit.outOf', { max: maxMark })}</Caption>
       </Row>
       {takesAmounts(line.subject) ? (
-        <Row wrap gap="md" style={styles.boxes}>
-          <View>
+        <Row wrap style={styles.boxes}>
+          <View style={box}>
             <Caption>{t('habit.addToday')}</Caption>
             <MarkInput
               {...input}
@@ -77,7 +78,7 @@ export function CountRow({
               onChangeText={(typed) => onEdit(id, ADD_SIGN + (amountIn(typed) ?? typed))}
             />
           </View>
-          <View style={styles.box}>
+          <View style={box}>
             <Caption>{t('habit.doneSoFar')}</Caption>
             {total}
           </View>
@@ -116,4 +117,8 @@ export function CountRow({
   );
 }
 
-const styles = StyleSheet.create({ boxes: { alignItems: 'flex-end' }, box: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  boxes: { alignItems: 'flex-end' },
+  halfRow: { flex: 1 },
+  wholeRow: { width: '100%' },
+});

@@ -10,7 +10,6 @@ import type { Focusable } from '#/components/common/Field';
 import { FitText } from '#/components/common/FitText';
 import { longestWord } from '#/components/longestWord';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
-import { useShortScreen } from '#/hooks/useShortScreen';
 import { joinWithDots } from '#/i18n/format';
 import { formatActivity } from '#/i18n/formatDays';
 import { CountRow } from './CountRow';
@@ -96,7 +95,7 @@ function ChallengeName() {
 
 export function MarkRows(props: Props) {
   const habit = isHabit(useMarksDraft().summary.challenge.category);
-  const short = useShortScreen();
+  const { short } = useBreakpoints();
   return (
     <Card style={habit ? styles.tasks : styles.subjects}>
       {short && <ChallengeName />}

@@ -1,13 +1,13 @@
 import { FitText } from '#/components/common/FitText';
 import { ProgressHero } from '#/components/ProgressHero';
-import { useShortScreen } from '#/hooks/useShortScreen';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { joinWithDots } from '#/i18n/format';
 import { useMarksDraft } from './MarksDraft';
 
 /** The total and progress that Save would store. Typing never changes its height. */
 export function SavePreview() {
   const { after, child } = useMarksDraft();
-  const short = useShortScreen();
+  const { short } = useBreakpoints();
   const top = !short && (
     <FitText variant="caption" color="onBrown">
       {joinWithDots(child.name, after.challenge.title)}
