@@ -79,10 +79,8 @@ export function LineChart({ name, trend }: { name: string; trend: Trend }) {
         <Caption center>{formatDate(t, latest.summary.date)}</Caption>
       ) : (
         <Row style={styles.dates}>
-          <Caption grow>{formatDate(t, first.summary.date)}</Caption>
-          <Caption grow style={styles.lastDate}>
-            {formatDate(t, latest.summary.date)}
-          </Caption>
+          <Caption>{formatDate(t, first.summary.date)}</Caption>
+          <Caption style={styles.lastDate}>{formatDate(t, latest.summary.date)}</Caption>
         </Row>
       )}
     </Column>
@@ -98,6 +96,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.brown,
   },
-  dates: { alignItems: 'flex-start' },
+  dates: { alignItems: 'flex-start', justifyContent: 'space-between' },
   lastDate: { textAlign: 'right' },
 });

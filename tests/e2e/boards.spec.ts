@@ -175,6 +175,19 @@ test('Past names its figures, keeps the count to Active, and gives way to a new 
   await expect(app.row('Fresh')).toBeVisible();
 });
 
+test('Challenges turns to the list that another screen names, each time', async ({ app }) => {
+  await app.open(member().result('Kept', 50).result('One', 60).result('Two', 70));
+  for (const title of ['One', 'Two']) {
+    await app.tap('Nimal’s history');
+    await app.row(title).click();
+    await app.tap('Delete');
+    await app.confirm('Delete');
+    await expect(app.row('Kept, Finished')).toBeVisible();
+    await app.tap('Active');
+    await app.tab('Family').click();
+  }
+});
+
 test('History copes with no results and with one', async ({ app, page }) => {
   await app.open(member('None').child('One').result('Only', 64));
   await app.tap('None’s history');

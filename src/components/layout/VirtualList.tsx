@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { FlatList, View, type FlatListProps } from 'react-native';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, View, type CellRendererProps, type FlatListProps } from 'react-native';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { space } from '#/theme/metrics';
 import { createRowLayout } from './rowLayout';
@@ -9,12 +9,27 @@ type OwnProps = 'data' | 'keyExtractor' | 'renderItem' | 'ListHeaderComponent';
 interface Props<Item> extends Omit<FlatListProps<Item>, OwnProps> {
   data: Item[];
   keyExtractor: (item: Item, index: number) => string;
-  renderRow: (item: Item) => ReactNode;
+  renderRow: (item: Item) => ReactElement;
   /** A usual row's height, in English at the usual text size. */
   estimatedRowHeight: number;
   header?: ReactNode;
   /** The space below the header and below each row. */
   gap?: number;
+}
+
+const CellContext = createContext({ layout: createRowLayout(), spaced: { paddingBottom: 0 } });
+
+function MeasuredCell({ cellKey, onFocusCapture, children }: CellRendererProps<unknown>) {
+  const { layout, spaced } = use(CellContext);
+  return (
+    <View
+      style={spaced}
+      {...{ onFocusCapture }}
+      onLayout={({ nativeEvent }) => layout.measureRow(cellKey, nativeEvent.layout.height)}
+    >
+      {children}
+    </View>
+  );
 }
 
 /**
@@ -38,31 +53,25 @@ export function VirtualList<Item>({
   const spaced = { paddingBottom: gap };
 
   return (
-    <FlatList
-      initialNumToRender={Math.ceil(textHeight / (estimatedRowHeight + gap))}
-      windowSize={3}
-      {...rest}
-      data={data}
-      keyExtractor={keyExtractor}
-      getItemLayout={(_, index) => layout.layoutOf(keys, estimate, index)}
-      ListHeaderComponent={
-        <View
-          style={header ? spaced : undefined}
-          onLayout={({ nativeEvent }) => layout.measureHeader(nativeEvent.layout.height)}
-        >
-          {header}
-        </View>
-      }
-      renderItem={({ item, index }) => (
-        <View
-          style={spaced}
-          onLayout={({ nativeEvent }) =>
-            layout.measureRow(keyExtractor(item, index), nativeEvent.layout.height)
-          }
-        >
-          {renderRow(item)}
-        </View>
-      )}
-    />
+    <CellContext value={{ layout, spaced }}>
+      <FlatList
+        initialNumToRender={Math.ceil(textHeight / (estimatedRowHeight + gap))}
+        windowSize={3}
+        {...rest}
+        data={data}
+        keyExtractor={keyExtractor}
+        getItemLayout={(_, index) => layout.layoutOf(keys, estimate, index)}
+        ListHeaderComponent={
+          <View
+            style={header ? spaced : undefined}
+            onLayout={({ nativeEvent }) => layout.measureHeader(nativeEvent.layout.height)}
+          >
+            {header}
+          </View>
+        }
+        CellRendererComponent={MeasuredCell}
+        renderItem={({ item }) => renderRow(item)}
+      />
+    </CellContext>
   );
 }

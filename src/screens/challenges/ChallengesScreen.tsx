@@ -29,7 +29,7 @@ export function ChallengesScreen() {
   const today = useToday();
   const newChallenge = useNewChallenge();
   const usage = useUsage('challenges', familyUsage(records).challenges);
-  const [list, setList] = useChallengeList(family);
+  const { list, setList, listKey } = useChallengeList(family);
   const [unfoldedIds, setUnfoldedIds] = useState<string[]>([]);
 
   const toggleFold = (id: string) =>
@@ -74,6 +74,7 @@ export function ChallengesScreen() {
     >
       {(scroll) => (
         <VirtualList
+          key={listKey}
           {...scroll}
           data={selectChallengeRows(family, list, unfoldedIds)}
           keyExtractor={(row) =>
@@ -81,9 +82,9 @@ export function ChallengesScreen() {
           }
           renderRow={(row) =>
             'child' in row ? (
-              <ChildSectionHeading {...row} onToggle={() => toggleFold(row.child.id)} />
+              <ChildSectionHeading t={t} {...row} onToggle={() => toggleFold(row.child.id)} />
             ) : (
-              <ChallengeCard summary={row} today={today} />
+              <ChallengeCard t={t} summary={row} today={today} />
             )
           }
           estimatedRowHeight={124}

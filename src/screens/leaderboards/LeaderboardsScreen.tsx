@@ -52,6 +52,7 @@ export function LeaderboardsScreen() {
           keyExtractor={({ key }) => String(key)}
           renderRow={(block) => block}
           estimatedRowHeight={BOARD_HEIGHT.frame + BOARD_HEIGHT.row * family.length}
+          windowSize={2}
           header={header}
         />
       )}

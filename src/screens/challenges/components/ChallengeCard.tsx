@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import type { TFunction } from 'i18next';
+import { StyleSheet, View } from 'react-native';
 import { isFutureDated, type ChallengeSummary } from '#/application/rules/summary';
 import { Badge } from '#/components/common/Badge';
 import { Caption } from '#/components/common/Caption';
 import { CardButton } from '#/components/common/Card';
 import { FitText } from '#/components/common/FitText';
 import { ProgressBar } from '#/components/common/ProgressBar';
-import { Column, Row } from '#/components/common/Stacks';
 import { FutureDateFlag } from '#/components/FutureDateFlag';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import {
@@ -17,9 +17,16 @@ import {
   joinWithCommas,
   joinWithDots,
 } from '#/i18n/format';
+import { colors } from '#/theme/colors';
+import { radius, space } from '#/theme/metrics';
 
-export function ChallengeCard({ summary, today }: { summary: ChallengeSummary; today: number }) {
-  const { t } = useTranslation();
+interface Props {
+  t: TFunction;
+  summary: ChallengeSummary;
+  today: number;
+}
+
+export function ChallengeCard({ t, summary, today }: Props) {
   const navigation = useStackNavigation();
   const { id, title, category, status } = summary.challenge;
   const finished = status === 'finished';
@@ -30,6 +37,7 @@ export function ChallengeCard({ summary, today }: { summary: ChallengeSummary; t
     finished && formatAverage(t, summary),
   );
   const misdated = finished && isFutureDated(summary, today);
+  const tone = summary.reached ? 'reached' : 'brown';
   const points = formatPoints(t, summary);
   const progress = formatProgress(t, summary);
 
@@ -46,20 +54,38 @@ export function ChallengeCard({ summary, today }: { summary: ChallengeSummary; t
       onPress={() =>
         navigation.navigate(status === 'draft' ? 'ChallengeEditor' : 'ChallengeDetail', { id })
       }
+      style={styles.card}
     >
-      <Column gap="none">
-        <Row spread>
-          <FitText variant="label">{title}</FitText>
-          <Badge text={statusText} reached={status === 'goal_reached'} />
-        </Row>
-        <Caption>{about}</Caption>
-        {misdated && <FutureDateFlag />}
-      </Column>
-      <ProgressBar percent={summary.progress} tone={summary.reached ? 'reached' : 'brown'} />
-      <Row spread>
-        <Caption>{points}</Caption>
-        <Caption>{progress}</Caption>
-      </Row>
+      <FitText variant="label">{title}</FitText>
+      <Badge text={statusText} reached={status === 'goal_reached'} />
+      <Caption style={styles.line}>{about}</Caption>
+      {misdated && <FutureDateFlag />}
+      <View style={[styles.bar, finished && styles.track]}>
+        {finished ? (
+          <View
+            style={[styles.fill, { width: `${summary.progress}%`, backgroundColor: colors[tone] }]}
+          />
+        ) : (
+          <ProgressBar percent={summary.progress} tone={tone} />
+        )}
+      </View>
+      <Caption>{points}</Caption>
+      <Caption>{progress}</Caption>
     </CardButton>
   );
 }
+
+// Past mounts many of these, so the card is one wrapping row, and a bar that cannot move is flat.
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    rowGap: 0,
+  },
+  line: { width: '100%' },
+  bar: { width: '100%', marginVertical: space.sm },
+  track: { borderRadius: radius.pill, backgroundColor: colors.wash },
+  fill: { height: 10, borderRadius: radius.pill },
+});

@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
+import type { TFunction } from 'i18next';
 import type { ChildSection } from '#/application/selectors/challengeList';
 import { ChildHeading } from '#/components/ChildHeading';
 import { Chip } from '#/components/common/Chip';
 import { joinWithCommas } from '#/i18n/format';
 
-export function ChildSectionHeading({
-  child,
-  count,
-  fold,
-  onToggle,
-}: ChildSection & { onToggle: () => void }) {
-  const { t } = useTranslation();
+interface Props extends ChildSection {
+  t: TFunction;
+  onToggle: () => void;
+}
+
+export function ChildSectionHeading({ t, child, count, fold, onToggle }: Props) {
   const text =
     fold === 'folded' ? t('challenges.showAll', { total: count }) : t('challenges.showFewer');
   return (

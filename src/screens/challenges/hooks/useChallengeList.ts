@@ -16,12 +16,20 @@ export function useChallengeList(family: Profile[]) {
   const { params } = useRoute<ChallengesRoute>();
   const [list, setList] = useState(params?.list ?? 'active');
   const [seen, setSeen] = useState({ params, family });
+  const [redirects, setRedirects] = useState(0);
+
+  function redirectTo(next: ChallengeList) {
+    if (next === list) return;
+    setList(next);
+    setRedirects(redirects + 1);
+  }
 
   if (seen.params !== params || seen.family !== family) {
     setSeen({ params, family });
     const known = new Set(runningIds(seen.family));
-    if (params && params !== seen.params) setList(params.list);
-    else if (runningIds(family).some((id) => !known.has(id))) setList('active');
+    if (params && params !== seen.params) redirectTo(params.list);
+    else if (runningIds(family).some((id) => !known.has(id))) redirectTo('active');
   }
-  return [list, setList] as const;
+  // The chips are at the top already. As a key, the count starts any other switch there too.
+  return { list, setList, listKey: redirects };
 }

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import type { TFunction } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Place } from '#/application/rules/ranking';
 import { Avatar } from '#/components/Avatar';
@@ -15,6 +15,7 @@ import { space } from '#/theme/metrics';
 export const CROWN = '👑';
 
 export interface BoardRowProps {
+  t: TFunction;
   title: string;
   figure?: string;
   /** A line each, below the title. */
@@ -32,6 +33,7 @@ export interface BoardRowProps {
 }
 
 export function BoardRow({
+  t,
   title,
   figure,
   details = [],
@@ -42,7 +44,6 @@ export function BoardRow({
   hint,
   onPress,
 }: BoardRowProps) {
-  const { t } = useTranslation();
   const { tight } = useBreakpoints();
 
   const content = (

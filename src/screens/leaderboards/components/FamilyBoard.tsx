@@ -18,7 +18,7 @@ export function FamilyBoard({ scope }: { scope: BoardScope }) {
   const { t } = useTranslation();
   const { headline, topScorers, withoutActive, mostImproved, withoutHistory } =
     selectFamilyBoard(scope);
-  const rowOf = ({ name, avatarId }: Child) => ({ title: name, avatarId, today: scope.today });
+  const rowOf = ({ name, avatarId }: Child) => ({ t, title: name, avatarId, today: scope.today });
 
   return (
     <Column gap="md">

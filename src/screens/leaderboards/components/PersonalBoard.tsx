@@ -19,6 +19,7 @@ export function PersonalBoard({ scope }: { scope: BoardScope }) {
             {best && <Caption>{t('figures.average')}</Caption>}
           </ChildHeading>
           <ResultRow
+            t={t}
             title={t('boards.personal')}
             figure={best && formatPercent(t, best.average)}
             details={[best ? formatSource(t, best) : formatNoMarks(t, filter)]}
@@ -26,6 +27,7 @@ export function PersonalBoard({ scope }: { scope: BoardScope }) {
             today={today}
           />
           <ResultRow
+            t={t}
             title={t(
               improvement && improvement.value <= 0 ? 'boards.sinceLast' : 'boards.mostImproved',
             )}
@@ -37,7 +39,7 @@ export function PersonalBoard({ scope }: { scope: BoardScope }) {
             today={today}
           />
           {misdated && (
-            <ResultRow title={formatSource(t, misdated)} summary={misdated} today={today} />
+            <ResultRow t={t} title={formatSource(t, misdated)} summary={misdated} today={today} />
           )}
         </Card>
       ))}

@@ -19,6 +19,7 @@ export function SubjectBoard({ board, filter }: { board: SubjectRanking; filter:
       {board.rows.map((row) => (
         <BoardRow
           key={row.child.id}
+          t={t}
           title={row.child.name}
           avatarId={row.child.avatarId}
           place={row}
