@@ -26,9 +26,9 @@ export const boards: Translation<typeof english> = {
   boards: {
     personal: 'තමන්ගේ හොඳම',
     personalShort: 'තමන්ගේ',
-    family: 'පවුලේ දස්කම්',
+    family: 'පවුල තුළ දස්කම්',
     familyShort: 'පවුල',
-    subjects: 'විෂය දස්කම්',
+    subjects: 'විෂයයන් අනුව දස්කම්',
     subjectsShort: 'විෂයයන්',
     all: 'සියල්ල',
     topScorer: 'ඉහළම ප්‍රතිඵලය',

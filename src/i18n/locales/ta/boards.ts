@@ -27,9 +27,9 @@ export const boards: Translation<typeof english> = {
   boards: {
     personal: 'சொந்தச் சாதனை',
     personalShort: 'சாதனை',
-    family: 'குடும்பத் தரவரிசை',
+    family: 'குடும்பம்: தரவரிசை',
     familyShort: 'குடும்பம்',
-    subjects: 'பாடத் தரவரிசை',
+    subjects: 'பாடம்: தரவரிசை',
     subjectsShort: 'பாடம்',
     all: 'எல்லாம்',
     topScorer: 'முதலிடம்',
