@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { REWARD_ICONS, REWARD_PRESETS } from '#/application/catalogue';
 import { rowField } from '#/application/fieldErrors';
-import { BLANK_REWARD, type RewardIdea, type RewardRow } from '#/application/forms/rewardsForm';
+import { BLANK_REWARD, editReward, findBlankReward, type RewardIdea, type RewardRow } from '#/application/forms/rewardsForm';
 import type { Profile } from '#/application/selectors/family';
 import { selectRewardIdeas } from '#/application/selectors/suggestions';
 import type { FieldLookup, FieldState } from '#/hooks/useForm';
@@ -29,6 +29,8 @@ interface Props {
   rows: RewardRow[];
   onChange: (change: (rows: RewardRow[]) => RewardRow[]) => void;
   field: FieldLookup;
+  /** Holds the one-tap ideas back until the list is changed. */
+  compact?: boolean;
 }
 
 interface RowProps extends FieldState, Pick<Props, 'onChange'> {
@@ -41,8 +43,7 @@ function RewardRowFields({ row, number, error, focusSignal, onChange }: RowProps
   const [picking, setPicking] = useState(false);
   const { id } = row;
 
-  const edit = (changes: Partial<RewardIdea>) =>
-    onChange((all) => all.map((other) => (other.id === id ? { ...other, ...changes } : other)));
+  const edit = (changes: Partial<RewardIdea>) => onChange(editReward(id, changes));
 
   function pickIcon() {
     Keyboard.dismiss();
@@ -93,25 +94,35 @@ function RewardRowFields({ row, number, error, focusSignal, onChange }: RowProps
 }
 
 /** A chip for each of the child's recent rewards and each preset, and one that adds a blank row. */
-function RewardChips({ profile, rows, onChange }: Omit<Props, 'field'>) {
+function RewardChips({ profile, rows, onChange, compact }: Omit<Props, 'field'>) {
   const { t } = useTranslation();
   const { newId } = useServices();
   const withinLimit = useWithinLimit('rewards', rows.length);
-  const presets = REWARD_PRESETS.map(({ id, icon }) => ({ icon, title: t(`rewardPreset.${id}`) }));
+  const [initialRows] = useState(rows);
+  const ideas =
+    compact && rows === initialRows
+      ? []
+      : selectRewardIdeas(profile, rows, (id) => t(`rewardPreset.${id}`));
 
   function add(idea: RewardIdea) {
     const row = { id: newId(), ...idea };
     withinLimit(() => onChange((all) => [...all, row]));
   }
 
+  function pick(idea: RewardIdea) {
+    const blank = findBlankReward(rows);
+    if (blank) onChange(editReward(blank.id, idea));
+    else add(idea);
+  }
+
   return (
     <Row wrap>
-      {selectRewardIdeas(profile, presets, rows).map((idea) => (
+      {ideas.map((idea) => (
         <Chip
           key={idea.title}
           label={t('editor.addNamed', { name: idea.title })}
           text={`${idea.icon} ${idea.title}`}
-          onPress={() => add(idea)}
+          onPress={() => pick(idea)}
         />
       ))}
       <Chip
@@ -124,7 +135,7 @@ function RewardChips({ profile, rows, onChange }: Omit<Props, 'field'>) {
 }
 
 /** The editable list of a challenge's rewards. */
-export function RewardFields({ profile, rows, onChange, field }: Props) {
+export function RewardFields({ profile, rows, onChange, field, compact }: Props) {
   const { t } = useTranslation();
   const usage = useUsage('rewards', rows.length);
   return (
@@ -139,7 +150,7 @@ export function RewardFields({ profile, rows, onChange, field }: Props) {
           onChange={onChange}
         />
       ))}
-      <RewardChips profile={profile} rows={rows} onChange={onChange} />
+      <RewardChips profile={profile} rows={rows} onChange={onChange} compact={compact} />
     </Column>
   );
 }

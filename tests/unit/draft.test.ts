@@ -14,7 +14,7 @@ import {
   removeSubject,
   setFields,
 } from '#/application/forms/draftEdits';
-import { BLANK_REWARD } from '#/application/forms/rewardsForm';
+import { BLANK_REWARD, editReward, findBlankReward } from '#/application/forms/rewardsForm';
 import { Family, subjectsNamed, term } from '../support/family';
 import { countingIds } from '../support/memoryStorage';
 
@@ -191,4 +191,12 @@ it('moves a subject by its id, whatever was removed meanwhile', () => {
     order(removeSubject('A'), moveSubject('C', 0)),
     order(removeSubject('C'), moveSubject('C', 0)),
   ]).toEqual(['CAB', 'BAC', 'CB', 'AB']);
+});
+
+it('finds a blank reward, and fills in only that one', () => {
+  const kite = { id: 'a', title: 'Kite', icon: '🎁' };
+  const rewards = [kite, { ...kite, id: 'b', title: ' ' }];
+  const cake = { title: 'Cake', icon: '🎂' };
+  expect(editReward(findBlankReward(rewards).id, cake)(rewards)).toEqual([kite, { id: 'b', ...cake }]);
+  expect(findBlankReward([kite])).toBeUndefined();
 });

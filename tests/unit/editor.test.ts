@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { CATEGORIES, LANGUAGES } from '#/application/catalogue';
+import { CATEGORIES, LANGUAGES, REWARD_PRESETS } from '#/application/catalogue';
 import { startOfDay } from '#/application/rules/dates';
 import { explainGoal, goalAtPercent, GRADE_PERCENTS } from '#/application/rules/goal';
 import { subjectKey, subjectNameIn, withoutTaken } from '#/application/rules/subjectNames';
@@ -9,6 +9,7 @@ import {
   selectSubjectNames,
 } from '#/application/selectors/suggestions';
 import { KNOWN_SUBJECTS, usualSets } from '#/application/subjectCatalogue';
+import { translatorFor } from '#/i18n/translator';
 import { DAY, Family, subjectsNamed } from '../support/family';
 
 const SEVEN = ['Maths', 'English', 'Science', 'Sinhala', 'Tamil', 'History', 'ICT'];
@@ -169,12 +170,13 @@ it('offers the child’s three latest rewards with their icons, then the presets
     .challenge('New', { rewards: ['Kite', 'ice cream', 'kite'] })
     .child('Sanduni')
     .challenge('Hers', { rewards: ['Paints'] });
-  const presets = ['Ice cream', 'Book', 'Ball'].map((title) => ({ title, icon: '🎁' }));
-  expect(selectRewardIdeas(family.profile('Nimal'), presets, [{ title: ' ball' }])).toEqual([
+  const presetTitle = (id) => translatorFor('en').t(`rewardPreset.${id}`);
+  expect(selectRewardIdeas(family.profile('Nimal'), [{ title: ' new bicycle' }], presetTitle)).toEqual([
     { title: 'Kite', icon: '🚲' },
     { title: 'ice cream', icon: '🍦' },
     { title: 'Zoo', icon: '🚲' },
-    { title: 'Book', icon: '🎁' },
+    { title: 'Story book', icon: '📚' },
+{ title: 'Beach day', icon: '🏖️' },
   ]);
 });
 
@@ -183,7 +185,7 @@ it('forgets the subjects and rewards from before the last ten challenges', () =>
   family.challenge('First', { subjects: { Dancing: 100 }, rewards: ['Kite'] });
   const offered = () => [
     ...selectSubjectNames(family.profile('Nimal'), 'ol', 'en', []).slice(SEVEN.length),
-    ...selectRewardIdeas(family.profile('Nimal'), [], []).map(({ title }) => title),
+    ...selectRewardIdeas(family.profile('Nimal'), [], String).slice(0, -REWARD_PRESETS.length).map(({ title }) => title),
   ];
   for (let count = 2; count <= 10; count += 1) family.challenge(`Term ${count}`);
   expect(offered()).toEqual(['Dancing', 'Kite']);

@@ -11,6 +11,12 @@ export type RewardRow = Pick<Reward, 'id' | 'title' | 'icon'>;
 
 export const BLANK_REWARD: RewardIdea = { title: '', icon: DEFAULT_REWARD_ICON };
 
+/** The row that a picked idea fills in, rather than leave it blank to be refused. */
+export const findBlankReward = (rows: RewardRow[]) => rows.find((row) => row.title.trim() === '');
+
+export const editReward = (id: string, changes: Partial<RewardIdea>) => (rows: RewardRow[]) =>
+  rows.map((row) => (row.id === id ? { ...row, ...changes } : row));
+
 export const rewardRowsOf = (rewards: Reward[]): RewardRow[] =>
   rewards.map(({ id, title, icon }) => ({ id, title, icon }));
 

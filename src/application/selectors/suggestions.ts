@@ -1,4 +1,4 @@
-import { AVATAR_IDS, isHabit, DEFAULT_AVATAR, type Category, type Language } from '../catalogue';
+import { AVATAR_IDS, isHabit, DEFAULT_AVATAR, REWARD_PRESETS, type Category, type Language } from '../catalogue';
 import type { RewardIdea } from '../forms/rewardsForm';
 import { GOAL_POINT_RANGE } from '../ranges';
 import { foldName, subjectKey } from '../rules/subjectNames';
@@ -38,9 +38,10 @@ export function selectSubjectNames(
 /** The child's own most recent rewards, then the presets, less those that are listed already. */
 export function selectRewardIdeas(
   profile: Profile,
-  presets: RewardIdea[],
   listed: RewardIdea[],
+  presetTitle: (id: (typeof REWARD_PRESETS)[number]['id']) => string,
 ): RewardIdea[] {
+  const presets = REWARD_PRESETS.map(({ id, icon }) => ({ icon, title: presetTitle(id) }));
   const keyOf = ({ title }: RewardIdea) => foldName(title);
   const taken = new Set(listed.map(keyOf));
   const recent = profile.challenges.slice(0, RECENT_CHALLENGES).flatMap(({ rewards }) => rewards);

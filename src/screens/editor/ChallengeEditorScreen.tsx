@@ -12,12 +12,13 @@ import { GoalField } from './components/GoalField';
 import { SubjectSection } from './components/SubjectSection';
 
 function Rewards() {
-  const { form, profile, field, edit } = useEditor();
+  const { form, stored, profile, field, edit } = useEditor();
   return (
     <RewardFields
       profile={profile}
       rows={form.rewards}
       field={field}
+      compact={Boolean(stored?.rewards.length)}
       onChange={(change) => edit(changeRewards(change))}
     />
   );

@@ -20,6 +20,7 @@ export function BasicFields() {
       />
       <CategoryChoice
         value={form.category}
+        initiallyExpanded={draft.categoryIsNew}
         onChange={(category) => edit(chooseCategory(category))}
       />
       <Field

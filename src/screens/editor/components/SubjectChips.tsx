@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { addSubjects, namesWithinPlan } from '#/application/forms/draftEdits';
+import { namesWithinPlan } from '#/application/forms/draftEdits';
 import { withoutTaken } from '#/application/rules/subjectNames';
 import { selectSubjectNames } from '#/application/selectors/suggestions';
 import { Chip } from '#/components/common/Chip';
 import { Row } from '#/components/common/Stacks';
 import { useLanguage } from '#/hooks/useLanguage';
 import { usePlan } from '#/hooks/usePlan';
-import { usePremiumOffer } from '#/hooks/usePremiumOffer';
-import { useServices } from '#/hooks/useServices';
 import { listWordingFor } from '#/i18n/format';
+import { useAddSubject } from '../hooks/useAddSubject';
 import { useEditor } from './EditorProvider';
 
 interface ChipProps {
@@ -27,17 +26,10 @@ export function SubjectChips() {
   const { t } = useTranslation();
   const language = useLanguage();
   const plan = usePlan();
-  const offerPremium = usePremiumOffer();
-  const { newId } = useServices();
   const { draft, stored, profile, edit } = useEditor();
   const { category, marked, subjects } = draft;
+  const addSubject = useAddSubject(category, edit);
   const names = selectSubjectNames(profile, category, language, marked);
-
-  function addNamed(name: string, fits: boolean) {
-    const add = () => edit(addSubjects([{ id: newId(), name }]));
-    if (fits) add();
-    else offerPremium('subjects', add, { category });
-  }
 
   return (
     <Row wrap>
@@ -47,7 +39,7 @@ export function SubjectChips() {
           name={name}
           label={name ? t('editor.addNamed', { name }) : t(`${listWordingFor(category)}.add`)}
           fits={namesWithinPlan(draft, [name], plan, stored?.subjects).length > 0}
-          onAdd={addNamed}
+          onAdd={addSubject}
         />
       ))}
     </Row>

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { editSubject, type DraftEdit } from '#/application/forms/draftEdits';
 import { Caption } from '#/components/common/Caption';
 import { ErrorText, FieldGroup, Input } from '#/components/common/Field';
+import { Icon } from '#/components/common/Icon';
 import { IconButton } from '#/components/common/IconButton';
+import { PressableBase } from '#/components/common/PressableBase';
 import { WrappingInput } from '#/components/WrappingInput';
 import type { FocusSignal } from '#/hooks/useForm';
 import type { listWordingFor } from '#/i18n/format';
@@ -55,14 +57,13 @@ export function SubjectFields({
 
   return (
     <View id={id} style={styles.row}>
-      <View style={styles.handle}>
-        <IconButton
-          kind="bare"
-          icon="reorder-two-outline"
-          label={t('editor.move', { name: spokenName })}
-          onPress={() => onMove(id, index, spokenName)}
-        />
-      </View>
+      <PressableBase
+        label={t('editor.move', { name: spokenName })}
+        onPress={() => onMove(id, index, spokenName)}
+        style={styles.handle}
+      >
+        <Icon name="reorder-two-outline" size={22} />
+      </PressableBase>
       <FieldGroup style={styles.fields}>
         <WrappingInput
           label={t(`${words}.name`, { number })}
@@ -106,7 +107,7 @@ export function SubjectFields({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingVertical: space.xs },
   // Keeps a touch browser from scrolling the page in place of the drag.
-  handle: { touchAction: 'none' },
+  handle: { touchAction: 'none', padding: 11 },
   // A name too long to stand beside its max mark takes the whole line.
   fields: {
     flex: 1,
