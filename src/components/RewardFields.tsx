@@ -1,9 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { REWARD_ICONS, REWARD_PRESETS } from '#/application/catalogue';
+import { REWARD_ICONS } from '#/application/catalogue';
 import { rowField } from '#/application/fieldErrors';
-import { BLANK_REWARD, editReward, findBlankReward, type RewardIdea, type RewardRow } from '#/application/forms/rewardsForm';
+import {
+  BLANK_REWARD,
+  editReward,
+  findBlankReward,
+  type RewardIdea,
+  type RewardRow,
+} from '#/application/forms/rewardsForm';
 import type { Profile } from '#/application/selectors/family';
 import { selectRewardIdeas } from '#/application/selectors/suggestions';
 import type { FieldLookup, FieldState } from '#/hooks/useForm';

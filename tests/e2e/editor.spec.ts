@@ -80,8 +80,10 @@ test('the form follows its category, and a refusal and a low goal explain themse
   await expect(app.field('Max mark for Spelling')).toHaveValue('100');
 
   await app.field('Max mark for Spelling').fill('10');
+  await app.field('Goal Point').evaluate((box) => box.scrollIntoView({ block: 'end' }));
   await app.field('Goal Point').fill('8');
-  await app.sees(/^This goal is very low/);
+  await expect(app.text(/^This goal is very low/)).toBeInViewport();
+  await expect(app.button('Did you mean 80?')).toBeInViewport({ ratio: 1 });
   await app.tap('Did you mean 80?');
   await app.sees('80 of 100 possible points: a mark of 8 out of 10');
   await expect(app.text(/^This goal is very low/)).toHaveCount(0);

@@ -197,6 +197,9 @@ it('finds a blank reward, and fills in only that one', () => {
   const kite = { id: 'a', title: 'Kite', icon: '🎁' };
   const rewards = [kite, { ...kite, id: 'b', title: ' ' }];
   const cake = { title: 'Cake', icon: '🎂' };
-  expect(editReward(findBlankReward(rewards).id, cake)(rewards)).toEqual([kite, { id: 'b', ...cake }]);
+  expect(editReward(findBlankReward(rewards).id, cake)(rewards)).toEqual([
+    kite,
+    { id: 'b', ...cake },
+  ]);
   expect(findBlankReward([kite])).toBeUndefined();
 });

@@ -171,12 +171,14 @@ it('offers the child’s three latest rewards with their icons, then the presets
     .child('Sanduni')
     .challenge('Hers', { rewards: ['Paints'] });
   const presetTitle = (id) => translatorFor('en').t(`rewardPreset.${id}`);
-  expect(selectRewardIdeas(family.profile('Nimal'), [{ title: ' new bicycle' }], presetTitle)).toEqual([
+  expect(
+    selectRewardIdeas(family.profile('Nimal'), [{ title: ' new bicycle' }], presetTitle),
+  ).toEqual([
     { title: 'Kite', icon: '🚲' },
     { title: 'ice cream', icon: '🍦' },
     { title: 'Zoo', icon: '🚲' },
     { title: 'Story book', icon: '📚' },
-{ title: 'Beach day', icon: '🏖️' },
+    { title: 'Beach day', icon: '🏖️' },
   ]);
 });
 
@@ -185,7 +187,9 @@ it('forgets the subjects and rewards from before the last ten challenges', () =>
   family.challenge('First', { subjects: { Dancing: 100 }, rewards: ['Kite'] });
   const offered = () => [
     ...selectSubjectNames(family.profile('Nimal'), 'ol', 'en', []).slice(SEVEN.length),
-    ...selectRewardIdeas(family.profile('Nimal'), [], String).slice(0, -REWARD_PRESETS.length).map(({ title }) => title),
+    ...selectRewardIdeas(family.profile('Nimal'), [], String)
+      .slice(0, -REWARD_PRESETS.length)
+      .map(({ title }) => title),
   ];
   for (let count = 2; count <= 10; count += 1) family.challenge(`Term ${count}`);
   expect(offered()).toEqual(['Dancing', 'Kite']);

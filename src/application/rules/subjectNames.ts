@@ -20,16 +20,10 @@ const knownByName = new Map(
 
 export const findKnownSubject = (name: string) => knownByName.get(foldName(name));
 
-const keys = new Map<string, string>();
-
 /** Equal for all the names of one subject. */
 export function subjectKey(name: string): string {
-  const cached = keys.get(name);
-  if (cached !== undefined) return cached;
   const folded = foldName(name);
-  const key = knownByName.get(folded)?.en ?? folded;
-  keys.set(name, key);
-  return key;
+  return knownByName.get(folded)?.en ?? folded;
 }
 
 /** A known subject's name in this language; any other name as it was typed. */

@@ -1,4 +1,11 @@
-import { AVATAR_IDS, isHabit, DEFAULT_AVATAR, REWARD_PRESETS, type Category, type Language } from '../catalogue';
+import {
+  AVATAR_IDS,
+  isHabit,
+  DEFAULT_AVATAR,
+  REWARD_PRESETS,
+  type Category,
+  type Language,
+} from '../catalogue';
 import type { RewardIdea } from '../forms/rewardsForm';
 import { GOAL_POINT_RANGE } from '../ranges';
 import { foldName, subjectKey } from '../rules/subjectNames';
@@ -28,7 +35,7 @@ export function selectSubjectNames(
     .filter(({ challenge }) => kindOf(challenge.category) === kindOf(category))
     .slice(0, RECENT_CHALLENGES)
     .flatMap(({ subjects }) => subjects.map((subject) => subject.name));
-  const offered = uniqueBy([...quickAdd, ...recent], subjectKey);
+  const offered = uniqueBy([...quickAdd, ...new Set(recent)], subjectKey);
   return uniqueBy(
     [...offered.slice(0, quickAdd.length + MAX_RECENT_NAMES), ...marked.map((row) => row.name)],
     subjectKey,

@@ -6,8 +6,9 @@ import { GRADE_PERCENTS } from '#/application/rules/goal';
 import { selectLastTotal } from '#/application/selectors/suggestions';
 import { Caption } from '#/components/common/Caption';
 import { Chip } from '#/components/common/Chip';
-import { Field } from '#/components/common/Field';
+import { ErrorText, FieldGroup, Input } from '#/components/common/Field';
 import { Column, Row } from '#/components/common/Stacks';
+import { Text } from '#/components/common/Text';
 import { useToday } from '#/hooks/useToday';
 import { formatPercent, listWordingFor } from '#/i18n/format';
 import { useEditor } from './EditorProvider';
@@ -47,22 +48,31 @@ export function GoalField({ focusOnOpen }: { focusOnOpen: boolean }) {
   const { t } = useTranslation();
   const today = useToday();
   const { draft, form, profile, field, edit } = useEditor();
-  const [openSignal] = useState(focusOnOpen ? {} : undefined);
+  const [ownSignal, setOwnSignal] = useState(focusOnOpen ? {} : undefined);
   const { error, focusSignal } = field('goalPoint');
-  const setGoal = (goal: ChallengeDraft['goal']) => edit(setFields({ goal }));
+
+  function setGoal(goal: ChallengeDraft['goal'], typing = false) {
+    edit(setFields({ goal }));
+    // Typing brings the field into view again, now with what the new goal means.
+    setOwnSignal(typing ? {} : undefined);
+  }
 
   return (
     <Column>
-      <Field
-        error={error}
-        focusSignal={focusSignal ?? openSignal}
-        label={t('editor.goalPoint')}
-        value={form.goalPoint}
-        onChangeText={(typed) => setGoal({ typed })}
-        keyboardType="number-pad"
-        selectTextOnFocus
-      />
-      <GoalExplanation form={form} onPickPercent={(percent) => setGoal({ percent })} />
+      <FieldGroup>
+        <Text variant="label">{t('editor.goalPoint')}</Text>
+        <Input
+          error={error}
+          focusSignal={error ? focusSignal : ownSignal}
+          label={t('editor.goalPoint')}
+          value={form.goalPoint}
+          onChangeText={(typed) => setGoal({ typed }, true)}
+          keyboardType="number-pad"
+          selectTextOnFocus
+        />
+        <ErrorText>{error}</ErrorText>
+        <GoalExplanation form={form} onPickPercent={(percent) => setGoal({ percent })} />
+      </FieldGroup>
       <GoalChips
         goal={draft.goal}
         lastTotal={selectLastTotal(profile, form.category, today)}
