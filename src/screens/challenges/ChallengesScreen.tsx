@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { familyUsage } from '#/application/rules/plan';
 import { selectChallengeRows } from '#/application/selectors/challengeList';
 import { selectFamily } from '#/application/selectors/family';
@@ -11,6 +12,7 @@ import { Row } from '#/components/common/Stacks';
 import { Screen } from '#/components/layout/Screen';
 import { VirtualList } from '#/components/layout/VirtualList';
 import { NoChildrenView } from '#/components/NoChildrenView';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useNewChallenge } from '#/hooks/useNewChallenge';
 import { useRecords } from '#/hooks/useStore';
 import { useToday } from '#/hooks/useToday';
@@ -26,6 +28,7 @@ export function ChallengesScreen() {
   const { t } = useTranslation();
   const records = useRecords();
   const family = selectFamily(records);
+  const { narrow } = useBreakpoints();
   const today = useToday();
   const newChallenge = useNewChallenge();
   const usage = useUsage('challenges', familyUsage(records).challenges);
@@ -37,6 +40,8 @@ export function ChallengesScreen() {
       ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
     );
 
+  // On a narrow screen the count would squeeze the title, so it follows the chips.
+  const count = list === 'active' && usage;
   const chips = (
     <Row wrap>
       {LISTS.map((option) => (
@@ -47,6 +52,7 @@ export function ChallengesScreen() {
           onPress={() => setList(option)}
         />
       ))}
+      {count && narrow && <Caption>{count}</Caption>}
     </Row>
   );
 
@@ -65,7 +71,7 @@ export function ChallengesScreen() {
     <Screen
       tab="Challenges"
       title={t('tabs.Challenges')}
-      action={list === 'active' && usage && <Caption>{usage}</Caption>}
+      action={count && !narrow && <Caption style={styles.headerCount}>{count}</Caption>}
       floating={
         hasChild && (
           <Button kind="floating" icon="add" label={t('challenges.new')} onPress={newChallenge} />
@@ -95,3 +101,5 @@ export function ChallengesScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ headerCount: { maxWidth: '42%', textAlign: 'right' } });
