@@ -34,6 +34,7 @@ export function ChallengesScreen() {
   const usage = useUsage('challenges', familyUsage(records).challenges);
   const { list, setList, listKey } = useChallengeList(family);
   const [unfoldedIds, setUnfoldedIds] = useState<string[]>([]);
+  const [hasScrolled, setHasScrolled] = useState(false);
 
   const toggleFold = (id: string) =>
     setUnfoldedIds((ids) =>
@@ -49,12 +50,18 @@ export function ChallengesScreen() {
           key={option}
           label={t(`challenges.${option}`)}
           selected={option === list}
-          onPress={() => setList(option)}
+          onPress={() => {
+            setList(option);
+            setHasScrolled(false);
+          }}
         />
       ))}
       {count && narrow && <Caption>{count}</Caption>}
     </Row>
   );
+
+  // Past is mostly opened for its latest rows, so those below the fold wait for a scroll.
+  const firstScreenOnly = { windowSize: 1, onScroll: () => setHasScrolled(true) };
 
   const hasChild = family.length > 0;
   const empty = hasChild ? (
@@ -94,6 +101,7 @@ export function ChallengesScreen() {
             )
           }
           estimatedRowHeight={124}
+          {...(list === 'past' && !hasScrolled && firstScreenOnly)}
           header={chips}
           ListEmptyComponent={empty}
         />
