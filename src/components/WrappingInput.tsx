@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { Keyboard, StyleSheet, type TextStyle } from 'react-native';
-import { Input } from './common/Field';
+import { ErrorText, FieldGroup, Input } from './common/Field';
+import { Text } from './common/Text';
 
 interface Props extends ComponentProps<typeof Input> {
   onChangeText: (text: string) => void;
@@ -9,15 +10,23 @@ interface Props extends ComponentProps<typeof Input> {
 /** A box for one line of text, which wraps and grows so that none of it is hidden. */
 export const WrappingInput = ({ onChangeText, style, ...rest }: Props) => (
   <Input
-    {...rest}
     multiline
     returnKeyType="done"
     // react-native-web does not know `submitBehavior` yet.
     blurOnSubmit
     onSubmitEditing={Keyboard.dismiss}
+    {...rest}
     onChangeText={(text) => onChangeText(text.replace(/[\r\n]+/g, ' '))}
     style={[styles.input, style]}
   />
+);
+
+export const WrappingField = (props: Props) => (
+  <FieldGroup>
+    <Text variant="label">{props.label}</Text>
+    <WrappingInput {...props} />
+    <ErrorText>{props.error}</ErrorText>
+  </FieldGroup>
 );
 
 const styles = StyleSheet.create({

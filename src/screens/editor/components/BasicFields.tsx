@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isChildFixed } from '#/application/forms/challengeForm';
 import { chooseCategory, setFields } from '#/application/forms/draftEdits';
-import { Field } from '#/components/common/Field';
+import { WrappingField } from '#/components/WrappingInput';
 import { CategoryChoice } from './CategoryChoice';
 import { ChildChoice } from './ChildChoice';
 import { useEditor } from './EditorProvider';
@@ -23,7 +23,7 @@ export function BasicFields() {
         initiallyExpanded={draft.categoryIsNew}
         onChange={(category) => edit(chooseCategory(category))}
       />
-      <Field
+      <WrappingField
         error={error}
         focusSignal={focusSignal}
         label={t('editor.title')}
