@@ -16,7 +16,7 @@ import { readText } from './rules/text';
 const id = v.custom<string>((value) => typeof value === 'string' && value !== '');
 const integer = v.pipe(v.number(), v.safeInteger());
 
-export const timestamp = v.custom<string>(isTimestamp);
+export const timestamp = v.pipe(v.string(), v.check(isTimestamp));
 
 const within = ({ min, max }: Range) =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));

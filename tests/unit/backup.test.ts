@@ -62,7 +62,7 @@ describe('restores the same', () => {
       changed((json) => json.rewards.forEach((row) => (row.unlockedAt ??= null))),
     ],
     [
-      'with an unknown field in place of an optional one',
+      'with an unknown field beside a missing optional one',
       changed((json) => (json.rewards[0].note = 'x')),
     ],
     ['with spaces around a name', changed((json) => (json.children[0].name = ' Nimal '))],

@@ -4,18 +4,26 @@ type Row = Record<string, unknown>;
 
 const isRow = (value: unknown): value is Row => typeof value === 'object' && value !== null;
 
-/** Whether the rows have no other fields, and each field's schema takes its values unchanged. */
+const isCustom = (schema: v.GenericSchema): schema is v.CustomSchema<unknown, undefined> =>
+  schema.type === 'custom';
+
+function acceptsUnchanged(schema: v.GenericSchema, values: unknown[]): boolean {
+  if (isCustom(schema)) return values.every(schema.check);
+  const distinct = [...new Set(values)];
+  const parsed = v.safeParse(v.array(schema), distinct, { abortEarly: true });
+  return parsed.success && parsed.output.every((value, index) => value === distinct[index]);
+}
+
+/** Whether the rows have no other fields, and each field's schema takes its values as they are. */
 function needNoChange(rows: Row[], fields: v.ObjectEntries): boolean {
   let unchecked = rows.reduce((count, row) => count + Object.keys(row).length, 0);
   for (const [field, schema] of Object.entries(fields)) {
     const column = rows.map((row) => row[field]);
-    const distinct = [...new Set(column)];
-    const parsed = v.safeParse(v.array(schema), distinct, { abortEarly: true });
-    if (!parsed.success || parsed.output.some((value, index) => value !== distinct[index]))
-      return false;
-    unchecked -= (
-      distinct.includes(undefined) ? column.filter((value) => value !== undefined) : column
-    ).length;
+    if (!acceptsUnchanged(schema, column)) return false;
+    const present = column.includes(undefined)
+      ? column.filter((value) => value !== undefined)
+      : column;
+    unchecked -= present.length;
   }
   return unchecked === 0;
 }

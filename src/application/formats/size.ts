@@ -4,6 +4,9 @@ export const isLargerThan = (text: string, bytes: number) =>
 
 /** Whether JSON text opens more than this many lists and objects, found without parsing it. */
 export function hasMoreObjectsThan(json: string, limit: number): boolean {
+  // A real backup has few brackets even with those in its names, and is spared the slow scan.
+  if (json.split('{', limit).length + json.split('[', limit).length <= limit) return false;
+
   let count = 0;
   let inString = false;
   for (let index = 0; index < json.length && count <= limit; index += 1) {

@@ -6,11 +6,10 @@ const isParsable = (text: string) =>
 
 function dayExists(text: string): boolean {
   const day = text.slice(0, 'YYYY-MM-DD'.length);
-  return Number(day.slice(-2)) <= 28 || new Date(day).toISOString().startsWith(day);
+  return new Date(day).toISOString().startsWith(day);
 }
 
-export const isTimestamp = (value: unknown) =>
-  typeof value === 'string' && isParsable(value) && dayExists(value);
+export const isTimestamp = (text: string) => isParsable(text) && dayExists(text);
 
 /** Spells a time as `Date` reads it, which moves a day that does not exist into the next month. */
 export const normalizeTimestamp = (text: string) =>
