@@ -2,7 +2,14 @@ const { chromium } = require('@playwright/test');
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+/** The headless shell comes first, as it takes half the CPU time of the whole browser. */
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+];
 
 /** The Chromium to test with: CHROME_PATH, Playwright's own, or one on the PATH. */
 function findBrowser() {
