@@ -131,6 +131,14 @@ describe.each([
   });
 });
 
+it('keeps the file of a key that changed although its write reported a failure', async () => {
+  const device = phone();
+  const { set } = device.inline;
+  device.inline.set = (...args) => set(...args).then(() => Promise.reject(new Error('late')));
+  await expect(device.save('large')).rejects.toThrow('late');
+  expect(await device.open()).toBe('large');
+});
+
 it('never brings back deleted records from older files that could not be removed', async () => {
   const device = phone();
   device.fails = (step) => step === 'remove';

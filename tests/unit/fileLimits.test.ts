@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 import { readBackup, writeBackup } from '#/application/formats/backup';
+import { readDocument } from '#/application/formats/document';
 import { hasMoreObjectsThan, isLargerThan } from '#/application/formats/size';
 import { isTimestamp } from '#/application/formats/timestamp';
 import { readText } from '#/application/rules/text';
@@ -26,6 +27,7 @@ it('takes a file of 20 MB and no more, whatever size the picker reports', async 
   const full = Buffer.from(text.padEnd(20 * 1024 * 1024));
   expect((await readBackup({ size: full.length, bytes: async () => full })).ok).toBe(true);
   expect(await causeOf(`${full} `)).toBe('tooLarge');
+  expect(readDocument(`${full} `).error.cause).toBe('tooLarge');
 });
 
 it('measures a text in bytes of UTF-8', () => {

@@ -1,9 +1,11 @@
 import * as v from 'valibot';
+import { MAX_FILE_BYTES } from '../ranges';
 import { settingsSchema, type State } from '../records';
-import type { Result } from '../result';
+import { fail, type Result } from '../result';
 import { truncateText } from '../rules/text';
 import { readEnvelope, writeEnvelope } from './envelope';
 import { causeForField, type LoadError } from './loadError';
+import { isLargerThan } from './size';
 import { normalizeTimestamp } from './timestamp';
 
 const headerSchema = v.object({ settings: settingsSchema });
@@ -22,6 +24,7 @@ function repairField(field: string, value: unknown) {
 export const writeDocument = ({ settings, records }: State) => writeEnvelope({ settings }, records);
 
 export function readDocument(text: string): Result<State, LoadError> {
+  if (isLargerThan(text, MAX_FILE_BYTES)) return fail({ cause: 'tooLarge' });
   const read = readEnvelope(text, headerSchema);
   return read.ok ? read : readEnvelope(text, headerSchema, repairField);
 }

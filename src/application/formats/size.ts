@@ -5,7 +5,7 @@ export const isLargerThan = (text: string, bytes: number) =>
 /** Whether JSON text opens more than this many lists and objects, found without parsing it. */
 export function hasMoreObjectsThan(json: string, limit: number): boolean {
   // A real backup has few brackets even with those in its names, and is spared the slow scan.
-  if (json.split('{', limit).length + json.split('[', limit).length <= limit) return false;
+  if (json.split('{', limit + 1).length + json.split('[', limit + 1).length <= limit) return false;
 
   let count = 0;
   let inString = false;

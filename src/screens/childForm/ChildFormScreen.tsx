@@ -8,12 +8,12 @@ import type { Profile } from '#/application/selectors/family';
 import { selectUnusedAvatar } from '#/application/selectors/suggestions';
 import { Avatar } from '#/components/Avatar';
 import { Button } from '#/components/common/Button';
-import { Field } from '#/components/common/Field';
 import { Column } from '#/components/common/Stacks';
 import { Text } from '#/components/common/Text';
 import { SaveFooter } from '#/components/layout/SaveFooter';
 import { Screen } from '#/components/layout/Screen';
 import { PictureRadioGroup } from '#/components/PictureRadioGroup';
+import { WrappingField } from '#/components/WrappingInput';
 import { useForm } from '#/hooks/useForm';
 import { usePrompt } from '#/hooks/useOverlays';
 import { useServices } from '#/hooks/useServices';
@@ -74,7 +74,7 @@ export function ChildFormScreen({ navigation, route }: ScreenProps<'ChildForm'>)
       title={t(route.params.id ? 'child.editTitle' : 'family.addChild')}
       footer={<SaveFooter error={form.error} onSave={save} />}
     >
-      <Field
+      <WrappingField
         {...form.field('name')}
         label={t('child.name')}
         value={name}

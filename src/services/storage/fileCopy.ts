@@ -64,11 +64,12 @@ export function withFileCopy(inline: KeyValueStore, files: PrivateFiles): KeyVal
     async set(key, value) {
       const older = await filesOf(key);
       const name = await addFile(key, value, older.at(-1));
+      const entry = isLargerThan(value, MAX_INLINE_BYTES) ? POINTER + name : value;
       try {
-        await inline.set(key, isLargerThan(value, MAX_INLINE_BYTES) ? POINTER + name : value);
+        await inline.set(key, entry);
       } catch (error) {
-        // A save that was refused must not turn up later.
-        await files.remove(name);
+        // A refused save must not turn up later, but a key that did change needs its file.
+        if ((await inline.get(key)) !== entry) await files.remove(name);
         throw error;
       }
       // An older file is never read again, and the next write clears any that is left.
