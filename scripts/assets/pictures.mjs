@@ -19,7 +19,8 @@ const { icons } = JSON.parse(
   await readFile('node_modules/@iconify-json/fluent-emoji/icons.json', 'utf8'),
 );
 for (const [index, name] of AVATARS.entries()) {
-  await svg(256, icons[name].body)
+  // The margin lets the image view be its own disc.
+  await svg(256, `<g transform="translate(4.48 4.48) scale(.72)">${icons[name].body}</g>`)
     .webp({ quality: 72, alphaQuality: 70, effort: 6 })
     .toFile(`assets/avatars/avatar-${String(index + 1).padStart(2, '0')}.webp`);
 }
