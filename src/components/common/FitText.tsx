@@ -11,7 +11,7 @@ interface Props extends Omit<ComponentProps<typeof Text>, 'onLayout' | 'onTextLa
 
 /** Shorter words fit any box in the app. */
 const LONG_WORD = /\S{7}/;
-const MIN_FONT_SIZE = 10;
+const MIN_FONT_SIZE = 9;
 const MIN_SCALE = 0.5;
 
 /** Text for names: its font shrinks until its longest word fits on a line, rather than split it. */
@@ -39,5 +39,8 @@ function ShrinkingText({
   const [fontSize, setFontSize] = useState(maxSize);
   const shrink = (ratio: number) => setFontSize(Math.max(minSize, fontSize * ratio));
   const watch = fontSize > minSize ? watchWordOverflow(shrink) : undefined;
-  return <Text {...text} {...watch} style={[text.style, watch?.style, { fontSize }]} />;
+  // The key has each size measured, even where the box stays the same.
+  return (
+    <Text key={fontSize} {...text} {...watch} style={[text.style, watch?.style, { fontSize }]} />
+  );
 }

@@ -8,7 +8,10 @@ export type AnimatedProperty = 'scale' | 'shift' | 'rise';
 export const AnimatedView = Animated.View;
 export const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-/** A style, for the two components above, that glides to each new value. */
+/**
+ * A style, for the two components above, that animates to each new value. It does without
+ * Reanimated, which slowed the start and every screen in the benchmark.
+ */
 export function useAnimatedTransform(
   property: AnimatedProperty,
   value: number,
