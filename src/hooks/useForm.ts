@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '#/application/actions';
 import type { FieldErrors } from '#/application/fieldErrors';
@@ -41,6 +41,8 @@ export function useForm({ values, fieldErrors, eager }: Options) {
   const { t } = useTranslation();
   const [failure, setFailure] = useState<SaveFailure>();
   const [first, setFirst] = useState<FirstProblem>();
+  // The footer follows a render later, when the field has answered with its label.
+  const reported = useDeferredValue(first);
   const leave = useLeaveGuard(values);
   const prompt = usePrompt();
 
@@ -72,8 +74,8 @@ export function useForm({ values, fieldErrors, eager }: Options) {
 
   function formatError() {
     if (failure && failure.kind !== 'invalid') return formatFailure(t, failure);
-    const reason = first && lookUp(first.key).error;
-    return reason && first.label ? t('common.checkField', { field: first.label }) : reason;
+    const reason = reported && lookUp(reported.key).error;
+    return reason && reported.label ? t('common.checkField', { field: reported.label }) : reason;
   }
 
   const field = (first || eager) && fieldErrors.size > 0 ? lookUp : NO_ERRORS;

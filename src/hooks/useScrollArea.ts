@@ -8,8 +8,10 @@ export interface ScrollAreaControls {
   scrollTo: (offset: number) => void;
   /** The edges of the visible part, in window coordinates. */
   measureViewport: () => Promise<{ top: number; bottom: number }>;
-  /** Scrolls a view into sight, and again whenever the area is resized, until it is released. */
+  /** Scrolls a view into sight, and again whenever the area shrinks, until it is released. */
   keepInView: (view: NativeMethods) => () => void;
+  /** Scrolls just enough to show the kept view, after it has grown. */
+  reveal: () => void;
 }
 
 export const ScrollAreaContext = createContext<ScrollAreaControls | undefined>(undefined);

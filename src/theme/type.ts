@@ -4,9 +4,9 @@ import type { Weight } from './fontFiles';
 import { familyOf, TEXT_ZOOM } from './fonts';
 
 export type Variant =
-  'display' | 'title' | 'body' | 'label' | 'caption' | 'tag' | 'section' | 'tab';
+  'display' | 'title' | 'body' | 'label' | 'floating' | 'caption' | 'tag' | 'section' | 'tab';
 
-type TypeStyle = TextStyle & { fontSize: number };
+type TypeStyle = TextStyle & { fontSize: number; lineHeight: number };
 
 /** Sinhala and Tamil clip under a line height of about 1.4, and a name may be in either. */
 const LINE_HEIGHT = 1.45;
@@ -15,6 +15,8 @@ const LINE_HEIGHT = 1.45;
 export const MAX_FONT_SCALE: Partial<Record<Variant, number>> = {
   display: 1.25,
   title: 1.6,
+  // A toast or floating button would hide the content under it.
+  floating: 1.4,
   tab: 1,
 };
 
@@ -34,6 +36,7 @@ function stylesFor(language: Language): Record<Variant, TypeStyle> {
     title: style(titleSize, 600, MAX_FONT_SCALE.title),
     body: style(16, 400),
     label: style(15, 600),
+    floating: style(15, 600, MAX_FONT_SCALE.floating),
     caption: style(13, 500),
     tag: style(13, 600),
     section: {

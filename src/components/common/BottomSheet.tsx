@@ -24,13 +24,17 @@ interface Props {
 
 const PRESENT_RETRY_MS = 1000;
 
+function Panel({ shown, children }: { shown: boolean; children: ReactNode }) {
+  const rise = useAnimatedTransform('rise', shown ? 0 : space.xl, motion.slideMs);
+  return <AnimatedView style={[styles.sheet, rise]}>{children}</AnimatedView>;
+}
+
 /** A bottom sheet, open for as long as it is mounted. */
 export function BottomSheet({ title, onClose, closeLabel, onShow, footer, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
   const [shown, setShown] = useState(false);
-  const rise = useAnimatedTransform('rise', shown ? 0 : space.xl, motion.slideMs);
 
   // iOS silently refuses a modal while another, such as the file picker, is still leaving.
   const [attempt, setAttempt] = useState(0);
@@ -60,7 +64,7 @@ export function BottomSheet({ title, onClose, closeLabel, onShow, footer, childr
           onResponderRelease={(event) => isDoubleTap(event) || onClose()}
           style={[styles.outside, { minHeight: insets.top + space.lg }]}
         />
-        <AnimatedView style={[styles.sheet, rise]}>
+        <Panel shown={shown}>
           <ScrollArea
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
@@ -80,7 +84,7 @@ export function BottomSheet({ title, onClose, closeLabel, onShow, footer, childr
             {footer}
             <Button kind="link" label={closeLabel ?? t('common.cancel')} onPress={onClose} />
           </View>
-        </AnimatedView>
+        </Panel>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -35,7 +35,7 @@ export function Button({ label, onPress, kind = 'primary', icon, disabled, busy 
     >
       {busy && <ActivityIndicator aria-label={label} color={colors[textColor]} />}
       {icon && <Icon name={icon} color={textColor} />}
-      <Text variant="label" color={textColor} center>
+      <Text variant={kind === 'floating' ? 'floating' : 'label'} color={textColor} center>
         {label}
       </Text>
     </PressableBase>

@@ -62,11 +62,14 @@ export function Input({ label, error, focusSignal, ref, style, onChangeText, ...
   useEffect(() => {
     if (answer(focusSignal, label)) input.current?.focus();
   }, [focusSignal, label]);
-  // Runs again for a new error, which needs room, and for a refused Save.
+  // Runs again for a refused Save, which may find the field focused but scrolled away.
   useEffect(() => {
     const view = groupRef?.current ?? input.current;
     if (focused && view) return scrollArea?.keepInView(view);
-  }, [focused, error, focusSignal, groupRef, scrollArea]);
+  }, [focused, focusSignal, groupRef, scrollArea]);
+  useEffect(() => {
+    if (focused && error) scrollArea?.reveal();
+  }, [focused, error, scrollArea]);
 
   return (
     <TextInput

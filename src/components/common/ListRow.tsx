@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { joinWithCommas } from '#/i18n/format';
 import { space } from '#/theme/metrics';
-import { Caption } from './Caption';
+import { FitText } from './FitText';
 import { Icon } from './Icon';
 import { PressableBase, type PressableBaseProps } from './PressableBase';
 import { Column } from './Stacks';
-import { Text } from './Text';
 
 interface Props extends Pick<PressableBaseProps, 'onPress' | 'selected' | 'disabled'> {
   title: string;
@@ -20,8 +19,12 @@ export const ListRow = ({ title, detail, leading, trailing, ...pressable }: Prop
   <PressableBase {...pressable} label={joinWithCommas(title, detail)} style={styles.row}>
     {leading}
     <Column gap="none" grow>
-      <Text variant="label">{title}</Text>
-      {detail !== undefined && <Caption>{detail}</Caption>}
+      <FitText variant="label">{title}</FitText>
+      {detail !== undefined && (
+        <FitText variant="caption" color="quiet">
+          {detail}
+        </FitText>
+      )}
     </Column>
     {trailing ??
       (pressable.selected !== false && (

@@ -11,23 +11,27 @@ import { space } from '#/theme/metrics';
 /** React Native's types leave this method out. */
 type ScrollViewInstance = ScrollView & { getInnerViewRef: () => HostInstance };
 
+/** Left below a field, so that an error can appear without moving it. */
+const SPARE_ROOM = 64;
+
 /** A ScrollView that its content can move, through `useScrollArea`. */
 export function ScrollArea(props: Omit<ScrollViewProps, 'onScroll' | 'onLayout'>) {
   const scrollView = useRef<ScrollViewInstance>(null);
   const offset = useRef(0);
-  const height = useRef(0);
+  const height = useRef(Infinity);
   const keptInView = useRef<NativeMethods>(undefined);
 
   const scrollTo = (y: number) => scrollView.current?.scrollTo({ y, animated: false });
 
-  function reveal() {
-    if (!scrollView.current || height.current === 0) return;
+  function reveal(spare = 0) {
+    if (!scrollView.current) return;
     keptInView.current?.measureLayout(scrollView.current.getInnerViewRef(), (_x, top, _w, size) => {
-      const margin = Math.max(0, Math.min(space.sm, (height.current - size) / 2));
+      const below = Math.max(0, Math.min(spare, height.current - size));
+      const above = Math.min(below, space.sm);
       // If it cannot all fit, its end wins: a field's box and error are there.
       const y = Math.max(
-        Math.min(offset.current, top - margin),
-        top + size + margin - height.current,
+        Math.min(offset.current, top - above),
+        top + size + below - height.current,
       );
       if (y !== offset.current) scrollTo(y);
     });
@@ -42,9 +46,10 @@ export function ScrollArea(props: Omit<ScrollViewProps, 'onScroll' | 'onLayout'>
           ?.getNativeScrollRef()
           ?.measureInWindow((_x, top, _w, size) => resolve({ top, bottom: top + size })),
       ),
+    reveal,
     keepInView(view) {
       keptInView.current = view;
-      reveal();
+      reveal(SPARE_ROOM);
       return () => {
         if (keptInView.current === view) keptInView.current = undefined;
       };
@@ -61,8 +66,10 @@ export function ScrollArea(props: Omit<ScrollViewProps, 'onScroll' | 'onLayout'>
           offset.current = nativeEvent.contentOffset.y;
         }}
         onLayout={({ nativeEvent }) => {
+          const lost = height.current - nativeEvent.layout.height;
           height.current = nativeEvent.layout.height;
-          reveal();
+          // A line that grows nearby uses the spare room up; the keyboard calls for new room.
+          if (lost > 0) reveal(lost > SPARE_ROOM ? SPARE_ROOM : 0);
         }}
       />
     </ScrollAreaContext>

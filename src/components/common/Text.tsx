@@ -1,7 +1,16 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { useState } from 'react';
+import {
+  Dimensions,
+  Text as NativeText,
+  StyleSheet,
+  useWindowDimensions,
+  type TextProps,
+} from 'react-native';
 import { useLanguage } from '#/hooks/useLanguage';
+import { TEXT_ZOOM } from '#/theme/fonts';
 import { textColors, type TextColor } from '#/theme/textColors';
 import { MAX_FONT_SCALE, typeStylesFor, type Variant } from '#/theme/type';
+import { useWordOverflow } from './useWordOverflow';
 
 interface Props extends TextProps {
   variant?: Variant;
@@ -12,7 +21,41 @@ interface Props extends TextProps {
   heading?: 1 | 2;
 }
 
-export function Text({
+const MIN_FONT_SIZE = 10;
+const MIN_SCALE = 0.4;
+
+/**
+ * With `fit`, and always when the text size setting is raised, the font shrinks until the longest
+ * word fits on a line, rather than split it.
+ */
+export const Text = ({ fit, ...props }: Props & { fit?: boolean }) =>
+  fit || Dimensions.get('window').fontScale * TEXT_ZOOM > 1 ? (
+    <ShrinkingText {...props} />
+  ) : (
+    <StyledText {...props} />
+  );
+
+function ShrinkingText(props: Props) {
+  const { width, fontScale } = useWindowDimensions();
+  const { fontSize, lineHeight } = typeStylesFor(useLanguage())[props.variant ?? 'body'];
+  const minScale = Math.max(MIN_SCALE, MIN_FONT_SIZE / (fontSize * fontScale));
+
+  // Another text, type size or window starts again from the full size.
+  const layoutKey = [props.children, fontSize, fontScale, width].join();
+  const [shrunk, setShrunk] = useState({ layoutKey, scale: 1 });
+  const scale = shrunk.layoutKey === layoutKey ? shrunk.scale : 1;
+  const shrink = (ratio: number) =>
+    setShrunk({ layoutKey, scale: Math.max(minScale, scale * ratio) });
+  const watch = useWordOverflow(scale > minScale ? shrink : undefined);
+
+  const size = scale < 1 && {
+    fontSize: fontSize * scale,
+    lineHeight: Math.ceil(lineHeight * scale),
+  };
+  return <StyledText {...props} {...watch} style={[props.style, watch?.style, size]} />;
+}
+
+function StyledText({
   variant = 'body',
   color = 'text',
   center,

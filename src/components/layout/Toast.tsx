@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CurrentToastContext, type ToastMessage } from '#/hooks/useOverlays';
 import { colors } from '#/theme/colors';
 import { radius, shadow, space } from '#/theme/metrics';
+import { FitText } from '../common/FitText';
 import { Icon } from '../common/Icon';
 import { PressableBase } from '../common/PressableBase';
 import { Row } from '../common/Stacks';
@@ -21,13 +22,13 @@ function ToastCard({ text, tone, action }: ToastMessage) {
     <View style={[styles.toast, tone && styles.error]}>
       <Row role="alert" style={styles.message}>
         <Icon name={tone ? 'alert-circle' : 'checkmark-circle'} color="onBrown" />
-        <Text variant="label" color="onBrown">
+        <FitText variant="floating" color="onBrown">
           {text}
-        </Text>
+        </FitText>
       </Row>
       {action && (
         <PressableBase {...action} style={styles.action}>
-          <Text variant="label" color="gold">
+          <Text variant="floating" color="gold">
             {action.label}
           </Text>
         </PressableBase>
