@@ -4,6 +4,12 @@ import { expect, test } from './app';
 import { findMisfits } from './misfits';
 import { tour } from './tour';
 
+const AXE_OPTIONS = {
+  resultTypes: ['violations'],
+  // axe takes a lone Sinhala or Tamil word for an icon's ligature. This has it compare all text.
+  checks: { 'label-content-name-mismatch': { options: { pixelThreshold: Infinity } } },
+};
+
 const LONG_NAMES = {
   first: 'கார்த்திகேயன் பாலசுப்பிரமணியம்',
   second: 'මුදියන්සේලාගේ Wickramasinghe',
@@ -38,10 +44,12 @@ test.describe('with reduced motion', () => {
             await page.screenshot({
               path: `${process.env.TOUR_PICTURES}/${language}-${textSize}-${screen}.png`,
             });
-          const violations = await page.evaluate(async () =>
-            (await window.axe.run({ resultTypes: ['violations'] })).violations.map(
-              ({ id, nodes }) => `${id}: ${nodes[0].html}`,
-            ),
+          const violations = await page.evaluate(
+            async (options) =>
+              (await window.axe.run(options)).violations.map(
+                ({ id, nodes }) => `${id}: ${nodes[0].html}`,
+              ),
+            AXE_OPTIONS,
           );
           check(violations, screen).toEqual([]);
           if (screen === 'editor')

@@ -45,6 +45,16 @@ export async function tour(app, language, names, look) {
     await stop(place, app.sheet.getByRole('button', { name: t(main), exact: true }));
     await app.confirm(t(leaveBy));
   }
+  /** A list mounts a row only near the viewport, and large text leaves room for few. */
+  async function openRow(title) {
+    await page.mouse.move(160, 200);
+    await expect
+      .poll(async () => (await app.row(title).count()) || page.mouse.wheel(0, 300), {
+        intervals: [100],
+      })
+      .toBe(1);
+    await app.row(title).click();
+  }
   async function pickBackup(text) {
     const chooser = page.waitForEvent('filechooser');
     await tap('backup.restore');
@@ -95,13 +105,13 @@ export async function tour(app, language, names, look) {
 
   await tab('tabs.Challenges');
   await stop('challenges', button('challenges.new'));
-  await app.row('Home jobs').click();
+  await openRow('Home jobs');
   await tap('common.delete');
   await sheet('delete-challenge', 'common.delete', 'common.delete');
   await stop('undo', button('challenges.new'));
   await tap('challenges.past');
   await stop('past', button('challenges.new'));
-  await app.row('Term 2 test').click();
+  await openRow('Term 2 test');
   await stop('finished', button('detail.repeat'));
   await tap('detail.changeDate');
   await sheet('date', 'common.save');
@@ -119,7 +129,7 @@ export async function tour(app, language, names, look) {
   await app.confirm(t('leave.discard'));
 
   await tap('challenges.active');
-  await app.row('Year-end test').click();
+  await openRow('Year-end test');
   await expect(app.heading('Year-end test')).toBeVisible();
   await stop('detail', button('marks.enter'));
   await tap('detail.finish');

@@ -6,7 +6,7 @@ import { Caption } from '#/components/common/Caption';
 import { ErrorText, FieldGroup } from '#/components/common/Field';
 import { FitText } from '#/components/common/FitText';
 import { IconButton } from '#/components/common/IconButton';
-import { Row } from '#/components/common/Stacks';
+import { Column, Row } from '#/components/common/Stacks';
 import { Text } from '#/components/common/Text';
 import { useAnnouncement } from '#/hooks/useAnnouncement';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
@@ -60,50 +60,51 @@ export function CountRow({
   );
 
   return (
-    <FieldGroup onLayout={onLayout}>
-      <Row spread>
-        <FitText variant="label">{name}</FitText>
-        <Caption>{t('habit.outOf', { max: maxMark })}</Caption>
-      </Row>
-      {takesAmounts(line.subject) ? (
-        <Row wrap style={styles.boxes}>
-          <View style={box}>
-            <Caption>{t('habit.addToday')}</Caption>
-            <MarkInput
-              {...input}
-              {...(adding && { error, focusSignal })}
-              label={t('habit.addTodayFor', { name })}
-              placeholder={ADD_SIGN}
-              value={amount ?? ''}
-              onChangeText={(typed) => onEdit(id, ADD_SIGN + (amountIn(typed) ?? typed))}
+    <Column gap="xs">
+      <FieldGroup onLayout={onLayout}>
+        <Row spread>
+          <FitText variant="label">{name}</FitText>
+          <Caption>{t('habit.outOf', { max: maxMark })}</Caption>
+        </Row>
+        {takesAmounts(line.subject) ? (
+          <Row wrap style={styles.boxes}>
+            <View style={box}>
+              <Caption>{t('habit.addToday')}</Caption>
+              <MarkInput
+                {...input}
+                {...(adding && { error, focusSignal })}
+                label={t('habit.addTodayFor', { name })}
+                placeholder={ADD_SIGN}
+                value={amount ?? ''}
+                onChangeText={(typed) => onEdit(id, ADD_SIGN + (amountIn(typed) ?? typed))}
+              />
+            </View>
+            <View style={box}>
+              <Caption>{t('habit.doneSoFar')}</Caption>
+              {total}
+            </View>
+          </Row>
+        ) : (
+          <Row>
+            <IconButton
+              repeatable
+              icon="remove"
+              label={t('marks.oneLess', { name })}
+              onPress={() => onStep(line, -1)}
             />
-          </View>
-          <View style={box}>
-            <Caption>{t('habit.doneSoFar')}</Caption>
             {total}
-          </View>
-        </Row>
-      ) : (
-        <Row>
-          <IconButton
-            repeatable
-            icon="remove"
-            label={t('marks.oneLess', { name })}
-            onPress={() => onStep(line, -1)}
-          />
-          {total}
-          <IconButton
-            repeatable
-            icon={count === maxMark ? 'checkmark' : 'add'}
-            label={t('marks.oneMore', { name })}
-            disabled={count === maxMark}
-            onPress={() => onStep(line, 1)}
-          />
-        </Row>
-      )}
-      {error ? (
+            <IconButton
+              repeatable
+              icon={count === maxMark ? 'checkmark' : 'add'}
+              label={t('marks.oneMore', { name })}
+              disabled={count === maxMark}
+              onPress={() => onStep(line, 1)}
+            />
+          </Row>
+        )}
         <ErrorText>{error}</ErrorText>
-      ) : (
+      </FieldGroup>
+      {!error && (
         <Text variant="tag" color="brown">
           {joinWithDots(activity, points !== undefined && t('common.points', { count: points }))}
         </Text>
@@ -113,7 +114,7 @@ export function CountRow({
           {capped}
         </Caption>
       )}
-    </FieldGroup>
+    </Column>
   );
 }
 
