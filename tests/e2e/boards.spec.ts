@@ -1,14 +1,16 @@
 import { translatorFor } from '#/i18n/translator';
 import {
   choresBetweenTests,
+  day,
   finishedPaper,
   member,
   misdated,
+  on,
   paper,
   slippingMaths,
   threeOfNine,
 } from '../support/boardFamilies';
-import { showcase, subjectsNamed } from '../support/family';
+import { subjectsNamed } from '../support/family';
 import { expect, test } from './app';
 
 const FLAG = 'Check the date: it is after today';
@@ -233,7 +235,11 @@ test.describe('at 320 px', () => {
       page,
     }) => {
       const { t } = translatorFor(language);
-      await app.open(showcase().do({ type: 'language/choose', language }));
+      // September and October have the longest names.
+      const family = on(member(), day(2026, 9))
+        .result('A', 60)
+        .result('B', 50, { category: 'chores' });
+      await app.open(family.later(30).result('C', 75).do({ type: 'language/choose', language }));
       await app.tab(t('tabs.Leaderboards')).click();
       const top = async (key) => (await app.button(t(key)).boundingBox()).y;
       expect.soft(await top('category.chores')).toBe(await top('boards.all'));

@@ -35,6 +35,6 @@ export function LockedBoard({ title, rows }: { title: string; rows: Child[] }) {
 
 const styles = StyleSheet.create({
   blank: { borderRadius: radius.pill, backgroundColor: colors.wash },
-  figure: { width: 40, height: 20 },
+  figure: { width: 40, height: 20, marginLeft: 'auto' },
   details: { width: '60%', height: 10 },
 });
