@@ -212,15 +212,3 @@ describe('a result dated 2099', () => {
     });
   });
 });
-
-it('History lists a challenge finished with no marks, and leaves it off the chart', () => {
-  const { entries, trend } = history(
-    member().result('Only', 64).challenge('Blank').finish('Blank'),
-  );
-  expect(entries.map(({ summary }) => summary.challenge.title)).toEqual(['Blank', 'Only']);
-  expect(trend).toMatchObject({
-    results: [{ value: 64 }],
-    first: { value: 64 },
-    sinceLast: undefined,
-  });
-});

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { selectChallengeRows } from '#/application/selectors/challengeList';
 import { selectFamily } from '#/application/selectors/family';
+import { selectHistory } from '#/application/selectors/history';
 import { layOutChart } from '#/components/chartLayout';
 import { createRowLayout } from '#/components/layout/rowLayout';
 import { Family } from '../support/family';
@@ -76,4 +77,15 @@ describe('the chart', () => {
       expect(xs[1] - xs[0]).toBeGreaterThanOrEqual(frame.labelWidth);
     },
   );
+});
+
+it('History lists a challenge finished with no marks, and leaves it off the chart', () => {
+  const family = new Family().child('Nimal').result('Only', 64).challenge('Blank').finish('Blank');
+  const { entries, trend } = selectHistory(family.profile('Nimal'), { today: family.now });
+  expect(entries.map(({ summary }) => summary.challenge.title)).toEqual(['Blank', 'Only']);
+  expect(trend).toMatchObject({
+    results: [{ value: 64 }],
+    first: { value: 64 },
+    sinceLast: undefined,
+  });
 });
