@@ -48,7 +48,8 @@ test('a challenge finished from a board frees its place on Challenges', async ({
 });
 
 test('Family drops its count after subscribing on another tab', async ({ app }) => {
-  await app.open(showcase());
+  await app.open(new Family().child('Nimal'));
+  await app.addChild('Sanduni');
   await openTabs(app, 'Challenges', 'Family');
   await app.sees(/2 of 2/);
   await openTabs(app, 'Settings');

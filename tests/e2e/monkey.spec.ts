@@ -67,11 +67,10 @@ test('a monkey meets no crash, and never spoils the stored document', async ({ a
   const count = (name) => counts.set(name, (counts.get(name) ?? 0) + 1);
   const uncovered = () => MUST_COVER.filter((name) => !counts.has(name));
   const trail = [];
-  let pageError, lastScreen;
+  let pageError, lastScreen, arrivedAt;
 
   const family = showcase();
   const { name, text } = writeBackup(family.state.records, new Date(family.now));
-  const fileChance = createChance(SEED);
   let chooser;
   page.on('filechooser', (opened) => (chooser = opened));
   page.on('pageerror', (error) => (pageError = error));
@@ -79,7 +78,7 @@ test('a monkey meets no crash, and never spoils the stored document', async ({ a
   await app.open(family);
 
   async function pickFile() {
-    const buffer = Buffer.from(fileChance.oneIn(5) ? text.slice(0, -9) : text);
+    const buffer = Buffer.from(chance.oneIn(5) ? text.slice(0, -9) : text);
     await chooser.setFiles({ name, mimeType: 'application/json', buffer });
     chooser = undefined;
   }
@@ -98,8 +97,10 @@ test('a monkey meets no crash, and never spoils the stored document', async ({ a
 
     const screen = Object.keys(SCREENS).find((key) => SCREENS[key](seen, t)) ?? 'other';
     if (lastScreen === 'Child View' && screen === 'Family') count('leave Child View');
+    if (screen !== lastScreen) arrivedAt = trail.length;
     lastScreen = screen;
-    const move = chance.weighted(movesOn(screen, seen, t), ({ weight }) => weight);
+    const moves = movesOn(screen, seen, t, trail.length - arrivedAt);
+    const move = chance.weighted(moves, ({ weight }) => weight);
     [screen, move.name].forEach(count);
     trail.push(`${trail.length + 1}. ${screen}: ${move.name} ${(await move.make()) ?? ''}`);
   }

@@ -62,7 +62,7 @@ export function createMoves(page, chance) {
     await page.mouse.up();
   }
 
-  return (screen, { controls, sheetText }, t) => {
+  return (screen, { controls, sheetText }, t, stepsHere) => {
     const named = (key) => controls.find(({ name }) => name === t(key));
     const fields = controls.filter(({ keypad }) => keypad);
     const buttons = controls.filter(({ keypad }) => !keypad);
@@ -71,6 +71,8 @@ export function createMoves(page, chance) {
         ? buttons.filter(({ name }) => isWordedAs(name, t, 'editor.move'))
         : [];
     const question = named('gate.answer') && named('gate.check') && /(\d+) × (\d+)/.exec(sheetText);
+
+    const wayOut = named('leave.discard') ?? named('common.back');
 
     return [
       {
@@ -112,9 +114,10 @@ export function createMoves(page, chance) {
       },
       {
         name: 'back',
-        weight: 5,
-        possible: sheetText ?? named('common.back'),
-        make: () => (sheetText ? page.keyboard.press('Escape') : tap(named('common.back'))),
+        // Grows with the stay, or the editor's many controls would hold the monkey half the time.
+        weight: 3 + stepsHere / 2,
+        possible: sheetText ?? wayOut,
+        make: () => (wayOut ? tap(wayOut) : page.keyboard.press('Escape')),
       },
       {
         name: 'answer rightly',

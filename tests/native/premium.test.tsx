@@ -181,9 +181,9 @@ it('does not bring back "no purchase to restore" after subscribing and cancellin
   for (const name of [
     /^Premium/,
     'Subscribe',
-    'Back',
     'Manage subscription',
     'Cancel subscription',
+    'Back',
   ])
     await tap(name);
   expect(control('Premium, Free plan')).toBeOnTheScreen();
