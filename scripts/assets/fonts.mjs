@@ -18,12 +18,11 @@ const FAMILIES = [
 ];
 
 const ICONS =
-  `add alert-circle arrow-back arrow-undo calendar-outline card-outline checkmark checkmark-circle
-  checkmark-done chevron-down chevron-forward close create-outline download-outline ellipse-outline
-  flag flag-outline gift gift-outline language-outline lock-closed lock-open pencil people
-  people-outline person-add-outline refresh-outline remove reorder-two-outline settings
-  settings-outline share-outline sparkles sparkles-outline star stats-chart-outline trending-down
-  trending-up trophy trophy-outline`.split(/\s+/);
+  `add alert-circle arrow-back calendar-outline card-outline checkmark checkmark-circle chevron-down
+  chevron-forward close create-outline download-outline ellipse-outline flag flag-outline gift
+  language-outline lock-closed lock-open pencil people people-outline person-add-outline
+  refresh-outline remove reorder-two-outline settings settings-outline share-outline sparkles
+  sparkles-outline star stats-chart-outline trophy trophy-outline`.split(/\s+/);
 
 async function subset(source, name, characters, options) {
   const font = await subsetFont(await readFile(source), characters, {

@@ -16,7 +16,7 @@ interface Props {
 
 /** A grid of pictures to choose one from. */
 export const PictureRadioGroup = ({ label, options, value, nameOf, draw, onChange }: Props) => (
-  <View role="radiogroup" aria-label={label} style={styles.grid}>
+  <View role="radiogroup" aria-label={label} collapsable={false} style={styles.grid}>
     {options.map((option, index) => (
       <View key={option} style={styles.cell}>
         <PressableBase

@@ -47,12 +47,9 @@ export async function tour(app, language, names, look) {
   }
   /** A list mounts a row only near the viewport, and large text leaves room for few. */
   async function openRow(title) {
-    await page.mouse.move(160, 200);
-    await expect
-      .poll(async () => (await app.row(title).count()) || page.mouse.wheel(0, 300), {
-        intervals: [100],
-      })
-      .toBe(1);
+    const list = page.getByRole('main').locator('div[tabindex="0"]').first();
+    const scrollOn = () => list.evaluate((node) => void (node.scrollTop += 300));
+    await expect.poll(async () => (await app.row(title).count()) || scrollOn()).toBe(1);
     await app.row(title).click();
   }
   async function pickBackup(text) {

@@ -69,7 +69,7 @@ export function ScrollArea(props: Omit<ScrollViewProps, 'onScroll' | 'onLayout'>
           const lost = height.current - nativeEvent.layout.height;
           height.current = nativeEvent.layout.height;
           // A line that grows nearby uses the spare room up; the keyboard calls for new room.
-          if (lost > 0) reveal(lost > SPARE_ROOM ? SPARE_ROOM : 0);
+          if (lost !== 0) reveal(lost > SPARE_ROOM ? SPARE_ROOM : 0);
         }}
       />
     </ScrollAreaContext>

@@ -11,6 +11,7 @@ import { VirtualList } from '#/components/layout/VirtualList';
 import { usePlan } from '#/hooks/usePlan';
 import { useFamily } from '#/hooks/useStore';
 import { useToday } from '#/hooks/useToday';
+import { SeePremiumButton } from './components/BoardOffer';
 import { BOARDS, useBoardBlocks, type BoardId } from './hooks/useBoardBlocks';
 
 /** A subject's board is about this tall: its heading and card, and a row for each child. */
@@ -44,7 +45,11 @@ export function LeaderboardsScreen() {
   );
 
   return (
-    <Screen tab="Leaderboards" title={t('tabs.Leaderboards')}>
+    <Screen
+      tab="Leaderboards"
+      title={t('tabs.Leaderboards')}
+      footer={locked && <SeePremiumButton />}
+    >
       {(scroll) => (
         <VirtualList
           {...scroll}
