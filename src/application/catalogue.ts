@@ -12,6 +12,9 @@ export type Category = (typeof CATEGORIES)[number];
 /** Reading and chores are tallied day by day, where an exam's mark arrives once. */
 export const isHabit = (category: Category) => category === 'reading' || category === 'chores';
 
+/** Challenges of one kind can be compared: any two school ones, but never chores with a test. */
+export const kindOf = (category: Category) => (isHabit(category) ? category : 'school');
+
 export const LANGUAGES = ['en', 'si', 'ta'] as const;
 export type Language = (typeof LANGUAGES)[number];
 

@@ -1,7 +1,7 @@
 import type { Challenge, MarkEntry, Records, Reward, Subject } from './records';
 
 /**
- * One challenge with every record that belongs to it. Rules work on a bundle, so that a preview
+ * One challenge with every record that belongs to it. Rules work on these, so that a preview
  * costs the same however many records the family has.
  */
 export interface ChallengeRecords {
@@ -15,7 +15,7 @@ const byOrder = (a: { order: number }, b: { order: number }) => a.order - b.orde
 
 const groupCache = new WeakMap<Records, ReadonlyMap<string, ChallengeRecords>>();
 
-/** Every challenge's bundle, by challenge id. */
+/** Every challenge's records, by challenge id. */
 export function groupByChallenge(records: Records): ReadonlyMap<string, ChallengeRecords> {
   const cached = groupCache.get(records);
   if (cached) return cached;
@@ -48,7 +48,7 @@ export function recordsFrom(
     rewards: list.flatMap((group) => group.rewards),
     markEntries: list.flatMap((group) => group.markEntries),
   };
-  // Untouched bundles keep their identity, and with it everything derived from them.
+  // Untouched groups keep their identity, and with it everything derived from them.
   groupCache.set(records, new Map(list.map((group) => [group.challenge.id, group])));
   return records;
 }

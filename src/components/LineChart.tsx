@@ -48,7 +48,7 @@ export function LineChart({ name, trend }: { name: string; trend: Trend }) {
               points={line}
               fill="none"
               stroke={colors.brown}
-              strokeWidth={dots.length === points.length ? 2.5 : 1}
+              strokeWidth={dots.length === points.length ? 2.5 : 1.5}
               strokeLinejoin="round"
             />
           </Svg>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Action } from '#/application/actions';
 import type { ChallengeWithChild } from '#/application/selectors/family';
+import { wordingFor } from '#/i18n/format';
 import { useDispatch } from './useDispatch';
 import { usePrompt } from './useOverlays';
 import { useStackNavigation } from './useStackNavigation';
@@ -20,7 +21,7 @@ export function useDeleteChallenge() {
   const showUndoToast = useUndoToast();
 
   return ({ profile, summary }: ChallengeWithChild, submit?: Submit) => {
-    const { id, title, status } = summary.challenge;
+    const { id, title, category, status } = summary.challenge;
 
     function onDeleted() {
       const list = status === 'finished' ? 'past' : 'active';
@@ -34,7 +35,9 @@ export function useDeleteChallenge() {
     const onPress = () => (submit ?? dispatch)({ type: 'challenge/delete', id }, onDeleted);
     prompt({
       title: t('deletion.challengeTitle', { title }),
-      lines: [t('deletion.challengeBody', { name: profile.child.name, xp: summary.total })],
+      lines: [
+        t(`${wordingFor(category)}.deleteBody`, { name: profile.child.name, xp: summary.total }),
+      ],
       choices: [{ label: t('common.delete'), kind: 'danger', onPress }],
     });
   };

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { CountActivity } from '#/application/rules/counts';
 import { daysBetween } from '#/application/rules/dates';
-import type { ChallengeSummary } from '#/application/rules/summary';
+import { lastEntryTime, type ChallengeSummary } from '#/application/rules/summary';
 import { formatDate, formatSigned } from './format';
 
 /** "today", "yesterday", a weekday within the last week, or else the date. */
@@ -25,8 +25,7 @@ export function formatActivity(t: TFunction, activity: CountActivity, today: num
 }
 
 /** When any task of a running habit was last counted. */
-export const formatLastCounted = (
-  t: TFunction,
-  { marked, date }: ChallengeSummary,
-  today: number,
-) => (marked > 0 ? t('habit.lastCounted', { when: formatDay(t, date, today) }) : t('habit.none'));
+export const formatLastCounted = (t: TFunction, summary: ChallengeSummary, today: number) =>
+  summary.marked > 0
+    ? t('habit.lastCounted', { when: formatDay(t, lastEntryTime(summary), today) })
+    : t('habit.none');

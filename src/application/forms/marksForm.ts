@@ -4,7 +4,8 @@ import { collectFieldErrors, rowField } from '../fieldErrors';
 import { ok } from '../result';
 import { readCount } from '../rules/counts';
 import { effectsOf } from '../rules/effects';
-import { mayBeNextPaper } from '../rules/nextPaper';
+import { isOutOfReach } from '../rules/need';
+import { looksLikeNextPaper } from '../rules/nextPaper';
 import { readMark } from '../rules/numbers';
 import { pointsFor } from '../rules/points';
 import { settle } from '../rules/settle';
@@ -70,13 +71,31 @@ export function previewMarks(
   const { group, fieldErrors, changed } = applyMarks(summary, edits, now, () => '');
   const after = summarize(settle(group, now.toISOString()));
   const refused = fieldErrors.size > 0;
+  const nextPaper = changed && looksLikeNextPaper(summary, after, today);
   return {
     after,
     fieldErrors,
     changed: changed || refused,
     /** Whether Save must ask "New paper, or a correction?" */
-    asksIfNewPaper: changed && !refused && mayBeNextPaper(summary, today),
+    asksIfNewPaper: nextPaper && !refused,
+    /** A low mark on what may be the next paper is no reason to change the last one's goal. */
+    offersGoalChange: isOutOfReach(after) && !nextPaper && !refused,
     /** Nothing is promised while Save would be refused. */
     effects: refused ? undefined : effectsOf(summary, after, profile),
   };
+}
+
+/** What the next challenge would hold if these edits were a new paper, and what that would do. */
+export function previewNextPaper(
+  { profile, summary }: ChallengeWithChild,
+  edits: MarkEdits,
+  today: number,
+) {
+  // Under another id the last paper counts as a result to beat.
+  const blank = summarize({
+    ...summary,
+    challenge: { ...summary.challenge, id: '' },
+    markEntries: [],
+  });
+  return previewMarks({ profile, summary: blank }, edits, today);
 }

@@ -1,23 +1,17 @@
-import { isHabit } from '../catalogue';
+import { kindOf } from '../catalogue';
 import { hasResult } from './personalBest';
-import type { ChallengeSummary } from './summary';
+import { isStillCounting, type ChallengeSummary } from './summary';
 
-/** Whether the result is whole. A count can grow until its challenge is finished. */
+/** Whether the result is whole, and so can be news. */
 export const isFinal = (summary: ChallengeSummary) =>
-  hasResult(summary) &&
-  (isHabit(summary.challenge.category)
-    ? summary.challenge.status === 'finished'
-    : !summary.partial);
+  hasResult(summary) && !summary.partial && !isStillCounting(summary);
 
-const kindOf = ({ challenge: { category } }: ChallengeSummary) =>
-  isHabit(category) ? category : 'school';
-
-/** The other whole results that it is fair to compare this one with: never chores with a test. */
+/** The other whole results that it is fair to compare this one with. */
 export const comparableResults = (summary: ChallengeSummary, all: ChallengeSummary[]) =>
   all.filter(
     (other) =>
       other.challenge.id !== summary.challenge.id &&
-      kindOf(other) === kindOf(summary) &&
+      kindOf(other.challenge.category) === kindOf(summary.challenge.category) &&
       isFinal(other),
   );
 

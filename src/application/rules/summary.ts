@@ -98,3 +98,11 @@ export const unmarkedSubjects = ({ lines }: ChallengeSummary) =>
 
 /** A wrong clock or a backup can date a result after today. It is flagged, and is never the latest. */
 export const isFutureDated = ({ date }: ChallengeSummary, today: number) => date > today;
+
+/** When a mark or a count was last entered, or 0 if none has been. */
+export const lastEntryTime = ({ markEntries }: ChallengeRecords) =>
+  markEntries.reduce((last, { enteredAt }) => Math.max(last, Date.parse(enteredAt)), 0);
+
+/** A habit's count can grow until its challenge is finished. */
+export const isStillCounting = ({ challenge }: ChallengeRecords) =>
+  isHabit(challenge.category) && isRunning(challenge);

@@ -1,4 +1,4 @@
-import { isFutureDated, type ChallengeSummary } from './summary';
+import { isFutureDated, isStillCounting, type ChallengeSummary } from './summary';
 
 /** A percentage and the challenge that it comes from: its average, or one subject's points. */
 export interface ResultValue {
@@ -28,12 +28,15 @@ export const averageValue = (summary: ChallengeSummary): ResultValue => ({
   summary,
 });
 
-export const bestValue = (results: ResultValue[]) =>
+export const bestValue = (results: { value: number }[]) =>
   results.reduce((best, { value }) => Math.max(best, value), 0);
 
 /** The course of some results up to today. One dated after today has no known place in it. */
 export function trendOf(newestFirst: ResultValue[], today: number): Trend | undefined {
-  const results = newestFirst.filter(({ summary }) => !isFutureDated(summary, today));
+  const upToToday = newestFirst.filter(({ summary }) => !isFutureDated(summary, today));
+  // Monday's first tick is no fall from last week's total, so it stands in only for want of one.
+  const whole = upToToday.filter(({ summary }) => !isStillCounting(summary));
+  const results = whole.length > 0 ? whole : upToToday.slice(0, 1);
   const [latest, previous] = results;
   if (!latest) return undefined;
   const [first = latest] = results.reverse();

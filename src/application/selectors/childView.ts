@@ -1,10 +1,12 @@
+import { isHabit } from '../catalogue';
 import type { Reward, State } from '../records';
 import { beatsAll, comparableResults, isFinal, riseOver } from '../rules/comparison';
+import { daysBetween } from '../rules/dates';
 import { isOutOfReach } from '../rules/need';
 import { levelOf } from '../rules/points';
 import { rewardState, type RewardState } from '../rules/rewardState';
 import { isFutureDated, type ChallengeSummary } from '../rules/summary';
-import { selectProfile, totalXp, type Profile } from './family';
+import { selectProfile, type Profile } from './family';
 
 /** The child whose view is open. While there is one, no parent screen can be reached. */
 export const selectViewingChild = ({ records, settings }: State) =>
@@ -45,22 +47,22 @@ export function selectGallery({ running, finished }: Profile): GalleryItem[] {
 export const selectPrizes = ({ rewards }: ChallengeSummary) =>
   rewards.filter((reward) => rewardState(reward) !== 'given');
 
+/** For this long a school result is not displaced by a week of chores. */
+const SCHOOL_NEWS_DAYS = 30;
+
 /** The child's latest whole result, with whatever there is to be proud of in it. */
-export function selectLatestResult({ challenges }: Profile, today: number) {
-  const index = challenges.findIndex(
-    (summary) => isFinal(summary) && !isFutureDated(summary, today),
-  );
-  const summary = challenges[index];
+export function selectLatestResult({ challenges, xp, level }: Profile, today: number) {
+  const results = challenges.filter((result) => isFinal(result) && !isFutureDated(result, today));
+  const school = results.find(({ challenge }) => !isHabit(challenge.category));
+  const summary =
+    school && daysBetween(school.date, today) <= SCHOOL_NEWS_DAYS ? school : results[0];
   if (!summary) return undefined;
-  const older = challenges.slice(index + 1);
-  const rivals = comparableResults(summary, older);
-  const xpBefore = totalXp(older);
-  const level = levelOf(xpBefore + summary.total).number;
+  const rivals = comparableResults(summary, results.slice(results.indexOf(summary)));
   return {
     summary,
     rise: rivals[0] && riseOver(summary, rivals[0]),
     newBest: beatsAll(summary, rivals),
-    newLevel: level > levelOf(xpBefore).number ? level : undefined,
+    newLevel: level.number > levelOf(xp - summary.total).number ? level.number : undefined,
   };
 }
 

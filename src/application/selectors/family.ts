@@ -21,15 +21,12 @@ export interface ChallengeWithChild {
   summary: ChallengeSummary;
 }
 
-export const totalXp = (summaries: ChallengeSummary[]) =>
-  summaries.reduce((sum, { total }) => sum + total, 0);
-
 const newestFirst = (a: ChallengeSummary, b: ChallengeSummary) =>
   b.date - a.date || Date.parse(b.challenge.createdAt) - Date.parse(a.challenge.createdAt);
 
 function profileOf(child: Child, inStoredOrder: ChallengeSummary[]): Profile {
   const challenges = inStoredOrder.reverse().sort(newestFirst);
-  const xp = totalXp(challenges);
+  const xp = challenges.reduce((sum, { total }) => sum + total, 0);
   return {
     child,
     xp,
@@ -80,10 +77,6 @@ export const selectListed = (profile: Profile, list: 'active' | 'past') =>
   list === 'past'
     ? profile.finished
     : profile.challenges.filter(({ challenge }) => challenge.status !== 'finished');
-
-/** Finished challenges that have marks, newest first: the only ones that can be compared. */
-export const selectResults = (profile: Profile) =>
-  profile.finished.filter(({ marked }) => marked > 0);
 
 /** Beside a running habit, the child's other ones, which are usually counted in the same sitting. */
 export function selectOtherHabits({ profile, summary }: ChallengeWithChild): ChallengeSummary[] {

@@ -1,6 +1,7 @@
 import {
   AVATAR_IDS,
   isHabit,
+  kindOf,
   DEFAULT_AVATAR,
   REWARD_PRESETS,
   type Category,
@@ -8,17 +9,16 @@ import {
 } from '../catalogue';
 import type { RewardIdea } from '../forms/rewardsForm';
 import { GOAL_POINT_RANGE } from '../ranges';
+import { hasResult } from '../rules/personalBest';
 import { foldName, subjectKey } from '../rules/subjectNames';
 import { isFutureDated } from '../rules/summary';
 import { quickAddNames } from '../subjectCatalogue';
 import { uniqueBy } from '../uniqueBy';
-import { selectResults, type Profile } from './family';
+import type { Profile } from './family';
 
 const RECENT_CHALLENGES = 10;
 const MAX_RECENT_NAMES = 8;
 const MAX_RECENT_REWARDS = 3;
-
-const kindOf = (category: Category) => (isHabit(category) ? category : 'school');
 
 /**
  * The quick-add subjects of a school category, then the child's own most recent names for this kind
@@ -63,8 +63,11 @@ export function selectLastTotal(
   category: Category,
   today: number,
 ): number | undefined {
-  const total = selectResults(profile).find(
-    (summary) => summary.challenge.category === category && !isFutureDated(summary, today),
+  const total = profile.finished.find(
+    (summary) =>
+      hasResult(summary) &&
+      summary.challenge.category === category &&
+      !isFutureDated(summary, today),
   )?.total;
   return total && total <= GOAL_POINT_RANGE.max ? total : undefined;
 }

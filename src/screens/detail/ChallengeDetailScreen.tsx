@@ -66,7 +66,8 @@ function Detail({ selection, from }: { selection: ChallengeWithChild; from?: num
           <IconButton icon="create-outline" label={t('editor.editTitle')} onPress={actions.edit} />
         )
       }
-      footer={main.map(renderStep)}
+      // The likeliest step is lowest, under the thumb.
+      footer={main.map(renderStep).reverse()}
     >
       <DetailHero selection={selection} barPercent={fillFrom} onChangeDate={actions.changeDate} />
       <OtherHabits selection={selection} />

@@ -44,6 +44,7 @@ export const marks = {
     saved: 'Marks saved',
     removes_one: 'Saving removes {{count}} mark.',
     removes_other: 'Saving removes {{count}} marks.',
+    deleteBody: 'Its marks and rewards are deleted too, and {{name}} loses {{xp}} XP.',
   },
   habit: {
     unreachable: 'This goal can’t be reached: the tasks give at most {{possible}} points.',
@@ -61,6 +62,7 @@ export const marks = {
     doneSoFar: 'Done so far',
     capped: 'Target met! The count stops at {{max}}.',
     countOther: 'Count “{{title}}”',
+    deleteBody: 'Its counts and rewards are deleted too, and {{name}} loses {{xp}} XP.',
   },
   need: {
     afterMarked: '{{marked}}. {{need}}',
@@ -127,5 +129,7 @@ export const marks = {
     replaces: 'A correction replaces the old marks.',
     confirm: 'New paper',
     correction: 'Correction',
+    blank: 'Not typed this time, so left blank there: {{names}}.',
+    saved: 'Marks saved in “{{next}}”.',
   },
 } as const;

@@ -73,7 +73,6 @@ export const storage = {
     childDone: '{{name}} deleted',
     childUndone: '{{name}} is back',
     challengeTitle: 'Delete “{{title}}”?',
-    challengeBody: 'Its marks and rewards are deleted too, and {{name}} loses {{xp}} XP.',
     challengeDone: '“{{title}}” deleted',
     challengeUndone: '“{{title}}” is back',
   },

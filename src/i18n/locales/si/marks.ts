@@ -47,6 +47,7 @@ export const marks: Translation<typeof english> = {
     saved: 'ලකුණු සුරැකුණා',
     removes_one: 'සුරැකුවාම විෂයයන් {{count}}ක ලකුණු ඉවත් වෙනවා.',
     removes_other: 'සුරැකුවාම විෂයයන් {{count}}ක ලකුණු ඉවත් වෙනවා.',
+    deleteBody: 'එහි ලකුණු සහ තෑගිත් මැකෙනවා. {{name}} හට XP {{xp}}ක් අහිමි වෙනවා.',
   },
   habit: {
     unreachable: 'මේ ඉලක්කයට යන්න බැහැ: මේ වැඩවලින් ලැබෙන්නේ උපරිම පොයින්ට් {{possible}}යි.',
@@ -64,6 +65,7 @@ export const marks: Translation<typeof english> = {
     doneSoFar: 'දැනට කළ ගණන',
     capped: 'නියමිත ගණන සම්පූර්ණයි! ගණන {{max}}න් නවතිනවා.',
     countOther: '“{{title}}” ගණන් කරන්න',
+    deleteBody: 'එහි ගණන් සහ තෑගිත් මැකෙනවා. {{name}} හට XP {{xp}}ක් අහිමි වෙනවා.',
   },
   need: {
     afterMarked: '{{marked}}. {{need}}',
@@ -129,5 +131,7 @@ export const marks: Translation<typeof english> = {
     replaces: 'නිවැරදි කිරීමක් නම් පරණ ලකුණු වෙනස් වෙනවා.',
     confirm: 'අලුත් පත්‍රයක්',
     correction: 'නිවැරදි කිරීමක්',
+    blank: 'මෙවර නොලියූ නිසා එහි හිස්ව තබන්නේ: {{names}}.',
+    saved: 'ලකුණු “{{next}}” හි සුරැකුණා.',
   },
 };

@@ -76,7 +76,6 @@ export const storage: Translation<typeof english> = {
     childDone: '{{name}} ගේ විස්තර මැකුවා',
     childUndone: '{{name}} ගේ විස්තර ආපසු ලැබුණා',
     challengeTitle: '“{{title}}” මකන්නද?',
-    challengeBody: 'එහි ලකුණු සහ තෑගිත් මැකෙනවා. {{name}} හට XP {{xp}}ක් අහිමි වෙනවා.',
     challengeDone: '“{{title}}” මැකුවා',
     challengeUndone: '“{{title}}” ආපසු ලැබුණා',
   },

@@ -47,6 +47,7 @@ export const marks: Translation<typeof english> = {
     saved: 'புள்ளிகள் சேமிக்கப்பட்டன',
     removes_one: 'சேமித்தால் {{count}} புள்ளிப் பதிவு நீங்கும்.',
     removes_other: 'சேமித்தால் {{count}} புள்ளிப் பதிவுகள் நீங்கும்.',
+    deleteBody: 'இதன் புள்ளிகளும் பரிசுகளும் அழியும். {{name}} பெற்ற {{xp}} XP கழிக்கப்படும்.',
   },
   habit: {
     unreachable: 'இந்த இலக்கை அடைய முடியாது: இந்தப் பணிகளில் {{possible}} பொயின்ட் வரையே கிடைக்கும்.',
@@ -64,6 +65,7 @@ export const marks: Translation<typeof english> = {
     doneSoFar: 'இதுவரை செய்தது',
     capped: 'முழு அளவு நிறைவு! எண்ணிக்கை {{max}} உடன் நிற்கும்.',
     countOther: '“{{title}}” பதிக',
+    deleteBody: 'இதன் பதிவுகளும் பரிசுகளும் அழியும். {{name}} பெற்ற {{xp}} XP கழிக்கப்படும்.',
   },
   need: {
     afterMarked: '{{marked}}. {{need}}',
@@ -130,5 +132,7 @@ export const marks: Translation<typeof english> = {
     replaces: 'திருத்தம் என்றால் பழைய புள்ளிகள் மாறும்.',
     confirm: 'புதிய வினாத்தாள்',
     correction: 'திருத்தம்',
+    blank: 'இம்முறை எழுதாததால் அதில் வெறுமையாக இருப்பவை: {{names}}.',
+    saved: 'புள்ளிகள் “{{next}}” இல் சேமிக்கப்பட்டன.',
   },
 };

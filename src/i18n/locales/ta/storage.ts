@@ -79,7 +79,6 @@ export const storage: Translation<typeof english> = {
     childDone: '{{name}}: விபரங்கள் அழிந்தன',
     childUndone: '{{name}}: விபரங்கள் திரும்ப வந்தன',
     challengeTitle: '“{{title}}” சவாலை அழிக்கவா?',
-    challengeBody: 'இதன் புள்ளிகளும் பரிசுகளும் அழியும். {{name}} பெற்ற {{xp}} XP கழிக்கப்படும்.',
     challengeDone: '“{{title}}” அழிந்தது',
     challengeUndone: '“{{title}}” திரும்ப வந்தது',
   },

@@ -9,16 +9,10 @@ import { FitText } from '#/components/common/FitText';
 import { ProgressBar } from '#/components/common/ProgressBar';
 import { Row } from '#/components/common/Stacks';
 import { formatPoints } from '#/i18n/format';
-
-function formatPrize(t: TFunction, summary: ChallengeSummary) {
-  const [first, ...others] = selectPrizes(summary);
-  if (!first) return undefined;
-  const prize = `${first.icon} ${first.title}`;
-  return others.length > 0 ? t('childView.morePrizes', { prize, number: others.length }) : prize;
-}
+import { formatPrizes } from '../formatPrizes';
 
 function formatWhatIsLeft(t: TFunction, summary: ChallengeSummary): string {
-  const prize = formatPrize(t, summary);
+  const prize = formatPrizes(t, selectPrizes(summary));
   const count = summary.toGo;
   if (summary.reached) return prize ? t('childView.won', { prize }) : t('need.reached');
   if (isOutOfReach(summary))

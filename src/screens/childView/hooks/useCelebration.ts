@@ -9,10 +9,10 @@ const SEEN_AFTER_MS = 1500;
 /** The goals that this visit celebrates. They are stored as celebrated once seen, or on leaving. */
 export function useCelebration(profile: Profile) {
   const { store } = useServices();
-  const [goals] = useState(() => selectUncelebrated(profile).map(({ challenge }) => challenge));
+  const [goals] = useState(() => selectUncelebrated(profile));
 
   useEffect(() => {
-    let challengeIds = goals.map((goal) => goal.id);
+    let challengeIds = goals.map((goal) => goal.challenge.id);
     function markSeen() {
       if (challengeIds.length > 0)
         void store.dispatch({ type: 'childView/celebrate', challengeIds });

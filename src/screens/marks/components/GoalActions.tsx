@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { isOutOfReach } from '#/application/rules/need';
 import { Button } from '#/components/common/Button';
 import { useDispatch } from '#/hooks/useDispatch';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
@@ -35,11 +34,8 @@ function ShowToChildButton({ id }: { id: string }) {
 
 /** Offers to change a goal that is out of reach, and to show the child once the new one is met. */
 export function GoalActions() {
-  const { after, changed, child, mayBeNextPaper } = useMarksDraft();
+  const { after, changed, child, offersGoalChange } = useMarksDraft();
   const [reachedAtFirst] = useState(after.reached);
   if (after.reached && !changed && !reachedAtFirst) return <ShowToChildButton id={child.id} />;
-  // A low mark on what may be the next paper is no reason to change the last one's goal.
-  if (isOutOfReach(after) && !(changed && mayBeNextPaper))
-    return <ChangeGoalButton id={after.challenge.id} />;
-  return null;
+  return offersGoalChange && <ChangeGoalButton id={after.challenge.id} />;
 }

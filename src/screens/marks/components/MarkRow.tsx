@@ -22,6 +22,7 @@ interface Props extends FieldState, Pick<ViewProps, 'onLayout'> {
   autoFocus: boolean;
   register: (index: number, input: Focusable | null) => void;
   onEdit: (subjectId: string, text: string) => void;
+  onRetype: (subjectId: string, text: string) => void;
   onNext: (index: number) => void;
 }
 
@@ -65,6 +66,8 @@ export const MarkRow = memo(function MarkRow(props: Props) {
           error={error}
           focusSignal={props.focusSignal}
           onChangeText={(typed) => onEdit(id, typed)}
+          // A 9 typed over a selected 9 fires no change, yet it is a mark of the next paper.
+          onKeyPress={({ nativeEvent }) => nativeEvent.key === text && props.onRetype(id, text)}
           onSubmitEditing={() => onNext(index)}
           enterKeyHint={last ? 'done' : 'next'}
           inputAccessoryViewButtonLabel={t(last ? 'marks.done' : 'marks.next')}

@@ -23,7 +23,7 @@ interface Props {
 const MAX_WORD_BESIDE_BOX = { narrow: 8, wide: 14 };
 
 function SubjectRows({ onRowLayout }: Props) {
-  const { summary, after, edits, field, edit, mayBeNextPaper } = useMarksDraft();
+  const { summary, after, edits, field, edit, retype, mayBeNextPaper } = useMarksDraft();
   const { lines, subjects } = summary;
   const inputs = useRef<(Focusable | null)[]>([]);
   const { narrow, tight } = useBreakpoints();
@@ -55,6 +55,7 @@ function SubjectRows({ onRowLayout }: Props) {
         autoFocus={index === firstToType}
         register={register}
         onEdit={edit}
+        onRetype={retype}
         onNext={focusNext}
         onLayout={onRowLayout}
       />
