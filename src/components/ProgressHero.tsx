@@ -14,12 +14,14 @@ interface Props {
   /** Where the bar starts, if it is about to fill to the challenge's progress. */
   barPercent?: number;
   compact?: boolean;
+  /** Follows typing, so the bar does not glide. */
+  live?: boolean;
   top?: ReactNode;
   children?: ReactNode;
 }
 
 /** A challenge's total and progress. Each has a line to itself, so no figure changes the height. */
-export function ProgressHero({ summary, barPercent, compact, top, children }: Props) {
+export function ProgressHero({ summary, barPercent, compact, live, top, children }: Props) {
   const { t } = useTranslation();
   const { cramped, wordZoom } = useBreakpoints();
   const { total, challenge } = summary;
@@ -47,6 +49,7 @@ export function ProgressHero({ summary, barPercent, compact, top, children }: Pr
               value: joinWithCommas(formatPoints(t, summary), progress),
             }}
             height={12}
+            instant={live}
             onBrown
           />
         </View>

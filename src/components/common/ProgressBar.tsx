@@ -11,16 +11,19 @@ interface Props {
   tone?: 'brown' | 'gold' | 'reached';
   height?: number;
   onBrown?: boolean;
+  /** For a bar that follows typing, where gliding would be a third of each keystroke's cost. */
+  instant?: boolean;
 }
 
 export function ProgressBar({
   percent,
   accessibility,
   onBrown,
+  instant,
   tone = onBrown ? 'gold' : 'brown',
   height = 10,
 }: Props) {
-  const slide = useAnimatedTransform('shift', percent - 100, motion.fillMs);
+  const slide = useAnimatedTransform('shift', percent - 100, instant ? 0 : motion.fillMs);
   const access = accessibility
     ? ({
         accessible: true,

@@ -13,5 +13,5 @@ export function SavePreview() {
       {joinWithDots(child.name, after.challenge.title)}
     </FitText>
   );
-  return <ProgressHero summary={after} compact={short} top={top} />;
+  return <ProgressHero summary={after} compact={short} live top={top} />;
 }
