@@ -137,6 +137,7 @@ describe('the latest result', () => {
     expect(latest(family)).toBeUndefined();
     family
       .result('Test', 60)
+      .later(31)
       .result('Books', 20, { category: 'reading' })
       .result('Jobs', 89, { category: 'chores' });
     family.challenge('Early', { subjects: subjectsNamed(2) }).marks('Early', { 'Paper 1': 99 });

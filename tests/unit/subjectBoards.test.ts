@@ -149,7 +149,8 @@ describe('the biggest rise and fall', () => {
 
   it('name a task only where there is no school subject', () => {
     const family = member().result('One', 60).result('Two', 62);
-    paper(paper(family, 'Week 1', { Sweep: 10 }, CHORES), 'Week 2', { Sweep: 90 }, CHORES);
+    finishedPaper(family, 'Week 1', { Sweep: 10 }, CHORES);
+    finishedPaper(family, 'Week 2', { Sweep: 90 }, CHORES);
     expect([biggest(family), biggest(family, 'chores')]).toEqual([
       [['Nimal', { name: 'Maths', value: 2 }, undefined]],
       [['Nimal', { name: 'Sweep', value: 80 }, undefined]],
