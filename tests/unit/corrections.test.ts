@@ -1,0 +1,51 @@
+import { expect, it } from 'vitest';
+import { formOf } from '#/application/forms/challengeForm';
+import { needOf } from '#/application/rules/need';
+import { personalBestOf } from '#/application/rules/personalBest';
+import { member } from '../support/boardFamilies';
+import { term } from '../support/family';
+
+it('tells beforehand that correcting 520 XP to 480 costs a level', () => {
+  const family = member();
+  for (const title of ['A', 'B', 'C', 'D', 'E']) family.result(title, 90);
+  family.challenge('Term').marks('Term', { Maths: 70 });
+  expect(family.preview('Term', { Maths: 30 }).effects).toMatchObject({
+    level: 1,
+    levelChange: -1,
+    removesMarks: 0,
+  });
+});
+
+it('does not call a first result a new best for beating its own uncorrected mark', () => {
+  const family = member().challenge('Term').marks('Term', { Maths: 70 });
+  expect(family.preview('Term', { Maths: 80 }).effects.newBest).toBe(false);
+});
+
+it('names the newer result as the personal best once it equals the older', () => {
+  const family = member().result('Old', 80).later(30).challenge('New');
+  const bestAfter = (Maths) =>
+    personalBestOf(family.marks('New', { Maths }).profile('Nimal').challenges).challenge.title;
+  expect([79, 80].map(bestAfter)).toEqual(['Old', 'New']);
+});
+
+it('leaves a task only the points that its count has not yet earned', () => {
+  const family = term({ category: 'chores', goal: 201, subjects: { Dishes: 10, Beds: 5 } });
+  expect(needOf(family.marks('Term 1', { Dishes: 3 }).summary('Term 1'))).toEqual({
+    kind: 'outOfReach',
+    open: 2,
+    bestTotal: 200,
+  });
+});
+
+it('changes only the title of a renamed challenge, so its confetti does not play again', () => {
+  const family = term()
+    .marks('Term 1', { Maths: 50, English: 50 })
+    .do({ type: 'childView/celebrate', challengeIds: ['Term 1'] });
+  const before = family.summary('Term 1');
+  family.later(1).do({ type: 'challenge/save', form: { ...formOf(before), title: 'Mock' } });
+  expect(family.summary('Term 1').challenge).toEqual({
+    ...before.challenge,
+    title: 'Mock',
+    confettiShown: true,
+  });
+});
