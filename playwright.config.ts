@@ -6,6 +6,8 @@ const port = Number(process.env.PORT ?? 4173);
 export default defineConfig({
   testDir: 'tests/e2e',
   fullyParallel: true,
+  // A journey spends much of its time waiting for frames.
+  workers: '100%',
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -11,8 +11,8 @@ let previous = { x: 0, y: 0, time: -Infinity, repeatable: false };
  * control, because it lands on whatever took the first one's place: the next row's ✕, or a sheet.
  */
 export function isDoubleTap(event: GestureResponderEvent | undefined, repeatable = false): boolean {
-  // A press by keyboard or screen reader has no place.
-  if (!event?.nativeEvent.pageX) return false;
+  // A press by keyboard or screen reader has no place, and in a browser no `nativeEvent` either.
+  if (!event?.nativeEvent?.pageX) return false;
   // A browser's click has only `timeStamp`.
   const { pageX: x, pageY: y, timestamp: time = event.timeStamp } = event.nativeEvent;
   const soon = time - previous.time < DOUBLE_TAP_MS;
