@@ -49,3 +49,17 @@ it('changes only the title of a renamed challenge, so its confetti does not play
     confettiShown: true,
   });
 });
+
+it('takes an edit of a running challenge while all three free slots are in use', () => {
+  const family = term().challenge('Second').challenge('Third').premium(false);
+  const form = { ...formOf(family.summary('Term 1')), goalPoint: '200' };
+  expect(family.try({ type: 'challenge/save', form }).ok).toBe(true);
+  expect(family.try({ type: 'rewards/save', id: 'Term 1', rewards: [] }).ok).toBe(true);
+});
+
+it('dates a challenge by the day that it was made once its marks are cleared', () => {
+  const family = term();
+  const { today } = family;
+  family.later(5).marks('Term 1', { Maths: 40 }).marks('Term 1', { Maths: '' });
+  expect(family.summary('Term 1')).toMatchObject({ date: today, marked: 0, average: 0 });
+});
