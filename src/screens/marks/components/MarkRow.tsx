@@ -29,7 +29,7 @@ interface Props extends FieldState, Pick<ViewProps, 'onLayout'> {
 /** Fits "100 points". The width is fixed, so that the box stays put as the points change. */
 const POINTS_WIDTH = 70;
 
-/** A subject's name, its mark's box and the points that the mark gives. */
+/** A subject's name, box and points. React Compiler does not skip a list's rows, so `memo` does. */
 export const MarkRow = memo(function MarkRow(props: Props) {
   const { subject, text, points, index, last, stacked, error, register, onEdit, onNext } = props;
   const { t } = useTranslation();
