@@ -18,6 +18,8 @@ async function main() {
   const shots = [];
   await tour(appOn(page), 'en', NAMES, async (screen) => {
     if (!SCREENS.includes(screen)) return;
+    // Child View's alert is its celebration. Any other is a toast from an earlier stop.
+    if (screen !== 'child-view') await page.getByRole('alert').waitFor({ state: 'hidden' });
     await page.waitForTimeout(1100);
     shots.push({
       input: await page.screenshot(),

@@ -72,12 +72,14 @@ export function Screen({
         onLayout={onBodyLayout && (({ nativeEvent }) => onBodyLayout(nativeEvent.layout.height))}
       >
         {pinned && <View style={[column, styles.pinned]}>{pinned}</View>}
-        {isList ? children(scroll) : <ScrollArea {...scroll}>{children}</ScrollArea>}
-        {pinnedBottom && <View style={[column, styles.pinnedBottom]}>{pinnedBottom}</View>}
-        <View style={[column, styles.overlay, { bottom: underContent }]}>
-          <Toast />
-          {floating && <View style={styles.floating}>{floating}</View>}
+        <View style={styles.body}>
+          {isList ? children(scroll) : <ScrollArea {...scroll}>{children}</ScrollArea>}
+          <View style={[column, styles.overlay, { bottom: underContent }]}>
+            <Toast />
+            {floating && <View style={styles.floating}>{floating}</View>}
+          </View>
         </View>
+        {pinnedBottom && <View style={[column, styles.pinnedBottom]}>{pinnedBottom}</View>}
       </View>
       {docked && (
         <View
