@@ -63,3 +63,10 @@ it('dates a challenge by the day that it was made once its marks are cleared', (
   family.later(5).marks('Term 1', { Maths: 40 }).marks('Term 1', { Maths: '' });
   expect(family.summary('Term 1')).toMatchObject({ date: today, marked: 0, average: 0 });
 });
+
+it('keeps the order of two challenges made at the same instant when the first is edited', () => {
+  const family = term();
+  family.try({ type: 'challenge/save', form: family.form('Term 2') });
+  const { running } = family.marks('Term 1', { Maths: 40 }).profile('Nimal');
+  expect(running.map(({ challenge }) => challenge.title)).toEqual(['Term 2', 'Term 1']);
+});
