@@ -123,6 +123,11 @@ describe('what version 1 accepted', () => {
   });
 });
 
+it('names the cause of damage that it cannot repair', () => {
+  const text = changed(1, (json) => (json.children[0].name = null));
+  expect(readDocument(text).error).toEqual({ cause: 'badName' });
+});
+
 describe('a setting that cannot be read', () => {
   const { settings, records } = readDocument(fixture('document-v2')).value;
 

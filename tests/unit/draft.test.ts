@@ -182,6 +182,12 @@ describe('a marked subject that is removed', () => {
   });
 });
 
+it('gives no new row the mark of a subject that is still listed', () => {
+  const draft = open(term().marks('Term 1', { Maths: 40 }), { id: 'Term 1' });
+  const form = formAfter(draft, add('Maths'), moveSubject('Maths', 0));
+  expect(column(form, 'id').slice(0, 2)).toEqual(['Maths', MATHS]);
+});
+
 it('moves a subject by its id, whatever was removed meanwhile', () => {
   const order = (...edits) =>
     column(edited(blank(), add('A', 'B', 'C'), ...edits), 'name').join('');

@@ -61,7 +61,7 @@ describe('a Goal Point or max mark', () => {
     ['10,00,000', 'outOfRange'],
     ['1,00,00,000', 'outOfRange'],
     ['1,0000', 'notWhole'],
-    ['1000,000', 'notWhole'],
+    ['1234,000', 'notWhole'],
     ['1,5', 'notWhole'],
     ['7.5', 'notWhole'],
     ['1.000', 'notWhole'],

@@ -87,6 +87,12 @@ describe('a subject’s board', () => {
     );
   });
 
+  it('shows the newer of two running counts, and no change between them', () => {
+    const family = paper(member(), 'Week 1', { Sweep: 90 }, CHORES);
+    paper(family, 'Week 2', { Sweep: 10 }, CHORES);
+    expect(figures(boardsOf(family)[0].rows[0])).toEqual([90, 10, undefined]);
+  });
+
   it('flags a result dated 2099, which counts for the best but is not the latest', () => {
     const family = slippingMaths();
     const [maths, science] = boardsOf(misdated(family, 'Wrong', 90)).map(({ rows }) => rows[0]);
