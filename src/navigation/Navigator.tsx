@@ -5,16 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { selectViewingChild } from '#/application/selectors/childView';
 import { useReducedMotion } from '#/hooks/useReducedMotion';
 import { useStore } from '#/hooks/useStore';
-import { ChildFormScreen } from '#/screens/childForm/ChildFormScreen';
-import { ChildViewScreen } from '#/screens/childView/ChildViewScreen';
-import { ChallengeDetailScreen } from '#/screens/detail/ChallengeDetailScreen';
-import { ChallengeEditorScreen } from '#/screens/editor/ChallengeEditorScreen';
-import { HistoryScreen } from '#/screens/history/HistoryScreen';
-import { EnterMarksScreen } from '#/screens/marks/EnterMarksScreen';
-import { PremiumScreen } from '#/screens/premium/PremiumScreen';
-import { EditRewardsScreen } from '#/screens/rewards/EditRewardsScreen';
 import { colors } from '#/theme/colors';
-import { prefetchAssets } from '#/theme/prefetchAssets';
+import { lazyScreen, prefetchAssets } from './lazyScreen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -22,7 +14,15 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 
-/** With `getComponent` and Metro's inline requires, a screen's code first runs when it is opened. */
+const childForm = lazyScreen('ChildFormScreen');
+const editor = lazyScreen('ChallengeEditorScreen');
+const detail = lazyScreen('ChallengeDetailScreen');
+const marks = lazyScreen('EnterMarksScreen');
+const rewards = lazyScreen('EditRewardsScreen');
+const history = lazyScreen('HistoryScreen');
+const premium = lazyScreen('PremiumScreen');
+const childView = lazyScreen('ChildViewScreen');
+
 export function Navigator() {
   const { t } = useTranslation();
   const reducedMotion = useReducedMotion();
@@ -38,19 +38,19 @@ export function Navigator() {
           // As the only route, Child View has nothing behind it to go back to.
           <Stack.Screen
             name="ChildView"
-            getComponent={() => ChildViewScreen}
+            getComponent={childView}
             options={{ gestureEnabled: false }}
           />
         ) : (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="ChildForm" getComponent={() => ChildFormScreen} />
-            <Stack.Screen name="ChallengeEditor" getComponent={() => ChallengeEditorScreen} />
-            <Stack.Screen name="ChallengeDetail" getComponent={() => ChallengeDetailScreen} />
-            <Stack.Screen name="EnterMarks" getComponent={() => EnterMarksScreen} />
-            <Stack.Screen name="EditRewards" getComponent={() => EditRewardsScreen} />
-            <Stack.Screen name="History" getComponent={() => HistoryScreen} />
-            <Stack.Screen name="Premium" getComponent={() => PremiumScreen} />
+            <Stack.Screen name="ChildForm" getComponent={childForm} />
+            <Stack.Screen name="ChallengeEditor" getComponent={editor} />
+            <Stack.Screen name="ChallengeDetail" getComponent={detail} />
+            <Stack.Screen name="EnterMarks" getComponent={marks} />
+            <Stack.Screen name="EditRewards" getComponent={rewards} />
+            <Stack.Screen name="History" getComponent={history} />
+            <Stack.Screen name="Premium" getComponent={premium} />
           </>
         )}
       </Stack.Navigator>

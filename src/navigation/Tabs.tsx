@@ -1,13 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { ChallengesScreen } from '#/screens/challenges/ChallengesScreen';
 import { FamilyScreen } from '#/screens/family/FamilyScreen';
-import { LeaderboardsScreen } from '#/screens/leaderboards/LeaderboardsScreen';
-import { SettingsScreen } from '#/screens/settings/SettingsScreen';
+import { lazyScreen } from './lazyScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 import { TabScene } from './TabScene';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+const challenges = lazyScreen('ChallengesScreen');
+const leaderboards = lazyScreen('LeaderboardsScreen');
+const settings = lazyScreen('SettingsScreen');
 
 export const Tabs = () => (
   <Tab.Navigator
@@ -16,8 +18,8 @@ export const Tabs = () => (
     screenLayout={({ children }) => <TabScene>{children}</TabScene>}
   >
     <Tab.Screen name="Family" component={FamilyScreen} />
-    <Tab.Screen name="Challenges" getComponent={() => ChallengesScreen} />
-    <Tab.Screen name="Leaderboards" getComponent={() => LeaderboardsScreen} />
-    <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+    <Tab.Screen name="Challenges" getComponent={challenges} />
+    <Tab.Screen name="Leaderboards" getComponent={leaderboards} />
+    <Tab.Screen name="Settings" getComponent={settings} />
   </Tab.Navigator>
 );

@@ -1,2 +1,0 @@
-/** A phone has every picture and font from the start. */
-export const prefetchAssets = () => undefined;
