@@ -225,7 +225,9 @@ test('the app asks no other host, and works offline once loaded', async ({
 }) => {
   const origins = new Set();
   page.on('request', (request) => origins.add(new URL(request.url()).origin));
-  const lastToLoad = [page.waitForResponse(/avatar-24/), page.waitForResponse(/NotoSansTamil_600/)];
+  const lastToLoad = [/avatar-24/, /NotoSansTamil_600/, /lazyScreens/].map((file) =>
+    page.waitForResponse(file),
+  );
   await app.open();
   await Promise.all(lastToLoad);
   await page.waitForLoadState('networkidle');
