@@ -27,7 +27,9 @@ export function lazyScreen(name: keyof Screens) {
 let heldPictures: HTMLImageElement[] | undefined;
 
 function fetchAssets() {
-  heldPictures ??= AVATAR_PICTURES.map((picture) => Object.assign(new Image(), { src: Asset.fromModule(picture).uri }));
+  heldPictures ??= AVATAR_PICTURES.map((picture) =>
+    Object.assign(new Image(), { src: Asset.fromModule(picture).uri }),
+  );
   // Whatever fails here is fetched again when it is needed.
   void Promise.allSettled([fetchScreens(), ...Array.from(document.fonts, (face) => face.load())]);
 }
