@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import { AVATAR_IDS, CATEGORIES, DEFAULT_AVATAR, LANGUAGES } from './catalogue';
 import { listSchema } from './formats/listSchema';
-import { isTimestamp } from './formats/timestamp';
 import {
   GATE_FACTOR_RANGE,
   GATE_TRIES,
@@ -10,6 +9,7 @@ import {
   MAX_MARK_RANGE,
   type Range,
 } from './ranges';
+import { isTimestamp } from './rules/dates';
 import { readText } from './rules/text';
 
 // One check and not a pipe of two, since ids are most of the values that a load checks.

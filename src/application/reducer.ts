@@ -4,9 +4,8 @@ import { deleteChild, saveChild } from './handlers/children';
 import { answerGate, celebrate, openChildView, unlockGate } from './handlers/childView';
 import { finishChallenge, setResultDate } from './handlers/finish';
 import { saveMarks, saveMarksAsNext } from './handlers/marks';
-import { recordBackup, replaceRecords } from './handlers/restore';
 import { saveRewards, setRewardsGiven } from './handlers/rewards';
-import { chooseLanguage, recordPlan } from './handlers/settings';
+import { chooseLanguage, recordBackup, recordPlan, replaceRecords } from './handlers/settings';
 import type { State } from './records';
 
 export function reduce(state: State, action: Action, context: Context): Outcome {

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { CategoryFilter, FilterChoice } from '#/application/rules/categoryFilter';
+import { useT } from '#/hooks/useLanguage';
 import { space } from '#/theme/metrics';
 import { Chip } from './common/Chip';
 
@@ -14,7 +14,7 @@ interface Props extends FilterChoice {
 
 /** The chips that narrow the boards and History: one row, which scrolls out to the screen's edges. */
 export function CategoryChips({ options, selected, onChange }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   if (options.length < 2) return null;
   return (
     <ScrollView

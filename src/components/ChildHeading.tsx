@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Child } from '#/application/records';
 import { Avatar } from './Avatar';
-import { FitText } from './common/FitText';
 import { Row } from './common/Stacks';
+import { FitText } from './common/Text';
 
 /** A child's picture and name. What stands at the far end moves down before the name has to break. */
 export const ChildHeading = ({ child, children }: { child: Child; children?: ReactNode }) => (

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Reward } from '#/application/records';
+import { useT } from '#/hooks/useLanguage';
 import { colors } from '#/theme/colors';
 import { radius, space } from '#/theme/metrics';
-import { FitText } from './common/FitText';
 import { Icon } from './common/Icon';
 import { PressableBase } from './common/PressableBase';
+import { FitText } from './common/Text';
 
 /** The tick box that records a reward as handed over. */
 export function GivenToggle({ reward, onPress }: { reward: Reward; onPress: () => void }) {
-  const { t } = useTranslation();
+  const t = useT();
   const given = reward.givenAt !== undefined;
   const color = given ? 'onBrown' : 'brown';
   return (

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Level } from '#/application/rules/points';
+import { useT } from '#/hooks/useLanguage';
 import { colors } from '#/theme/colors';
 import { radius, space } from '#/theme/metrics';
 import { Gradient } from './common/Gradient';
@@ -9,7 +9,7 @@ import { ProgressBar } from './common/ProgressBar';
 import { Text } from './common/Text';
 
 export function LevelBadge({ level }: { level: Level }) {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Gradient tone="gold" style={styles.badge}>
       <Icon name="star" size={14} color="text" />
@@ -20,7 +20,7 @@ export function LevelBadge({ level }: { level: Level }) {
 
 /** The XP towards the next level. On brown it is large, and says how much is left. */
 export function LevelBar({ level, onBrown }: { level: Level; onBrown?: boolean }) {
-  const { t } = useTranslation();
+  const t = useT();
   const label = t('common.level', { level: level.number });
   const toNext = t('childView.toNext', { xp: level.toNext, level: level.number + 1 });
   return (

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Polygon, Polyline } from 'react-native-svg';
 import type { Trend } from '#/application/rules/trend';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
-import { formatDate, formatPercent, joinWithCommas } from '#/i18n/format';
+import { useT } from '#/hooks/useLanguage';
+import { formatPercent, joinWithCommas } from '#/i18n/format';
+import { formatDate } from '#/i18n/formatDates';
 import { colors } from '#/theme/colors';
 import { MAX_CONTENT_WIDTH, radius, space } from '#/theme/metrics';
 import { layOutChart } from './chartLayout';
-import { Caption } from './common/Caption';
 import { Column, Row } from './common/Stacks';
-import { Text } from './common/Text';
+import { Caption, Text } from './common/Text';
 
 const PLOT_HEIGHT = 130;
 const DOT_SIZE = 10;
@@ -19,7 +19,7 @@ const SIDE_SPACE = 2 * (space.lg + space.md);
 
 /** Results over time, oldest at the left. `name` says what the percentages are. */
 export function LineChart({ name, trend }: { name: string; trend: Trend }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { zoom } = useBreakpoints();
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - SIDE_SPACE;
   const { results, first, latest, best } = trend;

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { useAddChild } from '#/hooks/useAddChild';
+import { useT } from '#/hooks/useLanguage';
 import { Button } from './common/Button';
 import { EmptyView } from './common/EmptyView';
 
 /** What a tab shows until there is a child. */
 export function NoChildrenView() {
-  const { t } = useTranslation();
+  const t = useT();
   const addChild = useAddChild();
   return (
     <EmptyView

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ChallengeSummary } from '#/application/rules/summary';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useT } from '#/hooks/useLanguage';
 import { formatNumber, formatPoints, formatProgress, joinWithCommas } from '#/i18n/format';
 import { space } from '#/theme/metrics';
 import { HeroCard } from './common/Card';
@@ -22,7 +22,7 @@ interface Props {
 
 /** A challenge's total and progress. Each has a line to itself, so no figure changes the height. */
 export function ProgressHero({ summary, barPercent, compact, live, top, children }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const { cramped, wordZoom } = useBreakpoints();
   const { total, challenge } = summary;
   const progress = formatProgress(t, summary);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { REWARD_ICONS } from '#/application/catalogue';
 import { rowField } from '#/application/fieldErrors';
@@ -13,9 +12,10 @@ import {
 import type { Profile } from '#/application/selectors/family';
 import { selectRewardIdeas } from '#/application/selectors/suggestions';
 import type { FieldLookup, FieldState } from '#/hooks/useForm';
+import { useT } from '#/hooks/useLanguage';
+import { useUsage } from '#/hooks/usePlan';
 import { useWithinLimit } from '#/hooks/usePremiumOffer';
 import { useServices } from '#/hooks/useServices';
-import { useUsage } from '#/hooks/useUsage';
 import { joinWithDots } from '#/i18n/format';
 import { colors } from '#/theme/colors';
 import { CONTROL_HEIGHT, radius, space } from '#/theme/metrics';
@@ -45,7 +45,7 @@ interface RowProps extends FieldState, Pick<Props, 'onChange'> {
 }
 
 function RewardRowFields({ row, number, error, focusSignal, onChange }: RowProps) {
-  const { t } = useTranslation();
+  const t = useT();
   const [picking, setPicking] = useState(false);
   const { id } = row;
 
@@ -101,7 +101,7 @@ function RewardRowFields({ row, number, error, focusSignal, onChange }: RowProps
 
 /** A chip for each of the child's recent rewards and each preset, and one that adds a blank row. */
 function RewardChips({ profile, rows, onChange, compact }: Omit<Props, 'field'>) {
-  const { t } = useTranslation();
+  const t = useT();
   const { newId } = useServices();
   const withinLimit = useWithinLimit('rewards', rows.length);
   const [initialRows] = useState(rows);
@@ -142,7 +142,7 @@ function RewardChips({ profile, rows, onChange, compact }: Omit<Props, 'field'>)
 
 /** The editable list of a challenge's rewards. */
 export function RewardFields({ profile, rows, onChange, field, compact }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const usage = useUsage('rewards', rows.length);
   return (
     <Column>

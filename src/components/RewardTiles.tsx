@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Reward } from '#/application/records';
-import { rewardState } from '#/application/rules/rewardState';
+import { rewardState } from '#/application/rules/settle';
 import type { GalleryItem } from '#/application/selectors/childView';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useT } from '#/hooks/useLanguage';
 import { colors } from '#/theme/colors';
 import { space } from '#/theme/metrics';
 import { Card } from './common/Card';
-import { FitText } from './common/FitText';
 import { Emoji, Icon } from './common/Icon';
 import { Row } from './common/Stacks';
+import { FitText, longestWord } from './common/Text';
 import { GivenToggle } from './GivenToggle';
-import { longestWord } from './longestWord';
 
 const MAX_WORD_IN_A_THIRD = 9;
 const MAX_WORD_IN_A_HALF = 14;
@@ -45,7 +44,7 @@ interface Props {
 
 /** One row of tiles. */
 export function RewardTiles({ items, columns, greyed, onToggleGiven }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
 
   function renderTile({ reward, count }: GalleryItem) {
     const state = rewardState(reward);

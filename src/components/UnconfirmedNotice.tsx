@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { TRUSTED_DAYS } from '#/application/rules/membership';
+import { useT } from '#/hooks/useLanguage';
 import { useSubscription } from '#/hooks/useSubscription';
 import { Button } from './common/Button';
-import { Caption } from './common/Caption';
 import { Column } from './common/Stacks';
+import { Caption } from './common/Text';
 
 /** Says why a member is on the free plan for now, and offers to ask the store again. */
 export function UnconfirmedNotice() {
-  const { t } = useTranslation();
+  const t = useT();
   const { pending, checkAgain } = useSubscription();
   return (
     <Column>

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { EMPTY_STATE } from '#/application/records';
 import { familyUsage } from '#/application/rules/plan';
 import { useDispatch } from './useDispatch';
+import { useT } from './useLanguage';
 import { useWithinLimit } from './usePremiumOffer';
 import { useReplacePrompt } from './useReplacePrompt';
 import { useStackNavigation } from './useStackNavigation';
@@ -9,7 +9,7 @@ import { useRecords, useStore } from './useStore';
 
 /** Opens the child form, by way of any question that must come first. */
 export function useAddChild() {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useStackNavigation();
   const dispatch = useDispatch();
   const promptToReplace = useReplacePrompt();

@@ -1,18 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import { readBackup, writeBackup, type Backup } from '#/application/formats/backup';
 import type { Records } from '#/application/records';
 import { countMarksNotIn } from '#/application/selectors/backup';
-import { formatDateTime } from '#/i18n/formatDateTime';
-import { formatLoadError } from '#/i18n/formatLoadError';
+import { formatLoadError } from '#/i18n/format';
+import { formatDateTime } from '#/i18n/formatDates';
 import { formatFailure, useDispatch } from './useDispatch';
-import { useShowToast, usePrompt } from './useOverlays';
+import { useT } from './useLanguage';
+import { usePrompt, useShowToast } from './useOverlays';
 import { useReplacePrompt } from './useReplacePrompt';
 import { useSaveFile } from './useSaveFile';
 import { useServices } from './useServices';
 import { useUndoToast } from './useUndoToast';
 
 export function useBackup() {
-  const { t } = useTranslation();
+  const t = useT();
   const { store, backupFiles } = useServices();
   const prompt = usePrompt();
   const promptToReplace = useReplacePrompt();

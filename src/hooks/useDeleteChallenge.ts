@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import type { Action } from '#/application/actions';
 import type { ChallengeWithChild } from '#/application/selectors/family';
 import { wordingFor } from '#/i18n/format';
 import { useDispatch } from './useDispatch';
+import { useT } from './useLanguage';
 import { usePrompt } from './useOverlays';
 import { useStackNavigation } from './useStackNavigation';
 import { useUndoToast } from './useUndoToast';
@@ -14,7 +14,7 @@ type Submit = (action: Action, onSaved: () => void) => unknown;
  * `submit`, so that it can be left without a second question.
  */
 export function useDeleteChallenge() {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useStackNavigation();
   const prompt = usePrompt();
   const dispatch = useDispatch();

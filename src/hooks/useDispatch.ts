@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import type { Action } from '#/application/actions';
 import { MAX_FILE_MB } from '#/application/ranges';
 import type { SaveFailure } from '#/services/storage/store';
+import { useT } from './useLanguage';
 import { useShowToast } from './useOverlays';
 import { usePremiumOffer } from './usePremiumOffer';
 import { useServices } from './useServices';
@@ -18,7 +18,7 @@ export const formatFailure = (t: TFunction, failure: SaveFailure) =>
  * failure goes to `onFailure`, or else to a toast.
  */
 export function useDispatch(onFailure?: (failure: SaveFailure) => void) {
-  const { t } = useTranslation();
+  const t = useT();
   const { store, subscription } = useServices();
   const showToast = useShowToast();
   const offerPremium = usePremiumOffer();

@@ -1,10 +1,10 @@
 import { useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Action } from '#/application/actions';
 import type { FieldErrors } from '#/application/fieldErrors';
 import { formatFieldError } from '#/i18n/format';
 import type { SaveFailure } from '#/services/storage/store';
 import { formatFailure, useDispatch } from './useDispatch';
+import { useT } from './useLanguage';
 import { useLeaveGuard } from './useLeaveGuard';
 import { usePrompt } from './useOverlays';
 
@@ -38,7 +38,7 @@ interface Options {
 
 /** What every form shares: its errors, saving once, and asking before work or rewards are lost. */
 export function useForm({ values, fieldErrors, eager }: Options) {
-  const { t } = useTranslation();
+  const t = useT();
   const [failure, setFailure] = useState<SaveFailure>();
   const [first, setFirst] = useState<FirstProblem>();
   // The footer follows a render later, when the field has answered with its label.

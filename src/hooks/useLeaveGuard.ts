@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useT } from './useLanguage';
 import { usePrompt } from './useOverlays';
 import { useStackNavigation } from './useStackNavigation';
 
@@ -9,7 +9,7 @@ import { useStackNavigation } from './useStackNavigation';
  * without asking.
  */
 export function useLeaveGuard(values: unknown) {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useStackNavigation();
   const prompt = usePrompt();
   const released = useRef(false);

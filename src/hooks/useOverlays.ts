@@ -1,5 +1,5 @@
 import { createContext, type ReactNode } from 'react';
-import { useRequiredContext } from './useRequiredContext';
+import { useRequiredContext } from './useServices';
 
 interface Choice {
   label: string;

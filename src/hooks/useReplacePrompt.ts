@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { useT } from './useLanguage';
 import { usePrompt, type Prompt } from './useOverlays';
 import { useSaveFile } from './useSaveFile';
 import { useServices } from './useServices';
 
 /** Asks before all records are replaced. Stored text that cannot be opened can be saved first. */
 export function useReplacePrompt() {
-  const { t } = useTranslation();
+  const t = useT();
   const { store } = useServices();
   const prompt = usePrompt();
   const { saveOldData } = useSaveFile();

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { oldDataFileName } from '#/application/formats/backup';
+import { useT } from './useLanguage';
 import { useShowToast } from './useOverlays';
 import { useServices } from './useServices';
 import { useSingleFlight } from './useSingleFlight';
 
 /** Hands files to the parent, one at a time: Android throws if its share sheet is asked for twice. */
 export function useSaveFile() {
-  const { t } = useTranslation();
+  const t = useT();
   const { backupFiles } = useServices();
   const showToast = useShowToast();
   const singleFlight = useSingleFlight();

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useId, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { BillingResult } from '#/services/billing/billingCalls';
-import { useShowToast, usePrompt } from './useOverlays';
+import { useT } from './useLanguage';
+import { usePrompt, useShowToast } from './useOverlays';
 import { useMembership } from './usePlan';
 import { useServices } from './useServices';
 
@@ -11,7 +11,7 @@ const screensInView = new Set<string>();
 
 /** The subscription's state and actions, with a word for each outcome. */
 export function useSubscription() {
-  const { t } = useTranslation();
+  const t = useT();
   const { subscription } = useServices();
   const prompt = usePrompt();
   const showToast = useShowToast();

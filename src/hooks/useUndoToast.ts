@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
-import { UNDO_MS } from '#/application/rules/saving';
+import { UNDO_MS } from '#/application/actions';
 import { formatFailure } from './useDispatch';
+import { useT } from './useLanguage';
 import { useShowActionToast } from './useOverlays';
 import { useServices } from './useServices';
 
 /** Says what was just deleted or replaced, with Undo for as long as the store can undo it. */
 export function useUndoToast() {
-  const { t } = useTranslation();
+  const t = useT();
   const { store } = useServices();
   const showToast = useShowActionToast();
 

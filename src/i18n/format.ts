@@ -1,6 +1,9 @@
 import type { TFunction } from 'i18next';
 import { isHabit, type Category } from '#/application/catalogue';
 import type { FieldError } from '#/application/fieldErrors';
+import type { LoadError } from '#/application/formats/envelope';
+import { MAX_FILE_MB } from '#/application/ranges';
+import { FREE_LIMITS, type Limit } from '#/application/rules/plan';
 import type { ChallengeSummary } from '#/application/rules/summary';
 
 /** Joins short facts on one line. */
@@ -20,13 +23,6 @@ export const listWordingFor = (category: Category) =>
 
 /** Groups thousands. Every shown number passes here, and `Intl` is slow, most of all on Hermes. */
 export const formatNumber = (value: number) => String(value).replace(/\B(?=(\d{3})+\b)/g, ',');
-
-/** Month names come from the locale files, as `Intl` may give Sinhala's lunar months. */
-export function formatDate(t: TFunction, time: number | string): string {
-  const date = new Date(time);
-  const month = t('common.months').split(',')[date.getMonth()] ?? '';
-  return t('common.date', { day: date.getDate(), month, year: String(date.getFullYear()) });
-}
 
 export const formatFieldError = (t: TFunction, { code, min = 0, max = 0 }: FieldError) =>
   t(`fieldError.${code}`, { min, max });
@@ -71,4 +67,14 @@ export function formatAverage(t: TFunction, summary: ChallengeSummary): string |
   if (summary.marked === 0) return undefined;
   const average = t('figures.averageOf', { value: summary.average });
   return [average, formatSoFar(t, summary)].filter(Boolean).join(' ');
+}
+
+export const formatLoadError = (t: TFunction, { cause }: LoadError) =>
+  t(`loadError.${cause}`, { size: MAX_FILE_MB });
+
+/** "2 of 8", or after a lapse "10 (free plan allows 8)". The challenges' counter has a label. */
+export function formatUsage(t: TFunction, limit: Limit, used: number) {
+  const counter = limit === 'challenges' ? 'activeUsage' : 'usage';
+  const allowed = FREE_LIMITS[limit];
+  return t(`premium.${counter}.${used > allowed ? 'past' : 'within'}`, { used, limit: allowed });
 }

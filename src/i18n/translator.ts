@@ -1,9 +1,19 @@
-import { createInstance, type FormatterModule, type i18n } from 'i18next';
-import type { Language } from '#/application/catalogue';
+import { createInstance, type FormatterModule, type i18n, type TFunction } from 'i18next';
+import { LANGUAGES, type Language } from '#/application/catalogue';
+import type { Settings } from '#/application/records';
 import { formatNumber } from './format';
 import { en } from './locales/en';
 import { si } from './locales/si';
 import { ta } from './locales/ta';
+
+/** Each language under its own name, so that it can be found from any other. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', si: 'සිංහල', ta: 'தமிழ்' };
+
+/** The chosen language, or else the first of the phone's that the app has. */
+export function languageFor(choice: Settings['language'], phoneCodes: (string | null)[]): Language {
+  if (choice !== 'system') return choice;
+  return phoneCodes.flatMap((code) => LANGUAGES.filter((language) => language === code))[0] ?? 'en';
+}
 
 /** Groups the thousands of every number that goes into a string. */
 const numberFormatter: FormatterModule = {
@@ -31,4 +41,19 @@ export function translatorFor(language: Language): i18n {
   });
   translators.set(language, translator);
   return translator;
+}
+
+const MAX_CACHED_STRINGS = 2000;
+
+/** A `t` that remembers its strings. */
+export function withStringCache(t: TFunction): TFunction {
+  const strings = new Map<string, unknown>();
+  return new Proxy(t, {
+    apply(target, self, [key, values]: [string, object?]) {
+      const id = values ? key + JSON.stringify(values) : key;
+      if (strings.size > MAX_CACHED_STRINGS) strings.clear();
+      if (!strings.has(id)) strings.set(id, Reflect.apply(target, self, [key, values]));
+      return strings.get(id);
+    },
+  });
 }

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gradient } from '#/components/common/Gradient';
 import { Icon } from '#/components/common/Icon';
 import { PressableBase } from '#/components/common/PressableBase';
+import { useT } from '#/hooks/useLanguage';
 import { colors } from '#/theme/colors';
 import { radius, shadow, space } from '#/theme/metrics';
 import { useEnterMarks } from './useEnterMarks';
@@ -10,7 +10,7 @@ import { useEnterMarks } from './useEnterMarks';
 export const CENTRE_SIZE = 60;
 
 export function CentreButton() {
-  const { t } = useTranslation();
+  const t = useT();
   const enterMarks = useEnterMarks();
   return (
     <PressableBase label={t('marks.enter')} onPress={enterMarks} style={styles.button}>

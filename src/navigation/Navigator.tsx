@@ -1,8 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { selectViewingChild } from '#/application/selectors/childView';
+import { useT } from '#/hooks/useLanguage';
 import { useReducedMotion } from '#/hooks/useReducedMotion';
 import { useStore } from '#/hooks/useStore';
 import { colors } from '#/theme/colors';
@@ -24,7 +24,7 @@ const premium = lazyScreen('PremiumScreen');
 const childView = lazyScreen('ChildViewScreen');
 
 export function Navigator() {
-  const { t } = useTranslation();
+  const t = useT();
   const reducedMotion = useReducedMotion();
   const childIsViewing = useStore((state) => selectViewingChild(state) !== undefined);
   useEffect(() => prefetchAssets(), []);

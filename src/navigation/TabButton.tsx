@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '#/components/common/Icon';
 import { PressableBase } from '#/components/common/PressableBase';
 import { Text } from '#/components/common/Text';
+import { useT } from '#/hooks/useLanguage';
 import { colors } from '#/theme/colors';
 import { radius, space } from '#/theme/metrics';
 import { TAB_ICONS, type TabId } from '#/theme/tabIcons';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function TabButton({ name, selected, onOpen }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const textColor = selected ? 'brown' : 'quiet';
   return (
     <PressableBase

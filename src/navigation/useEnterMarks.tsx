@@ -1,18 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import { selectRunning } from '#/application/selectors/family';
 import { Avatar } from '#/components/Avatar';
 import { useAddChild } from '#/hooks/useAddChild';
+import { useT } from '#/hooks/useLanguage';
 import { useNewChallenge } from '#/hooks/useNewChallenge';
 import { usePrompt } from '#/hooks/useOverlays';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { useFamily } from '#/hooks/useStore';
 import { useToday } from '#/hooks/useToday';
-import { joinWithDots, formatMarked } from '#/i18n/format';
-import { formatLastCounted } from '#/i18n/formatDays';
+import { formatMarked, joinWithDots } from '#/i18n/format';
+import { formatLastCounted } from '#/i18n/formatDates';
 
 /** The shortest way to Enter Marks: straight there, through a picker, or through the missing step. */
 export function useEnterMarks() {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useStackNavigation();
   const prompt = usePrompt();
   const family = useFamily();

@@ -1,5 +1,6 @@
 import { StyleSheet, type TextStyle } from 'react-native';
 import type { Language } from '#/application/catalogue';
+import { colors } from './colors';
 import type { Weight } from './fontFiles';
 import { familyOf, TEXT_ZOOM } from './fonts';
 
@@ -51,3 +52,17 @@ function stylesFor(language: Language): Record<Variant, TypeStyle> {
 const made: Partial<Record<Language, Record<Variant, TypeStyle>>> = {};
 
 export const typeStylesFor = (language: Language) => (made[language] ??= stylesFor(language));
+
+/** The colours that text and icons may take. */
+export const textColors = StyleSheet.create({
+  text: { color: colors.text },
+  quiet: { color: colors.quiet },
+  brown: { color: colors.brown },
+  deepBrown: { color: colors.deepBrown },
+  onBrown: { color: colors.onBrown },
+  gold: { color: colors.gold },
+  reached: { color: colors.reached },
+  error: { color: colors.error },
+});
+
+export type TextColor = keyof typeof textColors;

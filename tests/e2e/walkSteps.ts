@@ -1,8 +1,7 @@
 import { LANGUAGES } from '#/application/catalogue';
 import { writeBackup } from '#/application/formats/backup';
 import { FREE_LIMITS } from '#/application/rules/plan';
-import { LANGUAGE_NAMES } from '#/i18n/languages';
-import { translatorFor } from '#/i18n/translator';
+import { LANGUAGE_NAMES, translatorFor } from '#/i18n/translator';
 import { showcase } from '../support/family';
 
 /**

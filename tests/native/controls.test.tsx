@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal, Platform, StyleSheet } from 'react-native';
-import { FitText } from '#/components/common/FitText';
+import { FitText } from '#/components/common/Text';
 import { Family, term } from '../support/family';
 import { announcements, control, launch, pass, TAB_ROLE, tap, type } from './phone';
 

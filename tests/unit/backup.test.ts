@@ -5,7 +5,7 @@ import { SCHEMA_VERSION } from '#/application/formats/migrate';
 import { MAX_FILE_BYTES } from '#/application/ranges';
 import { countMarksNotIn } from '#/application/selectors/backup';
 import { selectFamily } from '#/application/selectors/family';
-import { formatLoadError } from '#/i18n/formatLoadError';
+import { formatLoadError } from '#/i18n/format';
 import { en } from '#/i18n/locales/en';
 import { translatorFor } from '#/i18n/translator';
 import { Family, showcase } from '../support/family';

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { AVATAR_IDS } from '#/application/catalogue';
 import { fieldErrorsOf } from '#/application/fieldErrors';
-import { readChildName } from '#/application/forms/childForm';
+import { readChildName } from '#/application/handlers/children';
 import { selectFamily } from '#/application/selectors/family';
 import { selectUnusedAvatar } from '#/application/selectors/suggestions';
 import { Family, showcase } from '../support/family';

@@ -3,7 +3,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { readBackup, writeBackup } from '#/application/formats/backup';
 import { readDocument } from '#/application/formats/document';
 import { hasMoreObjectsThan, isLargerThan } from '#/application/formats/size';
-import { isTimestamp } from '#/application/formats/timestamp';
+import { isTimestamp } from '#/application/rules/dates';
 import { readText } from '#/application/rules/text';
 import { Family } from '../support/family';
 

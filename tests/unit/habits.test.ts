@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { countActivity, readCount, stepCount, takesAmounts } from '#/application/rules/counts';
 import { selectOtherHabits } from '#/application/selectors/family';
-import { formatActivity } from '#/i18n/formatDays';
+import { formatActivity } from '#/i18n/formatDates';
 import { translatorFor } from '#/i18n/translator';
 import { Family } from '../support/family';
 

@@ -1,10 +1,9 @@
 import { expect, it } from 'vitest';
-import { formatDate } from '#/i18n/format';
-import { languageFor } from '#/i18n/languages';
+import { formatDate } from '#/i18n/formatDates';
 import { en } from '#/i18n/locales/en';
 import { si } from '#/i18n/locales/si';
 import { ta } from '#/i18n/locales/ta';
-import { translatorFor } from '#/i18n/translator';
+import { languageFor, translatorFor } from '#/i18n/translator';
 
 const flatten = (messages, path = '') =>
   Object.entries(messages).flatMap(([key, value]) =>

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { repeatFormOf } from '#/application/forms/repeatForm';
 import { challengesToFinish } from '#/application/rules/plan';
-import { formatUsage } from '#/i18n/formatUsage';
+import { formatUsage } from '#/i18n/format';
 import { translatorFor } from '#/i18n/translator';
 import { formatOffer } from '#/screens/premium/formatOffer';
 import { Family, subjectsNamed } from '../support/family';

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { readBackup, writeBackup } from '#/application/formats/backup';
 import { personalBestOf } from '#/application/rules/personalBest';
-import { rewardState } from '#/application/rules/rewardState';
+import { rewardState } from '#/application/rules/settle';
 import { hasBoardResults } from '#/application/selectors/boards';
 import { selectListed } from '#/application/selectors/family';
 import { term } from '../support/family';

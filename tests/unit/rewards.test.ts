@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { formOf } from '#/application/forms/challengeForm';
-import { rewardState } from '#/application/rules/rewardState';
+import { rewardState } from '#/application/rules/settle';
 import {
   selectGallery,
   selectLatestResult,

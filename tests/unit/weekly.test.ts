@@ -5,7 +5,7 @@ import { nextTitle } from '#/application/rules/nextTitle';
 import { selectLatestResult } from '#/application/selectors/childView';
 import { selectFamily } from '#/application/selectors/family';
 import { selectSubjectBoards } from '#/application/selectors/subjectBoards';
-import { formatLastCounted } from '#/i18n/formatDays';
+import { formatLastCounted } from '#/i18n/formatDates';
 import { translatorFor } from '#/i18n/translator';
 import { Family, weeklyFamily } from '../support/family';
 

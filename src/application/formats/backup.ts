@@ -3,8 +3,7 @@ import { MAX_FILE_BYTES, MAX_FILE_OBJECTS } from '../ranges';
 import { timestamp, type Records } from '../records';
 import { fail, type Result } from '../result';
 import { toIsoDay } from '../rules/dates';
-import { readEnvelope, writeEnvelope } from './envelope';
-import type { LoadError } from './loadError';
+import { readEnvelope, writeEnvelope, type LoadError } from './envelope';
 import { hasMoreObjectsThan } from './size';
 
 export interface Backup {

@@ -2,11 +2,10 @@ import * as v from 'valibot';
 import { MAX_FILE_BYTES } from '../ranges';
 import { settingsSchema, type State } from '../records';
 import { fail, type Result } from '../result';
+import { normalizeTimestamp } from '../rules/dates';
 import { truncateText } from '../rules/text';
-import { readEnvelope, writeEnvelope } from './envelope';
-import { causeForField, type LoadError } from './loadError';
+import { causeForField, readEnvelope, writeEnvelope, type LoadError } from './envelope';
 import { isLargerThan } from './size';
-import { normalizeTimestamp } from './timestamp';
 
 const headerSchema = v.object({ settings: settingsSchema });
 

@@ -1,12 +1,11 @@
 import { groupByChallenge } from '../challengeRecords';
 import type { Records } from '../records';
 import { latestEntries } from '../rules/summary';
-import type { LoadError } from './loadError';
 
 const idsOf = (rows: { id: string }[]) => new Set(rows.map((row) => row.id));
 
 /** Finds what a schema cannot: repeated ids, broken references and marks that do not fit. */
-export function findIntegrityError(records: Records): LoadError['cause'] | undefined {
+export function findIntegrityError(records: Records) {
   if (Object.values(records).some((rows) => idsOf(rows).size < rows.length)) return 'duplicateId';
 
   const childIds = idsOf(records.children);

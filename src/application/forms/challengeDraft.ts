@@ -4,7 +4,7 @@ import { goalAtPercent } from '../rules/goal';
 import { nextTitle } from '../rules/nextTitle';
 import { findKnownSubject, foldName, subjectKey } from '../rules/subjectNames';
 import { selectChallenge, selectFamily, type Profile } from '../selectors/family';
-import { blankForm, formOf, type ChallengeForm, type SubjectRow } from './challengeForm';
+import { blankForm, formOf, type ChallengeForm, type SubjectFormRow } from './challengeForm';
 import { repeatFormOf } from './repeatForm';
 
 export interface DraftSubject {
@@ -21,7 +21,7 @@ export interface ChallengeDraft extends Omit<ChallengeForm, 'title' | 'goalPoint
   goal: { typed: string } | { percent: number };
   subjects: DraftSubject[];
   /** The stored subjects that have a mark, under each name that brings one back once removed. */
-  marked: SubjectRow[];
+  marked: SubjectFormRow[];
   /** Whether a category was chosen since the last usual set was added. */
   categoryIsNew: boolean;
 }

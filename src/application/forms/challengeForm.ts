@@ -12,7 +12,7 @@ import { latestEntries, summarize, type ChallengeSummary } from '../rules/summar
 import { readText } from '../rules/text';
 import { readRewards, rewardRowsOf, type RewardRow } from './rewardsForm';
 
-export interface SubjectRow {
+export interface SubjectFormRow {
   id: string;
   name: string;
   maxMark: string;
@@ -25,7 +25,7 @@ export interface ChallengeForm {
   title: string;
   category: Category;
   goalPoint: string;
-  subjects: SubjectRow[];
+  subjects: SubjectFormRow[];
   rewards: RewardRow[];
 }
 

@@ -2,7 +2,7 @@ import type { Handler } from '../actions';
 import { groupByChallenge, recordsFrom } from '../challengeRecords';
 import { readChallengeForm } from '../forms/challengeForm';
 import { fail, ok } from '../result';
-import { commitWithinPlan } from './commitWithinPlan';
+import { commitWithinPlan } from './commit';
 
 export const saveChallenge: Handler<'challenge/save'> = (state, { form }, { now }) => {
   if (!state.records.children.some((child) => child.id === form.childId))

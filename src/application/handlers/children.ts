@@ -1,8 +1,15 @@
 import type { Handler } from '../actions';
 import { groupByChallenge, recordsFrom } from '../challengeRecords';
-import { readChildName } from '../forms/childForm';
-import { fail, ok } from '../result';
+import type { FieldErrors } from '../fieldErrors';
+import { MAX_LENGTH } from '../ranges';
+import { fail, ok, type Result } from '../result';
 import { familyUsage, hasRoom, planAt } from '../rules/plan';
+import { readText } from '../rules/text';
+
+export function readChildName(typed: string): Result<string, FieldErrors> {
+  const read = readText(typed, MAX_LENGTH.childName);
+  return read.ok ? read : fail(new Map([['name', read.error]]));
+}
 
 export const saveChild: Handler<'child/save'> = (state, { id, name, avatarId }, { now }) => {
   const read = readChildName(name);

@@ -1,8 +1,18 @@
 import type { Outcome } from '../actions';
 import { groupByChallenge, recordsFrom, type ChallengeRecords } from '../challengeRecords';
 import type { Settings, State } from '../records';
-import { ok } from '../result';
+import { fail, ok } from '../result';
+import {
+  excessRows,
+  familyUsage,
+  hasRoom,
+  LIMITED_LISTS,
+  planAt,
+  type LimitError,
+} from '../rules/plan';
 import { settle } from '../rules/settle';
+import { isRunning } from '../rules/summary';
+import { selectChallenge, type ChallengeWithChild } from '../selectors/family';
 
 /** Settles changed or new challenges and puts them in the state. */
 export function commitChallenges(state: State, changed: ChallengeRecords[], now: Date): Outcome {
@@ -13,3 +23,35 @@ export function commitChallenges(state: State, changed: ChallengeRecords[], now:
 
 export const commitSettings = (state: State, changes: Partial<Settings>): Outcome =>
   ok({ ...state, settings: { ...state.settings, ...changes } });
+
+function findLimitError(state: State, after: ChallengeRecords, now: Date): LimitError | undefined {
+  const plan = planAt(state.settings, now.getTime());
+  const before = groupByChallenge(state.records).get(after.challenge.id);
+  const takesSlot = isRunning(after.challenge) && !(before && isRunning(before.challenge));
+  const excess = {
+    subjects: excessRows(plan, 'subjects', before?.subjects ?? [], after.subjects),
+    rewards: excessRows(plan, 'rewards', before?.rewards ?? [], after.rewards),
+  };
+  const limit =
+    takesSlot && !hasRoom(plan, 'challenges', familyUsage(state.records).challenges)
+      ? 'challenges'
+      : LIMITED_LISTS.find((list) => excess[list] > 0);
+  return limit && { kind: 'limit', limit, category: after.challenge.category, excess };
+}
+
+/** Every change that can add a challenge, a subject or a reward passes the plan's limits here. */
+export function commitWithinPlan(state: State, after: ChallengeRecords, now: Date): Outcome {
+  const error = findLimitError(state, after, now);
+  return error ? fail(error) : commitChallenges(state, [after], now);
+}
+
+/** Makes a change that a finished challenge does not take. */
+export function whileRunning(
+  state: State,
+  id: string,
+  change: (selection: ChallengeWithChild) => Outcome,
+): Outcome {
+  const selection = selectChallenge(state.records, id);
+  if (!selection) return fail({ kind: 'missing' });
+  return isRunning(selection.summary.challenge) ? change(selection) : fail({ kind: 'readOnly' });
+}

@@ -5,8 +5,7 @@ import type { State } from '../records';
 import { fail } from '../result';
 import { proposedResultTime, readResultDay } from '../rules/resultDate';
 import { saveChallenge } from './challenges';
-import { commitChallenges } from './commit';
-import { whileRunning } from './whileRunning';
+import { commitChallenges, whileRunning } from './commit';
 
 function finishOn(
   state: State,

@@ -2,9 +2,8 @@ import type { Handler } from '../actions';
 import { groupByChallenge } from '../challengeRecords';
 import { applyMarks } from '../forms/marksForm';
 import { fail, ok } from '../result';
-import { commitChallenges } from './commit';
+import { commitChallenges, whileRunning } from './commit';
 import { finishChallenge } from './finish';
-import { whileRunning } from './whileRunning';
 
 export const saveMarks: Handler<'marks/save'> = (state, { id, edits }, { now, newId }) =>
   whileRunning(state, id, ({ summary }) => {

@@ -3,10 +3,8 @@ import { groupByChallenge } from '../challengeRecords';
 import { readRewardsForm } from '../forms/rewardsForm';
 import type { Reward } from '../records';
 import { fail, ok } from '../result';
-import { rewardState } from '../rules/rewardState';
-import { commitChallenges } from './commit';
-import { commitWithinPlan } from './commitWithinPlan';
-import { whileRunning } from './whileRunning';
+import { rewardState } from '../rules/settle';
+import { commitChallenges, commitWithinPlan, whileRunning } from './commit';
 
 export const saveRewards: Handler<'rewards/save'> = (state, { id, rewards }, { now }) =>
   whileRunning(state, id, ({ summary }) => {

@@ -1,6 +1,7 @@
 import type { Handler } from '../actions';
+import { groupByChallenge } from '../challengeRecords';
 import { ok } from '../result';
-import { commitSettings } from './commit';
+import { commitChallenges, commitSettings } from './commit';
 
 export const recordPlan: Handler<'plan/record'> = (state, { active, checkedAt }, { now }) => {
   if (!active && !state.settings.isPremium) return ok(state);
@@ -12,3 +13,10 @@ export const recordPlan: Handler<'plan/record'> = (state, { active, checkedAt },
 
 export const chooseLanguage: Handler<'language/choose'> = (state, { language }) =>
   commitSettings(state, { language });
+
+/** Takes every record, even past the free limits, and leaves the settings as they are. */
+export const replaceRecords: Handler<'records/replace'> = ({ settings }, { records }, { now }) =>
+  commitChallenges({ settings, records }, [...groupByChallenge(records).values()], now);
+
+export const recordBackup: Handler<'backup/record'> = (state, _, { now }) =>
+  commitSettings(state, { lastBackupAt: now.toISOString() });

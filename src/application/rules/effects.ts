@@ -1,6 +1,6 @@
 import { beatsAll, comparableResults, isFinal } from './comparison';
 import { levelOf } from './points';
-import { rewardState, type RewardState } from './rewardState';
+import { rewardState, type RewardState } from './settle';
 import type { ChallengeSummary } from './summary';
 
 function rewardsMoved(

@@ -1,7 +1,15 @@
 import type { ChallengeRecords } from '../challengeRecords';
-import type { Challenge, MarkEntry } from '../records';
+import type { Challenge, MarkEntry, Reward } from '../records';
 import { pointsFor } from './points';
 import { isRunning, summarize } from './summary';
+
+export type RewardState = 'locked' | 'unlocked' | 'given';
+
+/** Given is a fact, so it outlasts a re-lock. */
+export function rewardState({ givenAt, unlockedAt }: Reward): RewardState {
+  if (givenAt) return 'given';
+  return unlockedAt ? 'unlocked' : 'locked';
+}
 
 function withFreshPoints({ subjects, markEntries }: ChallengeRecords): MarkEntry[] {
   const maxMarks = new Map(subjects.map((subject) => [subject.id, subject.maxMark]));

@@ -4,7 +4,7 @@ import { beatsAll, comparableResults, isFinal, riseOver } from '../rules/compari
 import { daysBetween } from '../rules/dates';
 import { isOutOfReach } from '../rules/need';
 import { levelOf } from '../rules/points';
-import { rewardState, type RewardState } from '../rules/rewardState';
+import { rewardState, type RewardState } from '../rules/settle';
 import { isFutureDated, type ChallengeSummary } from '../rules/summary';
 import { selectProfile, type Profile } from './family';
 

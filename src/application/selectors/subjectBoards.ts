@@ -11,7 +11,7 @@ import type { Profile } from './family';
 
 export type SubjectResult = ResultValue & { line: SubjectLine };
 
-export interface SubjectRow {
+export interface SubjectBoardRow {
   child: Child;
   /** The child's best percentage. */
   value: number;
@@ -24,7 +24,7 @@ export interface SubjectRanking {
   key: string;
   name: string;
   isTask: boolean;
-  rows: Ranked<SubjectRow>[];
+  rows: Ranked<SubjectBoardRow>[];
 }
 
 /** A subject's change since last time. */

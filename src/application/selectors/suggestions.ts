@@ -1,8 +1,8 @@
 import {
   AVATAR_IDS,
+  DEFAULT_AVATAR,
   isHabit,
   kindOf,
-  DEFAULT_AVATAR,
   REWARD_PRESETS,
   type Category,
   type Language,
@@ -13,8 +13,16 @@ import { hasResult } from '../rules/personalBest';
 import { foldName, subjectKey } from '../rules/subjectNames';
 import { isFutureDated } from '../rules/summary';
 import { quickAddNames } from '../subjectCatalogue';
-import { uniqueBy } from '../uniqueBy';
 import type { Profile } from './family';
+
+/** The first item of each key, in order. */
+function uniqueBy<Item>(items: Item[], keyOf: (item: Item) => string): Item[] {
+  const seen = new Set<string>();
+  return items.filter((item) => {
+    const key = keyOf(item);
+    return !seen.has(key) && seen.add(key);
+  });
+}
 
 const RECENT_CHALLENGES = 10;
 const MAX_RECENT_NAMES = 8;

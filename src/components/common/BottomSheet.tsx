@@ -1,15 +1,15 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardOpen } from '#/hooks/useKeyboard';
+import { useT } from '#/hooks/useLanguage';
 import { colors } from '#/theme/colors';
-import { motion, radius, space, MAX_CONTENT_WIDTH } from '#/theme/metrics';
+import { MAX_CONTENT_WIDTH, motion, radius, space } from '#/theme/metrics';
 import { AnimatedView, useAnimatedTransform } from './animation';
 import { Button } from './Button';
-import { isDoubleTap } from './doubleTap';
-import { FitText } from './FitText';
+import { isDoubleTap } from './PressableBase';
 import { ScrollArea } from './ScrollArea';
+import { FitText } from './Text';
 
 interface Props {
   title: string;
@@ -31,7 +31,7 @@ function Panel({ shown, children }: { shown: boolean; children: ReactNode }) {
 
 /** A bottom sheet, open for as long as it is mounted. */
 export function BottomSheet({ title, onClose, closeLabel, onShow, footer, children }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const insets = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
   const [shown, setShown] = useState(false);

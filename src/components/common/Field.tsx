@@ -12,12 +12,12 @@ import { StyleSheet, TextInput, View, type TextInputProps, type ViewProps } from
 import { useAnnouncement } from '#/hooks/useAnnouncement';
 import type { FieldState, FocusSignal } from '#/hooks/useForm';
 import { useLanguage } from '#/hooks/useLanguage';
-import { ScrollAreaContext } from '#/hooks/useScrollArea';
 import { colors } from '#/theme/colors';
 import { fieldBox } from '#/theme/fieldBox';
 import { space } from '#/theme/metrics';
 import { typeStylesFor } from '#/theme/type';
 import { Icon } from './Icon';
+import { ScrollAreaContext } from './ScrollArea';
 import { Text } from './Text';
 
 export type Focusable = Pick<TextInput, 'focus'>;

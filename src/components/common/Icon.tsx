@@ -1,6 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 import iconCodes from '#/theme/iconCodes.json';
-import { textColors, type TextColor } from '#/theme/textColors';
+import { textColors, type TextColor } from '#/theme/type';
 
 export type IconName = keyof typeof iconCodes;
 

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { joinWithCommas } from '#/i18n/format';
 import { space } from '#/theme/metrics';
-import { FitText } from './FitText';
 import { Icon } from './Icon';
 import { PressableBase, type PressableBaseProps } from './PressableBase';
 import { Column } from './Stacks';
+import { FitText } from './Text';
 
 interface Props extends Pick<PressableBaseProps, 'onPress' | 'selected' | 'disabled'> {
   title: string;

@@ -3,8 +3,8 @@ import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { colors } from '#/theme/colors';
 import { motion, radius, space } from '#/theme/metrics';
 import { AnimatedView, useAnimatedTransform } from './animation';
-import { FitText } from './FitText';
 import { PressableBase } from './PressableBase';
+import { FitText } from './Text';
 
 interface Props<Value> {
   options: { value: Value; label: string; text: string }[];

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space } from '#/theme/metrics';
+import { MAX_CONTENT_WIDTH, space } from '#/theme/metrics';
 
 interface Props extends ViewProps {
   gap?: keyof typeof gaps;
@@ -45,5 +45,14 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   grow: { flex: 1 },
   wrap: { flexWrap: 'wrap' },
+  pageColumn: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    marginHorizontal: 'auto',
+    paddingHorizontal: space.lg,
+  },
   spread: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
 });
+
+/** Inside the gutters on a phone, and centred on a tablet. */
+export const pageColumn = styles.pageColumn;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import {
   Dimensions,
   Text as NativeText,
@@ -8,8 +8,13 @@ import {
 } from 'react-native';
 import { useLanguage } from '#/hooks/useLanguage';
 import { TEXT_ZOOM } from '#/theme/fonts';
-import { textColors, type TextColor } from '#/theme/textColors';
-import { MAX_FONT_SCALE, typeStylesFor, type Variant } from '#/theme/type';
+import {
+  MAX_FONT_SCALE,
+  textColors,
+  typeStylesFor,
+  type TextColor,
+  type Variant,
+} from '#/theme/type';
 import { useWordOverflow } from './useWordOverflow';
 
 interface Props extends TextProps {
@@ -81,6 +86,23 @@ function StyledText({
     />
   );
 }
+
+/** Small, quiet text. */
+export const Caption = (props: ComponentProps<typeof Text>) => (
+  <Text variant="caption" color="quiet" {...props} />
+);
+
+/** At the usual text size, shorter words fit any box in the app. */
+const LONG_WORD = /\S{7}/;
+
+/** Text that may hold a name, which must not be split. A short one is not even measured. */
+export const FitText = (props: ComponentProps<typeof Text> & { children: string }) => (
+  <Text {...props} fit={LONG_WORD.test(props.children)} />
+);
+
+/** The length of the longest word in these texts: a rough guide to the column that they need. */
+export const longestWord = (texts: string[]) =>
+  texts.flatMap((text) => text.split(' ')).reduce((most, word) => Math.max(most, word.length), 0);
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { showsAds } from '#/application/rules/plan';
 import { useKeyboardOpen } from '#/hooks/useKeyboard';
+import { useT } from '#/hooks/useLanguage';
 import { usePlan } from '#/hooks/usePlan';
 import { useServices } from '#/hooks/useServices';
 import { useStore } from '#/hooks/useStore';
 import { colors } from '#/theme/colors';
 import { radius, space } from '#/theme/metrics';
-import { Caption } from '../common/Caption';
+import { Caption } from '../common/Text';
 
 export function useAdShown(): boolean {
   const plan = usePlan();
@@ -16,7 +16,7 @@ export function useAdShown(): boolean {
 }
 
 export function AdBanner() {
-  const { t } = useTranslation();
+  const t = useT();
   const { Creative } = useServices().ads;
   return (
     <View style={styles.banner}>

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { colors } from '#/theme/colors';
 import { TAB_ICONS, type TabId } from '#/theme/tabIcons';
-import { FitText } from '../common/FitText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
-import { Row } from '../common/Stacks';
-import { column } from './column';
+import { pageColumn, Row } from '../common/Stacks';
+import { FitText } from '../common/Text';
 
 export interface HeaderProps {
   title: string;
@@ -20,13 +19,13 @@ export interface HeaderProps {
 }
 
 export function Header({ title, tab, action }: HeaderProps) {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useStackNavigation();
   const { top } = useSafeAreaInsets();
   const { bars } = useBreakpoints();
   return (
     <View style={[styles.header, { paddingTop: top }]}>
-      <Row style={[column, styles.row, { minHeight: bars.header }]}>
+      <Row style={[pageColumn, styles.row, { minHeight: bars.header }]}>
         {tab ? (
           <Icon name={TAB_ICONS[tab]} size={22} />
         ) : (

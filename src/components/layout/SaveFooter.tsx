@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { useT } from '#/hooks/useLanguage';
 import { Button } from '../common/Button';
 import { ErrorText } from '../common/Field';
 
 export function SaveFooter({ error, onSave }: { error?: string; onSave: () => void }) {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <>
       <ErrorText>{error}</ErrorText>

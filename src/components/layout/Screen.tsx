@@ -6,8 +6,8 @@ import { useKeyboardOpen } from '#/hooks/useKeyboard';
 import { colors } from '#/theme/colors';
 import { CONTROL_HEIGHT, space } from '#/theme/metrics';
 import { ScrollArea } from '../common/ScrollArea';
+import { pageColumn } from '../common/Stacks';
 import { AdBanner, useAdShown } from './AdBanner';
-import { column } from './column';
 import { Header, type HeaderProps } from './Header';
 import { Toast } from './Toast';
 
@@ -56,7 +56,7 @@ export function Screen({
     keyboardShouldPersistTaps: 'handled',
     tabIndex: 0,
     contentContainerStyle: [
-      column,
+      pageColumn,
       styles.content,
       // A list leaves a gap out when it works out where its rows are, and then draws blanks.
       !isList && styles.spaced,
@@ -71,20 +71,20 @@ export function Screen({
         style={styles.body}
         onLayout={onBodyLayout && (({ nativeEvent }) => onBodyLayout(nativeEvent.layout.height))}
       >
-        {pinned && <View style={[column, styles.pinned]}>{pinned}</View>}
+        {pinned && <View style={[pageColumn, styles.pinned]}>{pinned}</View>}
         <View style={styles.body}>
           {isList ? children(scroll) : <ScrollArea {...scroll}>{children}</ScrollArea>}
-          <View style={[column, styles.overlay, { bottom: underContent }]}>
+          <View style={[pageColumn, styles.overlay, { bottom: underContent }]}>
             <Toast />
             {floating && <View style={styles.floating}>{floating}</View>}
           </View>
         </View>
-        {pinnedBottom && <View style={[column, styles.pinnedBottom]}>{pinnedBottom}</View>}
+        {pinnedBottom && <View style={[pageColumn, styles.pinnedBottom]}>{pinnedBottom}</View>}
       </View>
       {docked && (
         <View
           style={[
-            column,
+            pageColumn,
             { gap: bars.footerGap, paddingVertical: bars.footerGap, marginBottom: bottom },
           ]}
         >

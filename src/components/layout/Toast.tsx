@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { CurrentToastContext, type ToastMessage } from '#/hooks/useOverlays';
 import { colors } from '#/theme/colors';
 import { radius, shadow, space } from '#/theme/metrics';
-import { FitText } from '../common/FitText';
 import { Icon } from '../common/Icon';
 import { PressableBase } from '../common/PressableBase';
 import { Row } from '../common/Stacks';
-import { Text } from '../common/Text';
+import { FitText, Text } from '../common/Text';
 
 /** The current toast, on the screen in front. Taps pass through all of it but its button. */
 export function Toast() {

@@ -1,22 +1,22 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { familyUsage } from '#/application/rules/plan';
 import { selectChallengeRows } from '#/application/selectors/challengeList';
 import { selectFamily } from '#/application/selectors/family';
 import { Button } from '#/components/common/Button';
-import { Caption } from '#/components/common/Caption';
 import { Chip } from '#/components/common/Chip';
 import { EmptyView } from '#/components/common/EmptyView';
 import { Row } from '#/components/common/Stacks';
+import { Caption } from '#/components/common/Text';
 import { Screen } from '#/components/layout/Screen';
 import { VirtualList } from '#/components/layout/VirtualList';
 import { NoChildrenView } from '#/components/NoChildrenView';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useT } from '#/hooks/useLanguage';
 import { useNewChallenge } from '#/hooks/useNewChallenge';
+import { useUsage } from '#/hooks/usePlan';
 import { useRecords } from '#/hooks/useStore';
 import { useToday } from '#/hooks/useToday';
-import { useUsage } from '#/hooks/useUsage';
 import { ChallengeCard } from './components/ChallengeCard';
 import { ChildSectionHeading } from './components/ChildSectionHeading';
 import { useChallengeList } from './hooks/useChallengeList';
@@ -25,7 +25,7 @@ const LISTS = ['active', 'past'] as const;
 const EMPTY = { active: 'noActive', past: 'noPast' } as const;
 
 export function ChallengesScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   const records = useRecords();
   const family = selectFamily(records);
   const { narrow } = useBreakpoints();

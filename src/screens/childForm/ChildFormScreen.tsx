@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AVATAR_IDS } from '#/application/catalogue';
 import { fieldErrorsOf } from '#/application/fieldErrors';
-import { readChildName } from '#/application/forms/childForm';
+import { readChildName } from '#/application/handlers/children';
 import type { Child } from '#/application/records';
 import type { Profile } from '#/application/selectors/family';
 import { selectUnusedAvatar } from '#/application/selectors/suggestions';
@@ -15,6 +14,7 @@ import { Screen } from '#/components/layout/Screen';
 import { PictureRadioGroup } from '#/components/PictureRadioGroup';
 import { WrappingField } from '#/components/WrappingInput';
 import { useForm } from '#/hooks/useForm';
+import { useT } from '#/hooks/useLanguage';
 import { usePrompt } from '#/hooks/useOverlays';
 import { useServices } from '#/hooks/useServices';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
@@ -22,7 +22,7 @@ import { useFamily } from '#/hooks/useStore';
 import { useUndoToast } from '#/hooks/useUndoToast';
 
 export function ChildFormScreen({ navigation, route }: ScreenProps<'ChildForm'>) {
-  const { t } = useTranslation();
+  const t = useT();
   const { newId, backupFiles } = useServices();
   const showUndoToast = useUndoToast();
   const prompt = usePrompt();

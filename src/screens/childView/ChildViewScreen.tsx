@@ -1,18 +1,16 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { selectGallery, selectViewingChild } from '#/application/selectors/childView';
 import type { Profile } from '#/application/selectors/family';
-import { Caption } from '#/components/common/Caption';
 import { Card } from '#/components/common/Card';
 import { SectionHeading } from '#/components/common/SectionHeading';
-import { Column } from '#/components/common/Stacks';
-import { Text } from '#/components/common/Text';
-import { column } from '#/components/layout/column';
+import { Column, pageColumn } from '#/components/common/Stacks';
+import { Caption, Text } from '#/components/common/Text';
 import { VirtualList } from '#/components/layout/VirtualList';
 import { RewardTiles, useRewardRows } from '#/components/RewardTiles';
+import { useT } from '#/hooks/useLanguage';
 import { useStore } from '#/hooks/useStore';
 import { colors } from '#/theme/colors';
 import { space } from '#/theme/metrics';
@@ -28,7 +26,7 @@ import { useCelebration } from './hooks/useCelebration';
 const TILE_HEIGHT = 122;
 
 function ChildView({ profile }: { profile: Profile }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { bottom } = useSafeAreaInsets();
   const { rows, columns } = useRewardRows(selectGallery(profile));
   const celebrated = useCelebration(profile);
@@ -45,7 +43,7 @@ function ChildView({ profile }: { profile: Profile }) {
   const header = (
     <Column gap="md">
       <ChildBanner profile={profile} />
-      <Column gap="md" style={column}>
+      <Column gap="md" style={pageColumn}>
         {celebrated.length > 0 && <CelebrationCard goals={celebrated} />}
         {profile.running.map((summary) => (
           <GoalCard key={summary.challenge.id} summary={summary} />
@@ -70,7 +68,7 @@ function ChildView({ profile }: { profile: Profile }) {
         data={rows}
         keyExtractor={(_, index) => String(index)}
         renderRow={(items) => (
-          <View style={column}>
+          <View style={pageColumn}>
             <RewardTiles items={items} columns={columns} />
           </View>
         )}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { nextSteps, type Step } from '#/application/rules/nextSteps';
 import { isRunning } from '#/application/rules/summary';
 import type { ChallengeWithChild } from '#/application/selectors/family';
@@ -8,6 +7,7 @@ import { IconButton } from '#/components/common/IconButton';
 import { Column } from '#/components/common/Stacks';
 import { GoBackIfDeleted } from '#/components/layout/GoBackIfDeleted';
 import { Screen } from '#/components/layout/Screen';
+import { useT } from '#/hooks/useLanguage';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
 import { useChallenge } from '#/hooks/useStore';
 import { DateSheet, FinishSheet } from './components/DateSheets';
@@ -16,7 +16,7 @@ import { OtherHabits } from './components/OtherHabits';
 import { RewardSection } from './components/RewardSection';
 import { SubjectBars } from './components/SubjectBars';
 import { useChallengeActions } from './hooks/useChallengeActions';
-import { useInitialValue } from './hooks/useInitialValue';
+import { useDelayedClear } from './hooks/useDelayedClear';
 
 const STEP_LABELS = {
   enterMarks: 'marks.enter',
@@ -28,8 +28,8 @@ const STEP_LABELS = {
 } as const;
 
 function Detail({ selection, from }: { selection: ChallengeWithChild; from?: number }) {
-  const { t } = useTranslation();
-  const fillFrom = useInitialValue(from);
+  const t = useT();
+  const fillFrom = useDelayedClear(from);
   const [sheet, setSheet] = useState<'finish' | 'date'>();
   const actions = {
     ...useChallengeActions(selection),

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { changeRewards } from '#/application/forms/draftEdits';
 import { Button } from '#/components/common/Button';
 import { SaveFooter } from '#/components/layout/SaveFooter';
 import { Screen } from '#/components/layout/Screen';
 import { RewardFields } from '#/components/RewardFields';
+import { useT } from '#/hooks/useLanguage';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
 import { BasicFields } from './components/BasicFields';
 import { EditorProvider, useEditor } from './components/EditorProvider';
@@ -25,7 +25,7 @@ function Rewards() {
 }
 
 function DeleteButton() {
-  const { t } = useTranslation();
+  const t = useT();
   const { remove } = useEditor();
   return remove && <Button kind="danger" label={t('common.delete')} onPress={remove} />;
 }
@@ -36,7 +36,7 @@ function Footer() {
 }
 
 export function ChallengeEditorScreen({ route: { params } }: ScreenProps<'ChallengeEditor'>) {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <GestureHandlerRootView>
       <EditorProvider params={params}>

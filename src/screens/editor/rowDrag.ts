@@ -1,7 +1,7 @@
 import type { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
-import type { ScrollAreaControls } from '#/hooks/useScrollArea';
+import type { ScrollAreaControls } from '#/components/common/ScrollArea';
 import { MIN_TOUCH_SIZE } from '#/theme/metrics';
 import { dragOffset, dropIndex, nextScroll, type DragLayout, type Span } from './dragLayout';
 

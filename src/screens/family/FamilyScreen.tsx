@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/common/Button';
 import { IconButton } from '#/components/common/IconButton';
 import { Screen } from '#/components/layout/Screen';
 import { useAddChild } from '#/hooks/useAddChild';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useT } from '#/hooks/useLanguage';
 import { useFamily, useStore } from '#/hooks/useStore';
 import { ChildGrid } from './components/ChildGrid';
 import { NextRewardCard } from './components/NextRewardCard';
@@ -11,7 +11,7 @@ import { RewardsToGive } from './components/RewardsToGive';
 import { Welcome } from './components/Welcome';
 
 export function FamilyScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   const family = useFamily();
   const addChild = useAddChild();
   const { short } = useBreakpoints();

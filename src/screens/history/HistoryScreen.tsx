@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { subjectNameIn } from '#/application/rules/subjectNames';
 import { selectProfile } from '#/application/selectors/family';
 import { selectHistory } from '#/application/selectors/history';
@@ -9,7 +8,7 @@ import { Column } from '#/components/common/Stacks';
 import { GoBackIfDeleted } from '#/components/layout/GoBackIfDeleted';
 import { Screen } from '#/components/layout/Screen';
 import { VirtualList } from '#/components/layout/VirtualList';
-import { useLanguage } from '#/hooks/useLanguage';
+import { useLanguage, useT } from '#/hooks/useLanguage';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
 import { useRecords } from '#/hooks/useStore';
 import { useToday } from '#/hooks/useToday';
@@ -18,7 +17,7 @@ import { TrendCard } from './components/TrendCard';
 
 /** A child's averages over time, or their line in one subject. */
 export function HistoryScreen({ route }: ScreenProps<'History'>) {
-  const { t } = useTranslation();
+  const t = useT();
   const language = useLanguage();
   const today = useToday();
   const { childId, subject } = route.params;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CategoryFilter } from '#/application/rules/categoryFilter';
 import { hasRankedBoards } from '#/application/rules/plan';
 import { selectBoardFilters } from '#/application/selectors/boards';
@@ -8,6 +7,7 @@ import { SegmentedTabs } from '#/components/common/SegmentedTabs';
 import { Column } from '#/components/common/Stacks';
 import { Screen } from '#/components/layout/Screen';
 import { VirtualList } from '#/components/layout/VirtualList';
+import { useT } from '#/hooks/useLanguage';
 import { usePlan } from '#/hooks/usePlan';
 import { useFamily } from '#/hooks/useStore';
 import { useToday } from '#/hooks/useToday';
@@ -18,7 +18,7 @@ import { BOARDS, useBoardBlocks, type BoardId } from './hooks/useBoardBlocks';
 const BOARD_HEIGHT = { frame: 48, row: 64 };
 
 export function LeaderboardsScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   const family = useFamily();
   const plan = usePlan();
   const today = useToday();

@@ -4,7 +4,8 @@ import { isRunning, type ChallengeSummary } from '#/application/rules/summary';
 import type { Trend } from '#/application/rules/trend';
 import type { Improvement } from '#/application/selectors/boards';
 import { formatFilter } from '#/components/CategoryChips';
-import { formatChange, formatDate, formatSoFar, joinWithCommas, joinWithDots } from '#/i18n/format';
+import { formatChange, formatSoFar, joinWithCommas, joinWithDots } from '#/i18n/format';
+import { formatDate } from '#/i18n/formatDates';
 
 /** The challenge behind an average, and its date or how far it has got. */
 export const formatSource = (t: TFunction, summary: ChallengeSummary) =>

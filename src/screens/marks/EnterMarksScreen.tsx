@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GoBackIfDeleted } from '#/components/layout/GoBackIfDeleted';
 import { SaveFooter } from '#/components/layout/SaveFooter';
 import { Screen } from '#/components/layout/Screen';
+import { useT } from '#/hooks/useLanguage';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
 import { useChallenge } from '#/hooks/useStore';
 import { wordingFor } from '#/i18n/format';
@@ -21,7 +21,7 @@ function Footer() {
 }
 
 export function EnterMarksScreen({ route }: ScreenProps<'EnterMarks'>) {
-  const { t } = useTranslation();
+  const t = useT();
   const selection = useChallenge(route.params.id);
   const { previewPinned, outcomePinned, onBodyLayout, onPartLayout } = usePinning();
   if (!selection) return <GoBackIfDeleted />;

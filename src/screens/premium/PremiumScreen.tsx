@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/common/Button';
 import { Card } from '#/components/common/Card';
 import { ErrorText } from '#/components/common/Field';
 import { Screen } from '#/components/layout/Screen';
 import { UnconfirmedNotice } from '#/components/UnconfirmedNotice';
+import { useT } from '#/hooks/useLanguage';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
 import { useSubscription } from '#/hooks/useSubscription';
 import { PlanTable } from './components/PlanTable';
@@ -13,7 +13,7 @@ import { Price } from './components/Price';
 import { usePrice } from './hooks/usePrice';
 
 export function PremiumScreen({ navigation, route }: ScreenProps<'Premium'>) {
-  const { t } = useTranslation();
+  const t = useT();
   const { reason } = route.params;
   const { membership, pending, error, subscribe, restore, manage } = useSubscription();
   const { price, reloadPrice } = usePrice();

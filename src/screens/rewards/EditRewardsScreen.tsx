@@ -1,20 +1,20 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fieldErrorsOf } from '#/application/fieldErrors';
 import { readRewardsForm, rewardRowsOf } from '#/application/forms/rewardsForm';
 import type { ChallengeWithChild } from '#/application/selectors/family';
-import { Caption } from '#/components/common/Caption';
+import { Caption } from '#/components/common/Text';
 import { GoBackIfDeleted } from '#/components/layout/GoBackIfDeleted';
 import { SaveFooter } from '#/components/layout/SaveFooter';
 import { Screen } from '#/components/layout/Screen';
 import { RewardFields } from '#/components/RewardFields';
 import { useForm } from '#/hooks/useForm';
+import { useT } from '#/hooks/useLanguage';
 import { useShowToast } from '#/hooks/useOverlays';
 import { useStackNavigation, type ScreenProps } from '#/hooks/useStackNavigation';
 import { useChallenge } from '#/hooks/useStore';
 
 function RewardsForm({ summary, profile }: ChallengeWithChild) {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useStackNavigation();
   const showToast = useShowToast();
   const [rows, setRows] = useState(() => rewardRowsOf(summary.rewards));

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { ErrorText } from '#/components/common/Field';
 import { Icon } from '#/components/common/Icon';
 import { ListRow } from '#/components/common/ListRow';
 import { Screen } from '#/components/layout/Screen';
 import { UnconfirmedNotice } from '#/components/UnconfirmedNotice';
+import { useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { useSubscription } from '#/hooks/useSubscription';
 import { colors } from '#/theme/colors';
@@ -13,7 +13,7 @@ import { LanguageRow } from './components/LanguageRow';
 import { RowGroup } from './components/RowGroup';
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useStackNavigation();
   const { membership, pending, error, restore, manage } = useSubscription();
   const busy = pending !== undefined;

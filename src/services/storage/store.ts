@@ -1,12 +1,17 @@
-import type { Action, ActionError } from '#/application/actions';
+import {
+  appliesWithoutWrite,
+  isUndoable,
+  removesChildren,
+  type Action,
+  type ActionError,
+} from '#/application/actions';
 import { readDocument, writeDocument } from '#/application/formats/document';
-import type { LoadError } from '#/application/formats/loadError';
+import type { LoadError } from '#/application/formats/envelope';
 import { isLargerThan } from '#/application/formats/size';
 import { MAX_FILE_BYTES } from '#/application/ranges';
 import { EMPTY_STATE, type State } from '#/application/records';
 import { reduce } from '#/application/reducer';
 import { fail, ok, type Result } from '#/application/result';
-import { countsUnsaved, isUndoable, removesChildren } from '#/application/rules/saving';
 import type { KeyValueStore } from './keyValueStore';
 import { readOldCopies, removeOldCopies } from './oldCopies';
 
@@ -94,7 +99,7 @@ export function createStore(storage: KeyValueStore, newId: () => string) {
     if (!outcome.ok || outcome.value === before) return outcome;
     const next = { records: outcome.value.records, settings: outcome.value.settings };
     const notSaved = (failure: SaveFailure) =>
-      countsUnsaved(action) ? publish(next) : fail(failure);
+      appliesWithoutWrite(action) ? publish(next) : fail(failure);
     if (!refreshed && !before.loadError) return notSaved({ kind: 'readFailed' });
 
     // They go first, as the write may need their room.

@@ -2,21 +2,20 @@ import type { TFunction } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { isFutureDated, type ChallengeSummary } from '#/application/rules/summary';
 import { Badge } from '#/components/common/Badge';
-import { Caption } from '#/components/common/Caption';
 import { CardButton } from '#/components/common/Card';
-import { FitText } from '#/components/common/FitText';
 import { ProgressBar } from '#/components/common/ProgressBar';
+import { Caption, FitText } from '#/components/common/Text';
 import { FutureDateFlag } from '#/components/FutureDateFlag';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import {
   formatAverage,
-  formatDate,
   formatMarked,
   formatPoints,
   formatProgress,
   joinWithCommas,
   joinWithDots,
 } from '#/i18n/format';
+import { formatDate } from '#/i18n/formatDates';
 import { colors } from '#/theme/colors';
 import { radius, space } from '#/theme/metrics';
 

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isRunning, type ChallengeSummary } from '#/application/rules/summary';
 import { selectPrizes } from '#/application/selectors/childView';
 import { Card } from '#/components/common/Card';
-import { FitText } from '#/components/common/FitText';
 import { Emoji } from '#/components/common/Icon';
 import { Column } from '#/components/common/Stacks';
+import { FitText } from '#/components/common/Text';
 import { useAnnouncement } from '#/hooks/useAnnouncement';
+import { useT } from '#/hooks/useLanguage';
 import { joinWithCommas } from '#/i18n/format';
 import { colors } from '#/theme/colors';
 import { formatPrizes } from '../formatPrizes';
@@ -15,7 +15,7 @@ const MAX_NAMED = 3;
 
 /** Names the newly reached goals, since with reduced motion there is no confetti to tell of them. */
 export function CelebrationCard({ goals }: { goals: ChallengeSummary[] }) {
-  const { t } = useTranslation();
+  const t = useT();
   const named = goals.slice(0, MAX_NAMED).map((goal) => goal.challenge.title);
   const message = t('childView.celebrate', {
     titles: joinWithCommas(...named, goals.length > MAX_NAMED && '…'),

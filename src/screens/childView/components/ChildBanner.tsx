@@ -1,23 +1,21 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Profile } from '#/application/selectors/family';
 import { Avatar } from '#/components/Avatar';
-import { FitText } from '#/components/common/FitText';
-import { Column } from '#/components/common/Stacks';
-import { Text } from '#/components/common/Text';
-import { column } from '#/components/layout/column';
+import { Column, pageColumn } from '#/components/common/Stacks';
+import { FitText, Text } from '#/components/common/Text';
 import { LevelBar } from '#/components/LevelBadge';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useT } from '#/hooks/useLanguage';
 import { colors } from '#/theme/colors';
 import { radius, space } from '#/theme/metrics';
 
 /** The child's picture, name and XP. On a short screen it leaves room for a bar and its prize. */
 export function ChildBanner({ profile: { child, level, xp } }: { profile: Profile }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { short } = useBreakpoints();
   return (
     <View style={styles.banner}>
-      <Column style={column}>
+      <Column style={pageColumn}>
         <View style={[styles.child, short && styles.sideBySide]}>
           <Avatar avatarId={child.avatarId} size={short ? 56 : 112} />
           <View style={short ? styles.beside : styles.below}>

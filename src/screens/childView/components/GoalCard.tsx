@@ -1,13 +1,12 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { isOutOfReach } from '#/application/rules/need';
 import type { ChallengeSummary } from '#/application/rules/summary';
 import { selectPrizes } from '#/application/selectors/childView';
-import { Caption } from '#/components/common/Caption';
 import { Card } from '#/components/common/Card';
-import { FitText } from '#/components/common/FitText';
 import { ProgressBar } from '#/components/common/ProgressBar';
 import { Row } from '#/components/common/Stacks';
+import { Caption, FitText } from '#/components/common/Text';
+import { useT } from '#/hooks/useLanguage';
 import { formatPoints } from '#/i18n/format';
 import { formatPrizes } from '../formatPrizes';
 
@@ -22,7 +21,7 @@ function formatWhatIsLeft(t: TFunction, summary: ChallengeSummary): string {
 
 /** A running challenge's bar, with its prize and what is left in a child's words. */
 export function GoalCard({ summary }: { summary: ChallengeSummary }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { title } = summary.challenge;
   const points = formatPoints(t, summary);
   const tone = summary.reached ? 'reached' : 'brown';

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { selectLatestResult } from '#/application/selectors/childView';
 import type { Profile } from '#/application/selectors/family';
-import { Caption } from '#/components/common/Caption';
 import { Card } from '#/components/common/Card';
-import { FitText } from '#/components/common/FitText';
 import { Emoji } from '#/components/common/Icon';
 import { SectionHeading } from '#/components/common/SectionHeading';
 import { Column, Row } from '#/components/common/Stacks';
+import { Caption, FitText } from '#/components/common/Text';
+import { useT } from '#/hooks/useLanguage';
 import { useToday } from '#/hooks/useToday';
 import { formatAverage, joinWithDots } from '#/i18n/format';
 
@@ -21,7 +20,7 @@ const GoodNews = ({ symbol, children }: { symbol: string; children: string }) =>
 
 /** The latest result and what is good about it, whether or not it met its goal. */
 export function LatestResultCard({ profile }: { profile: Profile }) {
-  const { t } = useTranslation();
+  const t = useT();
   const latest = selectLatestResult(profile, useToday());
   if (!latest) return null;
   const { summary, rise, newBest, newLevel } = latest;

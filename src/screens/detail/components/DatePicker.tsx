@@ -1,10 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { Icon } from '#/components/common/Icon';
 import { PressableBase } from '#/components/common/PressableBase';
 import { Text } from '#/components/common/Text';
-import { formatDate, joinWithCommas } from '#/i18n/format';
+import { useT } from '#/hooks/useLanguage';
+import { joinWithCommas } from '#/i18n/format';
+import { formatDate } from '#/i18n/formatDates';
 import { colors } from '#/theme/colors';
 import { fieldBox } from '#/theme/fieldBox';
 
@@ -18,7 +19,7 @@ export interface DatePickerProps {
 
 /** The phone's own date picker: a compact control on iOS, and a dialog on Android. */
 export function DatePicker({ label, value, max, onChange }: DatePickerProps) {
-  const { t } = useTranslation();
+  const t = useT();
   const picker = {
     mode: 'date',
     value: new Date(value),

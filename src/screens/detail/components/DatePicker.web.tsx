@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { toIsoDay } from '#/application/rules/dates';
-import { Caption } from '#/components/common/Caption';
-import { useLanguage } from '#/hooks/useLanguage';
-import { formatDate } from '#/i18n/format';
+import { Caption } from '#/components/common/Text';
+import { useLanguage, useT } from '#/hooks/useLanguage';
+import { formatDate } from '#/i18n/formatDates';
 import { colors } from '#/theme/colors';
 import { fieldBox } from '#/theme/fieldBox';
 import { typeStylesFor } from '#/theme/type';
@@ -11,7 +10,7 @@ import type { DatePickerProps } from './DatePicker';
 
 /** The browser's own date picker. It keeps its own text, which is no date while half typed. */
 export function DatePicker({ label, value, max, onChange }: DatePickerProps) {
-  const { t } = useTranslation();
+  const t = useT();
   const { fontFamily, fontSize } = typeStylesFor(useLanguage()).body;
   const [initial] = useState(value);
   return (

@@ -1,14 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { nextTitleOf } from '#/application/forms/repeatForm';
 import { isResultDay, proposedResultTime } from '#/application/rules/resultDate';
 import { unmarkedSubjects } from '#/application/rules/summary';
 import type { ChallengeWithChild } from '#/application/selectors/family';
 import { BottomSheet } from '#/components/common/BottomSheet';
 import { Button } from '#/components/common/Button';
-import { Caption } from '#/components/common/Caption';
 import { ErrorText, FieldGroup } from '#/components/common/Field';
-import { Text } from '#/components/common/Text';
+import { Caption, Text } from '#/components/common/Text';
+import { useT } from '#/hooks/useLanguage';
 import { useToday } from '#/hooks/useToday';
 import { joinWithCommas } from '#/i18n/format';
 import { DatePicker } from './DatePicker';
@@ -22,7 +21,7 @@ type OnDay = (day: number) => void;
 
 /** The result's date field. `submit` closes the sheet and passes the day on, if it is allowed. */
 function useDateField({ selection, onClose }: SheetProps) {
-  const { t } = useTranslation();
+  const t = useT();
   const today = useToday();
   const [day, setDay] = useState(proposedResultTime(selection.summary, today));
   const allowed = isResultDay(day, today);
@@ -49,7 +48,7 @@ export function FinishSheet({
   onStartNext,
   ...sheet
 }: SheetProps & { onFinish: OnDay; onStartNext: OnDay }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { field, submit } = useDateField(sheet);
   const names = joinWithCommas(
     ...unmarkedSubjects(sheet.selection.summary).map(({ name }) => name),
@@ -72,7 +71,7 @@ export function FinishSheet({
 }
 
 export function DateSheet({ onSave, ...sheet }: SheetProps & { onSave: OnDay }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { field, submit } = useDateField(sheet);
   return (
     <BottomSheet

@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { isFutureDated } from '#/application/rules/summary';
 import type { ChallengeWithChild } from '#/application/selectors/family';
 import { Avatar } from '#/components/Avatar';
-import { Caption } from '#/components/common/Caption';
-import { FitText } from '#/components/common/FitText';
 import { Icon } from '#/components/common/Icon';
 import { IconButton } from '#/components/common/IconButton';
 import { Column, Row } from '#/components/common/Stacks';
-import { Text } from '#/components/common/Text';
+import { Caption, FitText, Text } from '#/components/common/Text';
 import { ProgressHero } from '#/components/ProgressHero';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useT } from '#/hooks/useLanguage';
 import { useToday } from '#/hooks/useToday';
-import { formatAverage, formatDate, joinWithDots } from '#/i18n/format';
+import { formatAverage, joinWithDots } from '#/i18n/format';
+import { formatDate } from '#/i18n/formatDates';
 import { formatGoalHint, formatNeed } from '#/i18n/formatNeed';
 
 interface Props {
@@ -21,7 +20,7 @@ interface Props {
 }
 
 export function DetailHero({ selection: { profile, summary }, barPercent, onChangeDate }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const { short } = useBreakpoints();
   const today = useToday();
   const { name, avatarId } = profile.child;

@@ -1,17 +1,17 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { selectOtherHabits, type ChallengeWithChild } from '#/application/selectors/family';
 import { Card } from '#/components/common/Card';
 import { Icon } from '#/components/common/Icon';
 import { ListRow } from '#/components/common/ListRow';
+import { useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { useToday } from '#/hooks/useToday';
-import { formatLastCounted } from '#/i18n/formatDays';
+import { formatLastCounted } from '#/i18n/formatDates';
 import { space } from '#/theme/metrics';
 
 /** One tap to count the child's other reading or chores. */
 export function OtherHabits({ selection }: { selection: ChallengeWithChild }) {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useStackNavigation();
   const today = useToday();
   const habits = selectOtherHabits(selection);

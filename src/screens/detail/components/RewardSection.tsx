@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import type { Reward } from '#/application/records';
 import { Button } from '#/components/common/Button';
-import { Caption } from '#/components/common/Caption';
 import { SectionHeading } from '#/components/common/SectionHeading';
 import { Column } from '#/components/common/Stacks';
+import { Caption } from '#/components/common/Text';
 import { RewardTiles, useRewardRows } from '#/components/RewardTiles';
+import { useT } from '#/hooks/useLanguage';
 
 interface Props {
   rewards: Reward[];
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function RewardSection({ rewards, greyed, onEdit, onToggleGiven }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const { rows, columns } = useRewardRows(rewards.map((reward) => ({ reward, count: 1 })));
   if (rewards.length === 0 && !onEdit) return null;
   return (

@@ -1,20 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isHabit } from '#/application/catalogue';
 import { countActivity } from '#/application/rules/counts';
 import type { ChallengeSummary, SubjectLine } from '#/application/rules/summary';
-import { Caption } from '#/components/common/Caption';
 import { Card } from '#/components/common/Card';
-import { FitText } from '#/components/common/FitText';
 import { ProgressBar } from '#/components/common/ProgressBar';
-import { Text } from '#/components/common/Text';
+import { Caption, FitText, Text } from '#/components/common/Text';
+import { useT } from '#/hooks/useLanguage';
 import { useToday } from '#/hooks/useToday';
 import { formatNumber, wordingFor } from '#/i18n/format';
-import { formatActivity } from '#/i18n/formatDays';
+import { formatActivity } from '#/i18n/formatDates';
 import { space } from '#/theme/metrics';
 
 export function SubjectBars({ summary }: { summary: ChallengeSummary }) {
-  const { t } = useTranslation();
+  const t = useT();
   const today = useToday();
   const { category } = summary.challenge;
 

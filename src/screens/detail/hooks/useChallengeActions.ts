@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import type { Reward } from '#/application/records';
 import type { ChallengeWithChild } from '#/application/selectors/family';
 import { useDeleteChallenge } from '#/hooks/useDeleteChallenge';
 import { useDispatch } from '#/hooks/useDispatch';
+import { useT } from '#/hooks/useLanguage';
 import { useNewChallenge } from '#/hooks/useNewChallenge';
 import { useShowToast } from '#/hooks/useOverlays';
 import { useServices } from '#/hooks/useServices';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 
 export function useChallengeActions(selection: ChallengeWithChild) {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useStackNavigation();
   const { newId } = useServices();
   const showToast = useShowToast();

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { isChildFixed } from '#/application/forms/challengeForm';
 import { chooseCategory, setFields } from '#/application/forms/draftEdits';
 import { WrappingField } from '#/components/WrappingInput';
+import { useT } from '#/hooks/useLanguage';
 import { CategoryChoice } from './CategoryChoice';
 import { ChildChoice } from './ChildChoice';
 import { useEditor } from './EditorProvider';
 
 /** The child, the category and the title. */
 export function BasicFields() {
-  const { t } = useTranslation();
+  const t = useT();
   const { draft, form, stored, field, edit } = useEditor();
   const { error, focusSignal } = field('title');
   return (

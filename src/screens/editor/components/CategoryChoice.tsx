@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CATEGORIES, type Category } from '#/application/catalogue';
 import { Chip } from '#/components/common/Chip';
 import { Icon } from '#/components/common/Icon';
 import { Column, Row } from '#/components/common/Stacks';
 import { Text } from '#/components/common/Text';
+import { useT } from '#/hooks/useLanguage';
 import { joinWithCommas } from '#/i18n/format';
 
 interface Props {
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function CategoryChoice({ value, initiallyExpanded, onChange }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const [expanded, setExpanded] = useState(initiallyExpanded);
   const label = t('editor.category');
 

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '#/components/Avatar';
 import { ChildHeading } from '#/components/ChildHeading';
-import { Caption } from '#/components/common/Caption';
 import { Chip } from '#/components/common/Chip';
 import { Column, Row } from '#/components/common/Stacks';
+import { Caption } from '#/components/common/Text';
+import { useT } from '#/hooks/useLanguage';
 import { useFamily } from '#/hooks/useStore';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function ChildChoice({ value, fixed, onChange }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const children = useFamily().map(({ child }) => child);
   const chosen = children.find((child) => child.id === value);
 

@@ -1,8 +1,7 @@
-import { createContext } from 'react';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import type { Profile } from '#/application/selectors/family';
 import { GoBackIfDeleted } from '#/components/layout/GoBackIfDeleted';
-import { useRequiredContext } from '#/hooks/useRequiredContext';
+import { useRequiredContext } from '#/hooks/useServices';
 import { useChallengeDraft, type Editor, type EditorParams } from '../hooks/useChallengeDraft';
 
 const EditorContext = createContext<(Editor & { profile: Profile }) | undefined>(undefined);

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ChallengeForm } from '#/application/forms/challengeForm';
 import { explainGoal, goalAtPercent } from '#/application/rules/goal';
 import { Button } from '#/components/common/Button';
-import { Caption } from '#/components/common/Caption';
 import { Card } from '#/components/common/Card';
 import { ErrorText } from '#/components/common/Field';
-import { Text } from '#/components/common/Text';
+import { Caption, Text } from '#/components/common/Text';
 import { useAnnouncement } from '#/hooks/useAnnouncement';
+import { useT } from '#/hooks/useLanguage';
 import { listWordingFor, wordingFor } from '#/i18n/format';
 import { colors } from '#/theme/colors';
 
@@ -17,7 +16,7 @@ interface Props {
 }
 
 function LowGoalWarning({ form, percent, onPickPercent }: Props & { percent?: number }) {
-  const { t } = useTranslation();
+  const t = useT();
   useAnnouncement(t('editor.lowGoal'));
   return (
     <Card style={styles.warning}>
@@ -37,7 +36,7 @@ function LowGoalWarning({ form, percent, onPickPercent }: Props & { percent?: nu
 
 /** What the Goal Point asks in marks, with a warning if it is out of reach or very low. */
 export function GoalExplanation({ form, onPickPercent }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const meaning = explainGoal(form);
   if (!meaning) return null;
   if (meaning.kind === 'unreachable') {

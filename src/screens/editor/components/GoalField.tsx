@@ -1,14 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ChallengeDraft } from '#/application/forms/challengeDraft';
 import { setFields } from '#/application/forms/draftEdits';
 import { GRADE_PERCENTS } from '#/application/rules/goal';
 import { selectLastTotal } from '#/application/selectors/suggestions';
-import { Caption } from '#/components/common/Caption';
 import { Chip } from '#/components/common/Chip';
 import { ErrorText, FieldGroup, Input } from '#/components/common/Field';
 import { Column, Row } from '#/components/common/Stacks';
-import { Text } from '#/components/common/Text';
+import { Caption, Text } from '#/components/common/Text';
+import { useT } from '#/hooks/useLanguage';
 import { useToday } from '#/hooks/useToday';
 import { formatPercent, listWordingFor } from '#/i18n/format';
 import { useEditor } from './EditorProvider';
@@ -21,7 +20,7 @@ interface ChipsProps {
 }
 
 function GoalChips({ goal, lastTotal, onChange }: ChipsProps) {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Row wrap>
       {GRADE_PERCENTS.map((percent) => (
@@ -45,7 +44,7 @@ function GoalChips({ goal, lastTotal, onChange }: ChipsProps) {
 }
 
 export function GoalField({ focusOnOpen }: { focusOnOpen: boolean }) {
-  const { t } = useTranslation();
+  const t = useT();
   const today = useToday();
   const { draft, form, profile, field, edit } = useEditor();
   const [ownSignal, setOwnSignal] = useState(focusOnOpen ? {} : undefined);

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { namesWithinPlan } from '#/application/forms/draftEdits';
 import { withoutTaken } from '#/application/rules/subjectNames';
 import { selectSubjectNames } from '#/application/selectors/suggestions';
 import { Chip } from '#/components/common/Chip';
 import { Row } from '#/components/common/Stacks';
-import { useLanguage } from '#/hooks/useLanguage';
+import { useLanguage, useT } from '#/hooks/useLanguage';
 import { usePlan } from '#/hooks/usePlan';
 import { listWordingFor } from '#/i18n/format';
 import { useAddSubject } from '../hooks/useAddSubject';
@@ -23,7 +22,7 @@ const AddChip = ({ name, label, fits, onAdd }: ChipProps) => (
 
 /** A chip for each name that the list lacks, and one that adds a blank row. */
 export function SubjectChips() {
-  const { t } = useTranslation();
+  const t = useT();
   const language = useLanguage();
   const plan = usePlan();
   const { draft, stored, profile, edit } = useEditor();

@@ -1,14 +1,14 @@
 import type { TFunction } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { editSubject, type DraftEdit } from '#/application/forms/draftEdits';
-import { Caption } from '#/components/common/Caption';
 import { ErrorText, FieldGroup, Input } from '#/components/common/Field';
 import { Icon } from '#/components/common/Icon';
 import { IconButton } from '#/components/common/IconButton';
 import { PressableBase } from '#/components/common/PressableBase';
+import { Caption } from '#/components/common/Text';
 import { WrappingInput } from '#/components/WrappingInput';
 import type { FocusSignal } from '#/hooks/useForm';
-import type { listWordingFor } from '#/i18n/format';
+import { listWordingFor } from '#/i18n/format';
 import { space } from '#/theme/metrics';
 
 interface Props {

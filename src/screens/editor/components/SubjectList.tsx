@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { rowField } from '#/application/fieldErrors';
 import { subjectRowsOf } from '#/application/forms/challengeDraft';
 import { moveSubject, removeSubject } from '#/application/forms/draftEdits';
+import { useScrollArea } from '#/components/common/ScrollArea';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useT } from '#/hooks/useLanguage';
 import { usePrompt } from '#/hooks/useOverlays';
-import { useScrollArea } from '#/hooks/useScrollArea';
 import { listWordingFor } from '#/i18n/format';
 import { space } from '#/theme/metrics';
 import { createRowDrag, type Drag } from '../rowDrag';
@@ -16,7 +16,7 @@ import { useEditor } from './EditorProvider';
 import { SubjectFields } from './SubjectFields';
 
 function SubjectRows({ isDropClick }: { isDropClick: () => boolean }) {
-  const { t } = useTranslation();
+  const t = useT();
   const prompt = usePrompt();
   const { zoom } = useBreakpoints();
   const { draft, stored, field, edit } = useEditor();

@@ -1,19 +1,19 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Caption } from '#/components/common/Caption';
 import { ErrorText } from '#/components/common/Field';
 import { SectionHeading } from '#/components/common/SectionHeading';
 import { Column } from '#/components/common/Stacks';
-import { useUsage } from '#/hooks/useUsage';
+import { Caption } from '#/components/common/Text';
+import { useT } from '#/hooks/useLanguage';
+import { useUsage } from '#/hooks/usePlan';
 import { joinWithDots, listWordingFor } from '#/i18n/format';
-import { space, MIN_TOUCH_SIZE } from '#/theme/metrics';
+import { MIN_TOUCH_SIZE, space } from '#/theme/metrics';
 import { useEditor } from './EditorProvider';
 import { SubjectChips } from './SubjectChips';
 import { SubjectList } from './SubjectList';
 import { UsualSets } from './UsualSets';
 
 export function SubjectSection() {
-  const { t } = useTranslation();
+  const t = useT();
   const { form, field } = useEditor();
   const count = form.subjects.length;
   const usage = useUsage('subjects', count);

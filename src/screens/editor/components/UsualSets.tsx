@@ -1,13 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { addSet, namesWithinPlan, offeredSets } from '#/application/forms/draftEdits';
 import { FREE_LIMITS } from '#/application/rules/plan';
-import { Caption } from '#/components/common/Caption';
 import { CardButton } from '#/components/common/Card';
 import { Icon } from '#/components/common/Icon';
 import { Column } from '#/components/common/Stacks';
-import { Text } from '#/components/common/Text';
-import { useLanguage } from '#/hooks/useLanguage';
+import { Caption, Text } from '#/components/common/Text';
+import { useLanguage, useT } from '#/hooks/useLanguage';
 import { usePrompt, type Prompt } from '#/hooks/useOverlays';
 import { usePlan } from '#/hooks/usePlan';
 import { usePremiumOffer } from '#/hooks/usePremiumOffer';
@@ -17,7 +15,7 @@ import { useEditor } from './EditorProvider';
 
 /** The category's usual subjects or tasks, each set added in one tap. */
 export function UsualSets() {
-  const { t } = useTranslation();
+  const t = useT();
   const language = useLanguage();
   const plan = usePlan();
   const prompt = usePrompt();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fieldErrorsOf } from '#/application/fieldErrors';
 import { formOfDraft, proposeTitle, startDraft } from '#/application/forms/challengeDraft';
 import { readChallengeForm, relocksOnSave } from '#/application/forms/challengeForm';
@@ -7,6 +6,7 @@ import type { DraftEdit } from '#/application/forms/draftEdits';
 import { selectChallenge, selectProfile } from '#/application/selectors/family';
 import { useDeleteChallenge } from '#/hooks/useDeleteChallenge';
 import { useForm } from '#/hooks/useForm';
+import { useT } from '#/hooks/useLanguage';
 import { useShowToast } from '#/hooks/useOverlays';
 import { useServices } from '#/hooks/useServices';
 import { useStackNavigation, type ScreenProps } from '#/hooks/useStackNavigation';
@@ -16,7 +16,7 @@ export type EditorParams = ScreenProps<'ChallengeEditor'>['route']['params'];
 
 /** The editor's draft, the form that it gives, and saving it. */
 export function useChallengeDraft(params: EditorParams) {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useStackNavigation();
   const showToast = useShowToast();
   const { newId } = useServices();

@@ -1,15 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import type { Profile } from '#/application/selectors/family';
 import { Avatar } from '#/components/Avatar';
-import { Caption } from '#/components/common/Caption';
 import { Card } from '#/components/common/Card';
-import { FitText } from '#/components/common/FitText';
 import { IconButton } from '#/components/common/IconButton';
 import { PressableBase } from '#/components/common/PressableBase';
 import { Row } from '#/components/common/Stacks';
+import { Caption, FitText } from '#/components/common/Text';
 import { LevelBadge, LevelBar } from '#/components/LevelBadge';
 import { useDispatch } from '#/hooks/useDispatch';
+import { useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { space } from '#/theme/metrics';
 
@@ -20,7 +19,7 @@ interface Props {
 }
 
 export function ChildCard({ profile: { child, level, running }, horizontal }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useStackNavigation();
   const dispatch = useDispatch();
   const { id, name } = child;

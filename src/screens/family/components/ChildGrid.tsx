@@ -1,18 +1,17 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Profile } from '#/application/selectors/family';
-import { Caption } from '#/components/common/Caption';
 import { SectionHeading } from '#/components/common/SectionHeading';
-import { longestWord } from '#/components/longestWord';
+import { Caption, longestWord } from '#/components/common/Text';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
-import { useUsage } from '#/hooks/useUsage';
+import { useT } from '#/hooks/useLanguage';
+import { useUsage } from '#/hooks/usePlan';
 import { joinWithDots } from '#/i18n/format';
 import { ChildCard } from './ChildCard';
 
 const MAX_WORD_IN_A_HALF = { narrow: 10, wide: 14 };
 
 export function ChildGrid({ family }: { family: Profile[] }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { narrow, cramped } = useBreakpoints();
   const wordLength = longestWord(family.map(({ child }) => child.name));
   const asList = cramped || wordLength > MAX_WORD_IN_A_HALF[narrow ? 'narrow' : 'wide'];

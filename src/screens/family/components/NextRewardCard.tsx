@@ -1,19 +1,17 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { needOf } from '#/application/rules/need';
 import { selectPrizes } from '#/application/selectors/childView';
 import type { ChallengeWithChild, Profile } from '#/application/selectors/family';
 import { selectNextReward } from '#/application/selectors/nextReward';
 import { Button } from '#/components/common/Button';
-import { Caption } from '#/components/common/Caption';
 import { HeroCard } from '#/components/common/Card';
-import { FitText } from '#/components/common/FitText';
 import { PressableBase } from '#/components/common/PressableBase';
 import { ProgressBar } from '#/components/common/ProgressBar';
-import { Text } from '#/components/common/Text';
+import { Caption, FitText, Text } from '#/components/common/Text';
+import { useT } from '#/hooks/useLanguage';
 import { useNewChallenge } from '#/hooks/useNewChallenge';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
-import { joinWithDots, formatPoints, joinWithCommas } from '#/i18n/format';
+import { formatPoints, joinWithCommas, joinWithDots } from '#/i18n/format';
 
 function formatHeadline(t: TFunction, { profile, summary }: ChallengeWithChild) {
   const { name } = profile.child;
@@ -28,7 +26,7 @@ function formatHeadline(t: TFunction, { profile, summary }: ChallengeWithChild) 
 }
 
 function NextGoal() {
-  const { t } = useTranslation();
+  const t = useT();
   const newChallenge = useNewChallenge();
   return (
     <HeroCard>
@@ -43,7 +41,7 @@ function NextGoal() {
 
 /** The challenge nearest its reward, or the way to start one. */
 export function NextRewardCard({ family }: { family: Profile[] }) {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useStackNavigation();
   const nearest = selectNextReward(family);
   if (!nearest) return <NextGoal />;

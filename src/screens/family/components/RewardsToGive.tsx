@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { UNDO_MS } from '#/application/rules/saving';
+import { UNDO_MS } from '#/application/actions';
 import type { Profile } from '#/application/selectors/family';
 import {
   RECENT_REWARD_DAYS,
@@ -10,24 +9,25 @@ import {
 } from '#/application/selectors/rewardsToGive';
 import { Button } from '#/components/common/Button';
 import { Card } from '#/components/common/Card';
-import { FitText } from '#/components/common/FitText';
 import { Emoji } from '#/components/common/Icon';
 import { SectionHeading } from '#/components/common/SectionHeading';
 import { Column, Row } from '#/components/common/Stacks';
+import { FitText } from '#/components/common/Text';
 import { GivenToggle } from '#/components/GivenToggle';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useDispatch } from '#/hooks/useDispatch';
+import { useT } from '#/hooks/useLanguage';
 import { useShowActionToast } from '#/hooks/useOverlays';
 import { useToday } from '#/hooks/useToday';
 import { joinWithDots } from '#/i18n/format';
-import { formatDay } from '#/i18n/formatDays';
+import { formatDay } from '#/i18n/formatDates';
 
 const FIRST_PAGE = 3;
 const NEXT_PAGE = 10;
 
 /** The rewards that are won and still owed. */
 export function RewardsToGive({ family }: { family: Profile[] }) {
-  const { t } = useTranslation();
+  const t = useT();
   const today = useToday();
   const dispatch = useDispatch();
   const showToast = useShowActionToast();

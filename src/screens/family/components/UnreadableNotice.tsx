@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
-import type { LoadError } from '#/application/formats/loadError';
+import type { LoadError } from '#/application/formats/envelope';
 import { Button } from '#/components/common/Button';
-import { Caption } from '#/components/common/Caption';
 import { Card } from '#/components/common/Card';
-import { Text } from '#/components/common/Text';
+import { Caption, Text } from '#/components/common/Text';
+import { useT } from '#/hooks/useLanguage';
 import { useShowToast } from '#/hooks/useOverlays';
 import { useSaveFile } from '#/hooks/useSaveFile';
 import { useServices } from '#/hooks/useServices';
 import { useStore } from '#/hooks/useStore';
-import { formatLoadError } from '#/i18n/formatLoadError';
+import { formatLoadError } from '#/i18n/format';
 
 export function UnreadableNotice({ loadError }: { loadError: LoadError }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { store } = useServices();
   const showToast = useShowToast();
   const { saveOldData } = useSaveFile();

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '#/components/common/Button';
-import { Caption } from '#/components/common/Caption';
 import { HeroCard } from '#/components/common/Card';
 import { Icon } from '#/components/common/Icon';
 import { Row } from '#/components/common/Stacks';
-import { Text } from '#/components/common/Text';
+import { Caption, Text } from '#/components/common/Text';
 import { useBackup } from '#/hooks/useBackup';
+import { useT } from '#/hooks/useLanguage';
 import { useStore } from '#/hooks/useStore';
 import { UnreadableNotice } from './UnreadableNotice';
 
@@ -18,7 +17,7 @@ const STEPS = [
 
 /** The first run: the idea in three steps, or a notice where stored records cannot be read. */
 export function Welcome() {
-  const { t } = useTranslation();
+  const t = useT();
   const loadError = useStore((snapshot) => snapshot.loadError);
   const backup = useBackup();
 

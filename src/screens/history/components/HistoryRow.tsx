@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { isFutureDated } from '#/application/rules/summary';
 import type { HistoryEntry } from '#/application/selectors/history';
-import { Caption } from '#/components/common/Caption';
 import { CardButton } from '#/components/common/Card';
-import { FitText } from '#/components/common/FitText';
 import { Column, Row } from '#/components/common/Stacks';
-import { Text } from '#/components/common/Text';
+import { Caption, FitText, Text } from '#/components/common/Text';
 import { FutureDateFlag } from '#/components/FutureDateFlag';
+import { useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
-import { formatDate, formatPercent, joinWithCommas, joinWithDots } from '#/i18n/format';
+import { formatPercent, joinWithCommas, joinWithDots } from '#/i18n/format';
+import { formatDate } from '#/i18n/formatDates';
 
 export function HistoryRow({ entry, today }: { entry: HistoryEntry; today: number }) {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useStackNavigation();
   const { value, summary, line } = entry;
   const { id, title, category } = summary.challenge;

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Trend } from '#/application/rules/trend';
-import { Caption } from '#/components/common/Caption';
 import { Card } from '#/components/common/Card';
 import { SectionHeading } from '#/components/common/SectionHeading';
 import { Row } from '#/components/common/Stacks';
-import { Text } from '#/components/common/Text';
+import { Caption, Text } from '#/components/common/Text';
 import { LineChart } from '#/components/LineChart';
+import { useT } from '#/hooks/useLanguage';
 import { formatChange, formatPercent } from '#/i18n/format';
 
 const Figure = ({ label, value }: { label: string; value: string }) => (
@@ -18,7 +17,7 @@ const Figure = ({ label, value }: { label: string; value: string }) => (
 
 /** The chart under its three key figures. `name` is "Average" or a subject's. */
 export function TrendCard({ name, trend }: { name: string; trend: Trend }) {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Card>
       <SectionHeading title={t('history.overTime', { name })} />

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { subjectNameIn } from '#/application/rules/subjectNames';
 import type { Profile } from '#/application/selectors/family';
 import {
@@ -7,13 +6,11 @@ import {
   type SubjectRanking,
 } from '#/application/selectors/subjectBoards';
 import { Avatar } from '#/components/Avatar';
-import { Caption } from '#/components/common/Caption';
 import { HeroCard } from '#/components/common/Card';
-import { FitText } from '#/components/common/FitText';
 import { Column, Row } from '#/components/common/Stacks';
-import { Text } from '#/components/common/Text';
+import { Caption, FitText, Text } from '#/components/common/Text';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
-import { useLanguage } from '#/hooks/useLanguage';
+import { useLanguage, useT } from '#/hooks/useLanguage';
 import { formatChange } from '#/i18n/format';
 
 /** Each child's biggest rise and biggest fall, in words that the child may read too. */
@@ -24,7 +21,7 @@ export function BiggestChanges({
   family: Profile[];
   boards: SubjectRanking[];
 }) {
-  const { t } = useTranslation();
+  const t = useT();
   const language = useLanguage();
   const { tight } = useBreakpoints();
   const changes = selectBiggestChanges(family, boards);

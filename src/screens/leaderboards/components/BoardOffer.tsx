@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '#/components/common/Button';
-import { Caption } from '#/components/common/Caption';
 import { HeroCard } from '#/components/common/Card';
-import { Text } from '#/components/common/Text';
+import { Caption, Text } from '#/components/common/Text';
+import { useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 
 /** What a Premium board answers. On the free plan it takes the place of the board's hero card. */
 export function BoardOffer({ board }: { board: 'family' | 'subjects' }) {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <HeroCard>
       <Text variant="title" color="onBrown" heading={2}>
@@ -19,7 +18,7 @@ export function BoardOffer({ board }: { board: 'family' | 'subjects' }) {
 }
 
 export function SeePremiumButton() {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useStackNavigation();
   return (
     <Button

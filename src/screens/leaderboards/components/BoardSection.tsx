@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Caption } from '#/components/common/Caption';
 import { Card } from '#/components/common/Card';
 import { SectionHeading } from '#/components/common/SectionHeading';
 import { Column } from '#/components/common/Stacks';
+import { Caption } from '#/components/common/Text';
 import { space } from '#/theme/metrics';
 
 interface Props {

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import type { Child } from '#/application/records';
 import { selectFamilyBoard, type BoardScope } from '#/application/selectors/boards';
-import { Caption } from '#/components/common/Caption';
 import { Column } from '#/components/common/Stacks';
+import { Caption } from '#/components/common/Text';
+import { useT } from '#/hooks/useLanguage';
 import { formatChange, formatPercent } from '#/i18n/format';
 import {
   formatImprovement,
@@ -15,7 +15,7 @@ import { LeaderHero } from './LeaderHero';
 import { ResultRow } from './ResultRow';
 
 export function FamilyBoard({ scope }: { scope: BoardScope }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { headline, topScorers, withoutActive, mostImproved, withoutHistory } =
     selectFamilyBoard(scope);
   const rowOf = ({ name, avatarId }: Child) => ({ t, title: name, avatarId, today: scope.today });

@@ -1,20 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Headline } from '#/application/selectors/boards';
 import { Avatar } from '#/components/Avatar';
-import { Caption } from '#/components/common/Caption';
 import { HeroCard } from '#/components/common/Card';
-import { FitText } from '#/components/common/FitText';
 import { Emoji } from '#/components/common/Icon';
 import { Column, Row } from '#/components/common/Stacks';
-import { Text } from '#/components/common/Text';
+import { Caption, FitText, Text } from '#/components/common/Text';
+import { useT } from '#/hooks/useLanguage';
 import { formatChange, formatPercent } from '#/i18n/format';
 import { formatSource } from '../formatDetails';
 import { CROWN } from './BoardRow';
 
 /** The family's leader, or its latest result while no one is crowned. */
 export function LeaderHero({ headline: { kind, entry, tiedWith } }: { headline: Headline }) {
-  const { t } = useTranslation();
+  const t = useT();
   const leaders = [entry.child, ...tiedWith];
   const improved = kind === 'mostImproved';
   return (

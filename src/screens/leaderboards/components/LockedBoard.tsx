@@ -1,18 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Child } from '#/application/records';
 import { Avatar } from '#/components/Avatar';
-import { FitText } from '#/components/common/FitText';
 import { Icon } from '#/components/common/Icon';
 import { Column, Row } from '#/components/common/Stacks';
+import { FitText } from '#/components/common/Text';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useT } from '#/hooks/useLanguage';
 import { colors } from '#/theme/colors';
 import { radius } from '#/theme/metrics';
 import { BoardSection } from './BoardSection';
 
 /** A board's shape on the free plan. It is given names only, so it has no rank or value to leak. */
 export function LockedBoard({ title, rows }: { title: string; rows: Child[] }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { tight } = useBreakpoints();
   return (
     <BoardSection title={title} measure={t('common.locked')}>

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { selectPersonalBests, type BoardScope } from '#/application/selectors/boards';
 import { ChildHeading } from '#/components/ChildHeading';
-import { Caption } from '#/components/common/Caption';
 import { Card } from '#/components/common/Card';
 import { Column } from '#/components/common/Stacks';
+import { Caption } from '#/components/common/Text';
+import { useT } from '#/hooks/useLanguage';
 import { formatChange, formatPercent } from '#/i18n/format';
 import { formatImprovement, formatNoMarks, formatSource } from '../formatDetails';
 import { ResultRow } from './ResultRow';
 
 export function PersonalBoard({ scope }: { scope: BoardScope }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { today, filter } = scope;
   return (
     <Column gap="md">

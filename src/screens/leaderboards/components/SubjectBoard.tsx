@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { CategoryFilter } from '#/application/rules/categoryFilter';
 import { subjectNameIn } from '#/application/rules/subjectNames';
 import type { SubjectRanking } from '#/application/selectors/subjectBoards';
-import { useLanguage } from '#/hooks/useLanguage';
+import { useLanguage, useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { formatPercent } from '#/i18n/format';
 import { latestHighlight } from '../formatDetails';
@@ -10,7 +9,7 @@ import { BoardRow } from './BoardRow';
 import { BoardSection } from './BoardSection';
 
 export function SubjectBoard({ board, filter }: { board: SubjectRanking; filter: CategoryFilter }) {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useStackNavigation();
   const subject = subjectNameIn(useLanguage(), board.name);
   const hint = t('boards.bestIn', { subject });

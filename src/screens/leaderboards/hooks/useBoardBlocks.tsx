@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { subjectNameIn } from '#/application/rules/subjectNames';
 import { hasBoardResults, type BoardScope } from '#/application/selectors/boards';
 import { selectSubjectBoards, selectSubjectPreviews } from '#/application/selectors/subjectBoards';
 import { EmptyView } from '#/components/common/EmptyView';
 import { NoChildrenView } from '#/components/NoChildrenView';
-import { useLanguage } from '#/hooks/useLanguage';
+import { useLanguage, useT } from '#/hooks/useLanguage';
 import { BiggestChanges } from '../components/BiggestChanges';
 import { BoardOffer } from '../components/BoardOffer';
 import { FamilyBoard } from '../components/FamilyBoard';
@@ -18,7 +17,7 @@ export type BoardId = (typeof BOARDS)[number];
 
 /** A board as the blocks of a list, so that of thirty subjects only those in view are mounted. */
 export function useBoardBlocks(board: BoardId, scope: BoardScope, locked: boolean): ReactElement[] {
-  const { t } = useTranslation();
+  const t = useT();
   const language = useLanguage();
   const { family, filter } = scope;
 

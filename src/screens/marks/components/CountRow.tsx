@@ -1,16 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { ADD_SIGN, amountIn, readCount, takesAmounts } from '#/application/rules/counts';
 import type { SubjectLine } from '#/application/rules/summary';
-import { Caption } from '#/components/common/Caption';
 import { ErrorText, FieldGroup } from '#/components/common/Field';
-import { FitText } from '#/components/common/FitText';
 import { IconButton } from '#/components/common/IconButton';
 import { Column, Row } from '#/components/common/Stacks';
-import { Text } from '#/components/common/Text';
+import { Caption, FitText, Text } from '#/components/common/Text';
 import { useAnnouncement } from '#/hooks/useAnnouncement';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
 import type { FieldState } from '#/hooks/useForm';
+import { useT } from '#/hooks/useLanguage';
 import { joinWithDots } from '#/i18n/format';
 import { MarkInput } from './MarkInput';
 
@@ -37,7 +35,7 @@ export function CountRow({
   onStep,
   onLayout,
 }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const { zoom, cramped } = useBreakpoints();
   const { id, name, maxMark } = line.subject;
   const read = readCount(text, line);

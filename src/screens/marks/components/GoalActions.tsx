@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button } from '#/components/common/Button';
 import { useDispatch } from '#/hooks/useDispatch';
+import { useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { useMarksDraft } from './MarksDraft';
 
 function ChangeGoalButton({ id }: { id: string }) {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useStackNavigation();
 
   function changeGoal() {
@@ -20,7 +20,7 @@ function ChangeGoalButton({ id }: { id: string }) {
 }
 
 function ShowToChildButton({ id }: { id: string }) {
-  const { t } = useTranslation();
+  const t = useT();
   const dispatch = useDispatch();
   return (
     <Button

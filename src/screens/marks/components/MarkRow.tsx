@@ -1,14 +1,12 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Subject } from '#/application/records';
-import { Caption } from '#/components/common/Caption';
 import { ErrorText, FieldGroup, type Focusable } from '#/components/common/Field';
-import { FitText } from '#/components/common/FitText';
 import { Row } from '#/components/common/Stacks';
-import { Text } from '#/components/common/Text';
+import { Caption, FitText, Text } from '#/components/common/Text';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
 import type { FieldState } from '#/hooks/useForm';
+import { useT } from '#/hooks/useLanguage';
 import { MarkInput } from './MarkInput';
 
 interface Props extends FieldState, Pick<ViewProps, 'onLayout'> {
@@ -32,7 +30,7 @@ const POINTS_WIDTH = 70;
 /** A subject's name, box and points. React Compiler does not skip a list's rows, so `memo` does. */
 export const MarkRow = memo(function MarkRow(props: Props) {
   const { subject, text, points, index, last, stacked, error, register, onEdit, onNext } = props;
-  const { t } = useTranslation();
+  const t = useT();
   const { zoom, wordZoom } = useBreakpoints();
   const { id, name, maxMark } = subject;
 

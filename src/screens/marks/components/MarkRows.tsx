@@ -1,5 +1,4 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type ViewProps } from 'react-native';
 import { isHabit } from '#/application/catalogue';
 import { rowField } from '#/application/fieldErrors';
@@ -7,11 +6,11 @@ import { markText } from '#/application/forms/marksForm';
 import { countActivity } from '#/application/rules/counts';
 import { Card } from '#/components/common/Card';
 import type { Focusable } from '#/components/common/Field';
-import { FitText } from '#/components/common/FitText';
-import { longestWord } from '#/components/longestWord';
+import { FitText, longestWord } from '#/components/common/Text';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useT } from '#/hooks/useLanguage';
 import { joinWithDots } from '#/i18n/format';
-import { formatActivity } from '#/i18n/formatDays';
+import { formatActivity } from '#/i18n/formatDates';
 import { CountRow } from './CountRow';
 import { MarkRow } from './MarkRow';
 import { useMarksDraft } from './MarksDraft';
@@ -64,7 +63,7 @@ function SubjectRows({ onRowLayout }: Props) {
 }
 
 function TaskRows({ onRowLayout }: Props) {
-  const { t } = useTranslation();
+  const t = useT();
   const { summary, after, edits, field, edit, step, today } = useMarksDraft();
   return summary.lines.map((line, index) => {
     const previewed = after.lines[index] ?? line;

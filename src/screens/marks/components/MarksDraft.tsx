@@ -5,7 +5,7 @@ import { mayBeNextPaper } from '#/application/rules/nextPaper';
 import type { SubjectLine } from '#/application/rules/summary';
 import type { ChallengeWithChild } from '#/application/selectors/family';
 import { useForm } from '#/hooks/useForm';
-import { useRequiredContext } from '#/hooks/useRequiredContext';
+import { useRequiredContext } from '#/hooks/useServices';
 import { useToday } from '#/hooks/useToday';
 import { useSaveMarks } from '../hooks/useSaveMarks';
 

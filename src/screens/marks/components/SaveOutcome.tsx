@@ -1,9 +1,8 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Caption } from '#/components/common/Caption';
-import { Text } from '#/components/common/Text';
+import { Caption, Text } from '#/components/common/Text';
 import { useAnnouncement } from '#/hooks/useAnnouncement';
+import { useT } from '#/hooks/useLanguage';
 import { wordingFor } from '#/i18n/format';
 import { formatGoalHint } from '#/i18n/formatNeed';
 import { colors } from '#/theme/colors';
@@ -38,7 +37,7 @@ function formatOutcome(t: TFunction, draft: ReturnType<typeof useMarksDraft>) {
 
 /** What is still needed after these marks, and what saving them will do. */
 export function SaveOutcome() {
-  const { t } = useTranslation();
+  const t = useT();
   const { hint, changes } = formatOutcome(t, useMarksDraft());
   useAnnouncement(changes);
   return (

@@ -1,4 +1,4 @@
-import { FitText } from '#/components/common/FitText';
+import { FitText } from '#/components/common/Text';
 import { ProgressHero } from '#/components/ProgressHero';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { joinWithDots } from '#/i18n/format';

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { previewMarks, previewNextPaper, type MarkEdits } from '#/application/forms/marksForm';
 import { nextTitleOf } from '#/application/forms/repeatForm';
 import type { Effects } from '#/application/rules/effects';
 import { wasReopened } from '#/application/rules/nextPaper';
 import { unmarkedSubjects } from '#/application/rules/summary';
 import type { ChallengeWithChild } from '#/application/selectors/family';
-import type { useForm } from '#/hooks/useForm';
+import { useForm } from '#/hooks/useForm';
+import { useT } from '#/hooks/useLanguage';
 import { usePrompt, useShowToast } from '#/hooks/useOverlays';
 import { useServices } from '#/hooks/useServices';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
@@ -15,7 +15,7 @@ type Submit = ReturnType<typeof useForm>['submit'];
 
 /** Saves typed marks, here or as a new paper, and goes to the page that shows the result. */
 export function useSaveMarks(selection: ChallengeWithChild, today: number) {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useStackNavigation();
   const { newId } = useServices();
   const prompt = usePrompt();

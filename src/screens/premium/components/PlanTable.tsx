@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FREE_LIMITS } from '#/application/rules/plan';
-import { Caption } from '#/components/common/Caption';
 import { Card } from '#/components/common/Card';
 import { Row } from '#/components/common/Stacks';
-import { Text } from '#/components/common/Text';
+import { Caption, Text } from '#/components/common/Text';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useT } from '#/hooks/useLanguage';
 
 const LIMITED = ['children', 'challenges', 'subjects', 'rewards'] as const;
 
 export function PlanTable() {
-  const { t } = useTranslation();
+  const t = useT();
   const { tight } = useBreakpoints();
   const rows = [
     ...LIMITED.map((limit) => ({

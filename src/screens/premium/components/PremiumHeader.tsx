@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
-import { Caption } from '#/components/common/Caption';
 import { HeroCard } from '#/components/common/Card';
 import { Icon } from '#/components/common/Icon';
 import { Row } from '#/components/common/Stacks';
-import { Text } from '#/components/common/Text';
+import { Caption, Text } from '#/components/common/Text';
+import { useT } from '#/hooks/useLanguage';
 import type { PremiumParams } from '#/hooks/usePremiumOffer';
 import { useRecords } from '#/hooks/useStore';
 import { formatOffer } from '../formatOffer';
 
 /** Names the limit that led here, or else what Premium is. */
 export function PremiumHeader({ member, params }: { member: boolean; params: PremiumParams }) {
-  const { t } = useTranslation();
+  const t = useT();
   const records = useRecords();
   const { title, body } = member
     ? { title: t('premium.memberTitle'), body: t('premium.memberBody') }

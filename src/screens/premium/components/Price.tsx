@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '#/components/common/Button';
-import { Caption } from '#/components/common/Caption';
 import { ErrorText } from '#/components/common/Field';
 import { Column } from '#/components/common/Stacks';
-import { Text } from '#/components/common/Text';
+import { Caption, Text } from '#/components/common/Text';
+import { useT } from '#/hooks/useLanguage';
 import { useServices } from '#/hooks/useServices';
 import type { BillingResult } from '#/services/billing/billingCalls';
 import { colors } from '#/theme/colors';
 
 /** The store's price with the terms beside it, as both stores ask. */
 export function Price({ price, onRetry }: { price?: BillingResult<string>; onRetry: () => void }) {
-  const { t } = useTranslation();
+  const t = useT();
   const { subscription } = useServices();
 
   return (

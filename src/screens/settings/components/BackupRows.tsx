@@ -1,18 +1,18 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Caption } from '#/components/common/Caption';
 import { Icon } from '#/components/common/Icon';
 import { ListRow } from '#/components/common/ListRow';
+import { Caption } from '#/components/common/Text';
 import { useBackup } from '#/hooks/useBackup';
+import { useT } from '#/hooks/useLanguage';
 import { useSaveFile } from '#/hooks/useSaveFile';
 import { useServices } from '#/hooks/useServices';
 import { useStore } from '#/hooks/useStore';
-import { formatDateTime } from '#/i18n/formatDateTime';
+import { formatDateTime } from '#/i18n/formatDates';
 import { RowGroup } from './RowGroup';
 
 /** Offers what version 1 kept aside, while there is any. It goes when a child does. */
 function OldCopiesRow() {
-  const { t } = useTranslation();
+  const t = useT();
   const { store } = useServices();
   const { saveOldData } = useSaveFile();
   const children = useStore(({ records }) => records.children);
@@ -31,7 +31,7 @@ function OldCopiesRow() {
 }
 
 export function BackupRows() {
-  const { t } = useTranslation();
+  const t = useT();
   const backup = useBackup();
   const lastBackupAt = useStore(({ settings }) => settings.lastBackupAt);
   const captions = (

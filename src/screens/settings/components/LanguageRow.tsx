@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { LANGUAGES } from '#/application/catalogue';
 import { Icon } from '#/components/common/Icon';
 import { ListRow } from '#/components/common/ListRow';
 import { useDispatch } from '#/hooks/useDispatch';
+import { useT } from '#/hooks/useLanguage';
 import { usePrompt } from '#/hooks/useOverlays';
 import { useStore } from '#/hooks/useStore';
-import { LANGUAGE_NAMES } from '#/i18n/languages';
+import { LANGUAGE_NAMES } from '#/i18n/translator';
 
 export function LanguageRow() {
-  const { t } = useTranslation();
+  const t = useT();
   const prompt = usePrompt();
   const dispatch = useDispatch();
   const chosen = useStore(({ settings }) => settings.language);

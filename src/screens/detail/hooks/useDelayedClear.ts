@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 const HOLD_MS = 400;
 
 /** The value that the screen was mounted with, and then undefined. */
-export function useInitialValue(value: number | undefined) {
+export function useDelayedClear(value: number | undefined) {
   const [held, setHeld] = useState(value);
   useEffect(() => {
     const timer = setTimeout(() => setHeld(undefined), HOLD_MS);

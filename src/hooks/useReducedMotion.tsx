@@ -1,6 +1,9 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { ReducedMotionContext } from '#/hooks/useReducedMotion';
+
+const ReducedMotionContext = createContext(false);
+
+export const useReducedMotion = () => use(ReducedMotionContext);
 
 export function ReducedMotionProvider({ children }: { children: ReactNode }) {
   const [reduced, setReduced] = useState(false);

@@ -2,7 +2,21 @@ import type { TFunction } from 'i18next';
 import type { CountActivity } from '#/application/rules/counts';
 import { daysBetween } from '#/application/rules/dates';
 import { lastEntryTime, type ChallengeSummary } from '#/application/rules/summary';
-import { formatDate, formatSigned } from './format';
+import { formatSigned, joinWithCommas } from './format';
+
+/** Month names come from the locale files, as `Intl` may give Sinhala's lunar months. */
+export function formatDate(t: TFunction, time: number | string): string {
+  const date = new Date(time);
+  const month = t('common.months').split(',')[date.getMonth()] ?? '';
+  return t('common.date', { day: date.getDate(), month, year: String(date.getFullYear()) });
+}
+
+/** "3 Mar 2026, 14:30", in the phone's time zone. */
+export function formatDateTime(t: TFunction, time: string): string {
+  const date = new Date(time);
+  const clock = [date.getHours(), date.getMinutes()].map((part) => String(part).padStart(2, '0'));
+  return joinWithCommas(formatDate(t, time), clock.join(':'));
+}
 
 /** "today", "yesterday", a weekday within the last week, or else the date. */
 export function formatDay(t: TFunction, time: number | string, today: number): string {
