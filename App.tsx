@@ -3,36 +3,32 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlays } from '#/components/layout/Overlays';
 import { LanguageProvider } from '#/hooks/useLanguage';
 import { PlanProvider } from '#/hooks/usePlan';
 import { ReducedMotionProvider } from '#/hooks/useReducedMotion';
-import { ServicesContext, type Services } from '#/hooks/useServices';
+import { ServicesContext } from '#/hooks/useStore';
 import { Navigator } from '#/navigation/Navigator';
 import { CrashScreen } from '#/screens/crash/CrashScreen';
 import { emptyAdSlot } from '#/services/ads/adSlot';
 import { deviceBackupFiles } from '#/services/backup/deviceBackupFiles';
 import { createLocalBilling } from '#/services/billing/localBilling';
-import { createSubscription } from '#/services/billing/subscription';
+import { createServices, type Services } from '#/services/services';
 import { deviceStorage } from '#/services/storage/deviceStorage';
-import { createStore } from '#/services/storage/store';
 import { colors } from '#/theme/colors';
 import { prepareFonts } from '#/theme/fonts';
 
 void preventAutoHideAsync();
 
-const store = createStore(deviceStorage, randomUUID);
-const billing = createLocalBilling(store);
-
-const deviceServices: Services = {
-  store,
-  subscription: createSubscription(billing, store),
-  ads: emptyAdSlot,
+const deviceServices = createServices({
+  storage: deviceStorage,
+  createBilling: createLocalBilling,
   backupFiles: deviceBackupFiles,
+  ads: emptyAdSlot,
   newId: randomUUID,
-};
+});
 
 /** The splash stays until the records and fonts have loaded. */
 export default function App({ services = deviceServices }: { services?: Services }) {
@@ -40,6 +36,14 @@ export default function App({ services = deviceServices }: { services?: Services
 
   useEffect(() => {
     void Promise.allSettled([services.store.load(), prepareFonts()]).then(() => setReady(true));
+  }, [services]);
+
+  useEffect(() => {
+    // The phone may end the app at any time once it is out of sight.
+    const listener = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') void services.store.writeSettings();
+    });
+    return () => listener.remove();
   }, [services]);
 
   useEffect(() => {
@@ -52,15 +56,15 @@ export default function App({ services = deviceServices }: { services?: Services
       {ready && (
         <ServicesContext value={services}>
           <LanguageProvider>
-            <PlanProvider>
-              <ReducedMotionProvider>
-                <ErrorBoundary FallbackComponent={CrashScreen}>
-                  <Overlays>
+            <ReducedMotionProvider>
+              <ErrorBoundary FallbackComponent={CrashScreen}>
+                <Overlays>
+                  <PlanProvider>
                     <Navigator />
-                  </Overlays>
-                </ErrorBoundary>
-              </ReducedMotionProvider>
-            </PlanProvider>
+                  </PlanProvider>
+                </Overlays>
+              </ErrorBoundary>
+            </ReducedMotionProvider>
           </LanguageProvider>
         </ServicesContext>
       )}

@@ -18,6 +18,8 @@ export type Action =
   | { type: 'marks/save'; id: string; edits: MarkEdits }
   | { type: 'marks/saveAsNext'; id: string; edits: MarkEdits; nextId: string }
   | { type: 'rewards/setGiven'; ids: string[]; given: boolean }
+  /** Gives the first `count` of these that are still owed, so that two quick taps give two. */
+  | { type: 'rewards/give'; ids: string[]; count: number }
   | { type: 'rewards/save'; id: string; rewards: RewardRow[] }
   | { type: 'childView/open'; id: string }
   | { type: 'childView/celebrate'; challengeIds: string[] }
@@ -26,13 +28,15 @@ export type Action =
   | { type: 'plan/record'; active: boolean; checkedAt?: string }
   | { type: 'language/choose'; language: Settings['language'] }
   | { type: 'backup/record' }
-  | { type: 'records/replace'; records: Records };
+  | { type: 'backup/putOff' }
+  /** A restore gives the date of its file. A fresh start has none. */
+  | { type: 'records/replace'; records: Records; exportedAt?: string };
 
 /** Why an action changed nothing. */
 export type ActionError =
   | { kind: 'invalid'; fieldErrors: FieldErrors }
   | LimitError
-  | { kind: 'missing' | 'readOnly' | 'locked' };
+  | { kind: 'missing' | 'readOnly' | 'locked' | 'childViewing' };
 
 /** The time, the ids and the random numbers that the reducer is given, which keeps it pure. */
 export interface Context {
@@ -57,8 +61,14 @@ export const removesChildren = ({ type }: Action) =>
   type === 'child/delete' || type === 'records/replace';
 
 export const isUndoable = (action: Action) =>
-  removesChildren(action) || action.type === 'challenge/delete';
+  removesChildren(action) || action.type === 'challenge/delete' || action.type === 'rewards/give';
 
-/** The gate must let a parent out, and lock, even when nothing can be stored. */
-export const appliesWithoutWrite = ({ type }: Action) =>
-  type === 'childView/answer' || type === 'childView/unlock';
+export const isGateAction = ({ type }: Action) =>
+  type === 'childView/open' || type === 'childView/answer' || type === 'childView/unlock';
+
+/**
+ * Whether it shows before it is stored. Child View must open, lock and close even when nothing can
+ * be written, and a check that only confirms the plan is not worth a write of its own.
+ */
+export const appliesWithoutWrite = (action: Action, { settings }: State) =>
+  isGateAction(action) || (action.type === 'plan/record' && action.active === settings.isPremium);

@@ -10,7 +10,7 @@ import {
   type Range,
 } from './ranges';
 import { isTimestamp } from './rules/dates';
-import { readText } from './rules/text';
+import { cleanText, readText } from './rules/text';
 
 // One check and not a pipe of two, since ids are most of the values that a load checks.
 const id = v.custom<string>((value) => typeof value === 'string' && value !== '');
@@ -24,7 +24,7 @@ const within = ({ min, max }: Range) =>
 const text = (maxLength: number) =>
   v.pipe(
     v.string(),
-    v.trim(),
+    v.transform(cleanText),
     v.check((value) => readText(value, maxLength).ok),
   );
 
@@ -113,6 +113,7 @@ export const settingsSchema = v.fallback(
     premiumCheckedAt: optionalSetting(timestamp),
     language: v.fallback(v.picklist(['system', ...LANGUAGES]), DEFAULT_SETTINGS.language),
     lastBackupAt: optionalSetting(timestamp),
+    backupPutOffAt: optionalSetting(timestamp),
     childViewChildId: optionalSetting(id),
     childViewQuestion: optionalSetting(questionSchema),
     childViewMisses: v.fallback(

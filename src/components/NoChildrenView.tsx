@@ -1,5 +1,5 @@
-import { useAddChild } from '#/hooks/useAddChild';
 import { useT } from '#/hooks/useLanguage';
+import { useAddChild } from '#/hooks/useRecordActions';
 import { Button } from './common/Button';
 import { EmptyView } from './common/EmptyView';
 

@@ -23,7 +23,7 @@ interface Props {
 /** A challenge's total and progress. Each has a line to itself, so no figure changes the height. */
 export function ProgressHero({ summary, barPercent, compact, live, top, children }: Props) {
   const t = useT();
-  const { cramped, wordZoom } = useBreakpoints();
+  const { width, wordZoom } = useBreakpoints();
   const { total, challenge } = summary;
   const progress = formatProgress(t, summary);
   const unit =
@@ -35,13 +35,13 @@ export function ProgressHero({ summary, barPercent, compact, live, top, children
     <HeroCard style={compact && (children ? styles.compact : styles.figuresOnly)}>
       {top}
       <Text variant={compact ? 'title' : 'display'} color="onBrown">
-        {formatNumber(total) + (cramped ? '\n' : ' ')}
-        <Text variant={cramped ? 'tag' : 'label'} color="onBrown" style={styles.inline}>
+        {formatNumber(total) + (width === 'small' ? '\n' : ' ')}
+        <Text variant={width === 'small' ? 'tag' : 'label'} color="onBrown" style={styles.inline}>
           {unit}
         </Text>
       </Text>
-      <View style={!cramped && styles.row}>
-        <View style={!cramped && styles.bar}>
+      <View style={width !== 'small' && styles.row}>
+        <View style={width !== 'small' && styles.bar}>
           <ProgressBar
             percent={barPercent ?? summary.progress}
             accessibility={{
@@ -56,7 +56,7 @@ export function ProgressHero({ summary, barPercent, compact, live, top, children
         <Text
           variant="tag"
           color="onBrown"
-          style={!cramped && [styles.progress, { minWidth: PROGRESS_WIDTH * wordZoom }]}
+          style={width !== 'small' && [styles.progress, { minWidth: PROGRESS_WIDTH * wordZoom }]}
         >
           {progress}
         </Text>

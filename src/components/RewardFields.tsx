@@ -9,26 +9,26 @@ import {
   type RewardIdea,
   type RewardRow,
 } from '#/application/forms/rewardsForm';
+import { hasRoom } from '#/application/rules/plan';
 import type { Profile } from '#/application/selectors/family';
 import { selectRewardIdeas } from '#/application/selectors/suggestions';
 import type { FieldLookup, FieldState } from '#/hooks/useForm';
 import { useT } from '#/hooks/useLanguage';
-import { useUsage } from '#/hooks/usePlan';
+import { usePlan, useUsage } from '#/hooks/usePlan';
 import { useWithinLimit } from '#/hooks/usePremiumOffer';
-import { useServices } from '#/hooks/useServices';
+import { useServices } from '#/hooks/useStore';
 import { joinWithDots } from '#/i18n/format';
 import { colors } from '#/theme/colors';
 import { CONTROL_HEIGHT, radius, space } from '#/theme/metrics';
 import { BottomSheet } from './common/BottomSheet';
 import { Chip } from './common/Chip';
-import { ErrorText } from './common/Field';
+import { ErrorText, WrappingInput } from './common/Field';
 import { Emoji } from './common/Icon';
 import { IconButton } from './common/IconButton';
 import { PressableBase } from './common/PressableBase';
 import { SectionHeading } from './common/SectionHeading';
 import { Column, Row } from './common/Stacks';
 import { PictureRadioGroup } from './PictureRadioGroup';
-import { WrappingInput } from './WrappingInput';
 
 interface Props {
   profile: Profile;
@@ -103,7 +103,8 @@ function RewardRowFields({ row, number, error, focusSignal, onChange }: RowProps
 function RewardChips({ profile, rows, onChange, compact }: Omit<Props, 'field'>) {
   const t = useT();
   const { newId } = useServices();
-  const withinLimit = useWithinLimit('rewards', rows.length);
+  const withinLimit = useWithinLimit('rewards');
+  const plan = usePlan();
   const [initialRows] = useState(rows);
   const ideas =
     compact && rows === initialRows
@@ -112,7 +113,7 @@ function RewardChips({ profile, rows, onChange, compact }: Omit<Props, 'field'>)
 
   function add(idea: RewardIdea) {
     const row = { id: newId(), ...idea };
-    withinLimit(() => onChange((all) => [...all, row]));
+    withinLimit(hasRoom(plan, 'rewards', rows.length), () => onChange((all) => [...all, row]));
   }
 
   function pick(idea: RewardIdea) {

@@ -23,10 +23,10 @@ const STATE_STYLES = {
 
 /** Lays rewards out in rows of as many tiles as fit. */
 export function useRewardRows(items: GalleryItem[]) {
-  const { narrow, cramped } = useBreakpoints();
+  const { width } = useBreakpoints();
   const wordLength = longestWord(items.map(({ reward }) => reward.title));
-  const twoAcross = narrow || items.length <= 2 || wordLength > MAX_WORD_IN_A_THIRD;
-  const columns = cramped || wordLength > MAX_WORD_IN_A_HALF ? 1 : twoAcross ? 2 : 3;
+  const twoAcross = width !== 'large' || items.length <= 2 || wordLength > MAX_WORD_IN_A_THIRD;
+  const columns = width === 'small' || wordLength > MAX_WORD_IN_A_HALF ? 1 : twoAcross ? 2 : 3;
   const rows = Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
     items.slice(row * columns, (row + 1) * columns),
   );

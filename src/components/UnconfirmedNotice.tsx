@@ -1,6 +1,6 @@
 import { TRUSTED_DAYS } from '#/application/rules/membership';
 import { useT } from '#/hooks/useLanguage';
-import { useSubscription } from '#/hooks/useSubscription';
+import { useSubscription } from '#/hooks/usePlan';
 import { Button } from './common/Button';
 import { Column } from './common/Stacks';
 import { Caption } from './common/Text';
@@ -16,8 +16,7 @@ export function UnconfirmedNotice() {
         kind="outline"
         label={t('premium.checkAgain')}
         onPress={checkAgain}
-        disabled={pending !== undefined}
-        busy={pending === 'check'}
+        busy={pending.includes('check')}
       />
     </Column>
   );

@@ -1,12 +1,13 @@
-import { useDeferredValue, useState } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useDeferredValue, useRef, useState, type Dispatch, type SetStateAction } from 'react';
 import type { Action } from '#/application/actions';
 import type { FieldErrors } from '#/application/fieldErrors';
 import { formatFieldError } from '#/i18n/format';
 import type { SaveFailure } from '#/services/storage/store';
-import { formatFailure, useDispatch } from './useDispatch';
+import { formatFailure, useDispatch, type AfterSave } from './useDispatch';
 import { useT } from './useLanguage';
-import { useLeaveGuard } from './useLeaveGuard';
-import { usePrompt } from './useOverlays';
+import { useOverlays } from './useOverlays';
+import { useStackNavigation } from './useStackNavigation';
 
 /** A field takes focus each time that it gets a new one of these, and answers with its label. */
 export interface FocusSignal {
@@ -28,31 +29,71 @@ interface FirstProblem {
 
 const NO_ERRORS: FieldLookup = () => ({});
 
-interface Options {
-  /** What the form holds now, as plain data. Leaving asks first once it differs from the start. */
-  values: unknown;
+interface Options<Values> {
+  setValues: Dispatch<SetStateAction<Values>>;
+  /** Whether leaving would lose something, and so must ask first. */
+  changed: boolean;
   /** The problems of what is typed now. They show once Save has been refused, or always if `eager`. */
   fieldErrors: FieldErrors;
   eager?: boolean;
 }
 
-/** What every form shares: its errors, saving once, and asking before work or rewards are lost. */
-export function useForm({ values, fieldErrors, eager }: Options) {
+/**
+ * What every form shares: its errors, and asking before work is lost. While it is saving it takes
+ * no edit, no Back and no second Save.
+ */
+export function useForm<Values>({ setValues, changed, fieldErrors, eager }: Options<Values>) {
   const t = useT();
+  const navigation = useStackNavigation();
+  const { prompt } = useOverlays();
+  const dispatch = useDispatch();
+  const [saving, setSaving] = useState(false);
+  // Events can come between renders, so they go by this and not by `saving`.
+  const phase = useRef<'editing' | 'saving' | 'saved'>('editing');
   const [failure, setFailure] = useState<SaveFailure>();
   const [first, setFirst] = useState<FirstProblem>();
   // The footer follows a render later, when the field has answered with its label.
   const reported = useDeferredValue(first);
-  const leave = useLeaveGuard(values);
-  const prompt = usePrompt();
 
-  const dispatch = useDispatch((failed) => {
+  usePreventRemove(changed || saving, ({ data }) => {
+    const leave = () => navigation.dispatch(data.action);
+    if (phase.current === 'saved') leave();
+    if (phase.current !== 'editing') return;
+    prompt({
+      title: t('leave.title'),
+      lines: [t('leave.body')],
+      choices: [{ label: t('leave.discard'), kind: 'danger', onPress: leave }],
+      dismissLabel: t('leave.keep'),
+    });
+  });
+
+  function edit(change: (values: Values) => Values) {
+    if (phase.current === 'editing') setValues(change);
+  }
+
+  function onFailure(failed: SaveFailure) {
     setFailure(failed);
     const [key] = failed.kind === 'invalid' ? failed.fieldErrors.keys() : [];
     if (key === undefined) return;
     const onAnswer = (label: string) => setFirst((problem) => problem && { ...problem, label });
     setFirst({ key, focusSignal: { onAnswer } });
-  });
+  }
+
+  /** `after.onSaved` must close the form. */
+  async function submit(action: Action, after: AfterSave = {}) {
+    if (phase.current !== 'editing') return;
+    phase.current = 'saving';
+    setSaving(true);
+    setFailure(undefined);
+    const onSaved = () => {
+      phase.current = 'saved';
+      after.onSaved?.();
+    };
+    await dispatch(action, { ...after, onSaved, onFailure });
+    if (phase.current !== 'saving') return;
+    phase.current = 'editing';
+    setSaving(false);
+  }
 
   const lookUp: FieldLookup = (key) => {
     const fieldError = fieldErrors.get(key);
@@ -62,16 +103,6 @@ export function useForm({ values, fieldErrors, eager }: Options) {
     };
   };
 
-  function submit(action: Action, onSaved: () => void, relocks = 0) {
-    const save = () => dispatch(action, () => leave(onSaved));
-    if (relocks === 0 || fieldErrors.size > 0) return save();
-    prompt({
-      title: t('relock.title'),
-      lines: [t('relock.body', { count: relocks })],
-      choices: [{ label: t('relock.confirm'), kind: 'danger', onPress: save }],
-    });
-  }
-
   function formatError() {
     if (failure && failure.kind !== 'invalid') return formatFailure(t, failure);
     const reason = reported && lookUp(reported.key).error;
@@ -79,5 +110,5 @@ export function useForm({ values, fieldErrors, eager }: Options) {
   }
 
   const field = (first || eager) && fieldErrors.size > 0 ? lookUp : NO_ERRORS;
-  return { field, submit, error: formatError() };
+  return { edit, field, submit, saving, error: formatError() };
 }

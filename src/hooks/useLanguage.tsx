@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import type { Language } from '#/application/catalogue';
 import { languageFor, translatorFor, withStringCache } from '#/i18n/translator';
-import { useRequiredContext } from './useServices';
-import { useStore } from './useStore';
+import { useRequiredContext, useStore } from './useStore';
 
 const LanguageContext = createContext<Language>('en');
 const TranslateContext = createContext<TFunction | undefined>(undefined);

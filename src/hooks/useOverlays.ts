@@ -1,11 +1,13 @@
 import { createContext, type ReactNode } from 'react';
-import { useRequiredContext } from './useServices';
+import { useRequiredContext } from './useStore';
 
-interface Choice {
+export interface Choice {
   label: string;
   onPress: () => void;
   /** Makes the choice a button. Without it, it is a list row with the parts below. */
   kind?: 'primary' | 'outline' | 'danger';
+  /** Leaves the sheet open, as the question is not answered yet. */
+  keepsOpen?: boolean;
   selected?: boolean;
   detail?: string;
   leading?: ReactNode;
@@ -19,29 +21,14 @@ export interface Prompt {
   dismissLabel?: string;
 }
 
-export interface ToastMessage {
-  text: string;
-  tone?: 'error';
-  /** A button, such as Undo. Pressing it also dismisses the toast. */
-  action?: { label: string; onPress: () => void };
-  durationMs?: number;
-}
-
 export interface OverlayControls {
-  showPrompt: (prompt: Prompt) => void;
-  showToast: (toast: ToastMessage) => () => void;
+  /** Asks a question in a bottom sheet. */
+  prompt: (prompt: Prompt) => void;
+  showToast: (text: string, tone?: 'error') => void;
+  /** Says what was just done, with Undo. `undone` is said once it has been taken back. */
+  offerUndo: (text: string, undone: string) => void;
 }
 
 export const OverlayControlsContext = createContext<OverlayControls | undefined>(undefined);
-export const CurrentToastContext = createContext<ToastMessage | undefined>(undefined);
 
-/** Asks a question in a bottom sheet. */
-export const usePrompt = () => useRequiredContext(OverlayControlsContext).showPrompt;
-
-/** Shows a toast with a button. The function that it returns dismisses that toast and no other. */
-export const useShowActionToast = () => useRequiredContext(OverlayControlsContext).showToast;
-
-export function useShowToast() {
-  const { showToast } = useRequiredContext(OverlayControlsContext);
-  return (text: string, tone?: 'error'): void => void showToast({ text, tone });
-}
+export const useOverlays = () => useRequiredContext(OverlayControlsContext);

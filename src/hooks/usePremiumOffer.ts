@@ -1,43 +1,46 @@
-import { useEffect, useRef } from 'react';
 import type { Category } from '#/application/catalogue';
-import { hasRoom, type Limit, type LimitError } from '#/application/rules/plan';
+import { familyUsage, hasRoom, type Limit, type LimitError } from '#/application/rules/plan';
+import type { Subscription } from '#/services/billing/subscription';
 import { usePlan } from './usePlan';
-import { useServices } from './useServices';
-import { useStackNavigation } from './useStackNavigation';
+import { useStackNavigation, type StackNavigation } from './useStackNavigation';
+import { useServices } from './useStore';
 
 /** What led to the Premium screen. It is empty when the parent only came to look. */
 export interface PremiumParams extends Pick<LimitError, 'category' | 'excess'> {
-  reason?: Limit | 'boards';
+  reason?: Limit | 'boards' | 'reportCard';
   /** The refused challenge is the copy that follows a finish, so there is no form to shorten. */
-  startsNext?: boolean;
+  afterFinish?: boolean;
 }
 
-/** Opens the Premium screen for a limit, and carries on if the parent comes back subscribed. */
-export function usePremiumOffer() {
+/** Opens the Premium screen for a limit, and tells whether the parent came back subscribed. */
+export function offerPremium(
+  navigation: StackNavigation,
+  subscription: Subscription,
+  params: PremiumParams,
+) {
+  return new Promise<boolean>((resolve) => {
+    const stopListening = navigation.addListener('focus', () => {
+      stopListening();
+      resolve(subscription.getMembership() === 'active');
+    });
+    navigation.navigate('Premium', params);
+  });
+}
+
+/** Runs an addition that fits the plan. One that does not waits for the parent to subscribe. */
+export function useWithinLimit(reason: Limit, category?: Category) {
   const navigation = useStackNavigation();
-  const { membership } = useServices().subscription;
-  const waiting = useRef<() => void>(undefined);
-
-  useEffect(
-    () =>
-      navigation.addListener('focus', () => {
-        const carryOn = waiting.current;
-        waiting.current = undefined;
-        if (membership.get() === 'active') carryOn?.();
-      }),
-    [navigation, membership],
-  );
-
-  return (reason: Limit, carryOn: () => void, details?: Omit<PremiumParams, 'reason'>) => {
-    waiting.current = carryOn;
-    navigation.navigate('Premium', { reason, ...details });
+  const { subscription } = useServices();
+  return async (fits: boolean, add: () => void) => {
+    if (fits || (await offerPremium(navigation, subscription, { reason, category }))) add();
   };
 }
 
-/** Runs an addition if the plan has room beside those in use, and otherwise offers Premium first. */
-export function useWithinLimit(limit: Limit, used: number, category?: Category) {
+/** The same for the limits on the whole family, which are counted at the moment of the tap. */
+export function useWithinFamilyLimit(limit: 'children' | 'challenges') {
   const plan = usePlan();
-  const offerPremium = usePremiumOffer();
+  const { store } = useServices();
+  const withinLimit = useWithinLimit(limit);
   return (add: () => void) =>
-    hasRoom(plan, limit, used) ? add() : offerPremium(limit, add, { category });
+    withinLimit(hasRoom(plan, limit, familyUsage(store.getSnapshot().records)[limit]), add);
 }

@@ -10,4 +10,6 @@ type Routes = {
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
-export const useStackNavigation = () => useNavigation<NativeStackNavigationProp<Routes>>();
+export type StackNavigation = NativeStackNavigationProp<Routes>;
+
+export const useStackNavigation = () => useNavigation<StackNavigation>();

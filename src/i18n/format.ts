@@ -1,14 +1,20 @@
 import type { TFunction } from 'i18next';
 import { isHabit, type Category } from '#/application/catalogue';
 import type { FieldError } from '#/application/fieldErrors';
-import type { LoadError } from '#/application/formats/envelope';
+import type { LoadError } from '#/application/formats/document';
 import { MAX_FILE_MB } from '#/application/ranges';
 import { FREE_LIMITS, type Limit } from '#/application/rules/plan';
 import type { ChallengeSummary } from '#/application/rules/summary';
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Fences in a name in Arabic or Hebrew, which would otherwise reorder the figures beside it. */
+export const isolateDirection = (text: string) =>
+  RIGHT_TO_LEFT.test(text) ? `\u200e\u2068${text}\u2069` : text;
+
 /** Joins short facts on one line. */
 export const joinWithDots = (...parts: (string | false | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');
+  parts.flatMap((part) => (part ? isolateDirection(part) : [])).join(' · ');
 
 /** Joins the parts of a spoken name. */
 export const joinWithCommas = (...parts: (string | false | undefined)[]) =>

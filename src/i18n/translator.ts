@@ -1,7 +1,7 @@
 import { createInstance, type FormatterModule, type i18n, type TFunction } from 'i18next';
 import { LANGUAGES, type Language } from '#/application/catalogue';
 import type { Settings } from '#/application/records';
-import { formatNumber } from './format';
+import { formatNumber, isolateDirection } from './format';
 import { en } from './locales/en';
 import { si } from './locales/si';
 import { ta } from './locales/ta';
@@ -15,13 +15,14 @@ export function languageFor(choice: Settings['language'], phoneCodes: (string | 
   return phoneCodes.flatMap((code) => LANGUAGES.filter((language) => language === code))[0] ?? 'en';
 }
 
-/** Groups the thousands of every number that goes into a string. */
-const numberFormatter: FormatterModule = {
+/** Groups the thousands of every number that goes into a string, and isolates every text. */
+const valueFormatter: FormatterModule = {
   type: 'formatter',
   init: () => undefined,
   add: () => undefined,
   addCached: () => undefined,
-  format: (value: unknown) => (typeof value === 'number' ? formatNumber(value) : String(value)),
+  format: (value: unknown) =>
+    typeof value === 'number' ? formatNumber(value) : isolateDirection(String(value)),
 };
 
 /** Functions, so that only the language in use is evaluated. */
@@ -31,7 +32,7 @@ const translators = new Map<Language, i18n>();
 export function translatorFor(language: Language): i18n {
   const known = translators.get(language);
   if (known) return known;
-  const translator = createInstance().use(numberFormatter);
+  const translator = createInstance().use(valueFormatter);
   const resources = { [language]: { translation: MESSAGES[language]() } };
   void translator.init({
     lng: language,

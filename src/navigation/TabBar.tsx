@@ -1,12 +1,46 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '#/components/common/Icon';
+import { PressableBase } from '#/components/common/PressableBase';
+import { Text } from '#/components/common/Text';
+import { TAB_ICONS, type TabId } from '#/components/layout/Header';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useT } from '#/hooks/useLanguage';
 import { colors } from '#/theme/colors';
-import { radius, shadow, MAX_CONTENT_WIDTH } from '#/theme/metrics';
-import type { TabId } from '#/theme/tabIcons';
+import { MAX_CONTENT_WIDTH, radius, shadow, space } from '#/theme/metrics';
 import { CENTRE_SIZE, CentreButton } from './CentreButton';
-import { TabButton } from './TabButton';
+
+interface TabButtonProps {
+  name: TabId;
+  selected: boolean;
+  onOpen: (name: string) => void;
+}
+
+function TabButton({ name, selected, onOpen }: TabButtonProps) {
+  const t = useT();
+  const textColor = selected ? 'brown' : 'quiet';
+  return (
+    <PressableBase
+      role="tab"
+      label={t(`tabs.${name}`)}
+      selected={selected}
+      onPress={() => onOpen(name)}
+      style={styles.tab}
+    >
+      <View style={[styles.icon, selected && styles.iconSelected]}>
+        <Icon
+          name={selected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+          size={22}
+          color={textColor}
+        />
+      </View>
+      <Text variant="tab" color={textColor}>
+        {t(`tabs.${name}`)}
+      </Text>
+    </PressableBase>
+  );
+}
 
 export function TabBar({ state, navigation: { navigate }, insets }: BottomTabBarProps) {
   const { bars } = useBreakpoints();
@@ -61,4 +95,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
   },
   side: { flex: 1, flexDirection: 'row' },
+  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  icon: { paddingHorizontal: 11, paddingVertical: space.xs, borderRadius: radius.pill },
+  iconSelected: { backgroundColor: colors.wash },
 });

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { FamilyScreen } from '#/screens/family/FamilyScreen';
 import { lazyScreen } from './lazyScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
-import { TabScene } from './TabScene';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -11,15 +13,31 @@ const challenges = lazyScreen('ChallengesScreen');
 const leaderboards = lazyScreen('LeaderboardsScreen');
 const settings = lazyScreen('SettingsScreen');
 
-export const Tabs = () => (
-  <Tab.Navigator
-    tabBar={(props) => <TabBar {...props} />}
-    screenOptions={{ headerShown: false }}
-    screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-  >
-    <Tab.Screen name="Family" component={FamilyScreen} />
-    <Tab.Screen name="Challenges" getComponent={challenges} />
-    <Tab.Screen name="Leaderboards" getComponent={leaderboards} />
-    <Tab.Screen name="Settings" getComponent={settings} />
-  </Tab.Navigator>
-);
+/**
+ * Hides an unselected tab from a browser's keyboard and screen readers. A phone hides it by itself,
+ * and on iOS `display: 'none'` would drop the tab's native views at each switch.
+ */
+function BrowserTab({ children }: { children: ReactNode }) {
+  const { key } = useRoute();
+  const selected = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  return <View style={selected ? styles.shown : styles.hidden}>{children}</View>;
+}
+
+export function Tabs() {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={
+        Platform.OS === 'web' ? ({ children }) => <BrowserTab>{children}</BrowserTab> : undefined
+      }
+    >
+      <Tab.Screen name="Family" component={FamilyScreen} />
+      <Tab.Screen name="Challenges" getComponent={challenges} />
+      <Tab.Screen name="Leaderboards" getComponent={leaderboards} />
+      <Tab.Screen name="Settings" getComponent={settings} />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });

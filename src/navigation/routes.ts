@@ -1,8 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { CategoryFilter } from '#/application/rules/categoryFilter';
 import type { ChallengeList } from '#/application/selectors/challengeList';
+import type { TabId } from '#/components/layout/Header';
 import type { PremiumParams } from '#/hooks/usePremiumOffer';
-import type { TabId } from '#/theme/tabIcons';
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

@@ -1,9 +1,8 @@
 import { selectRunning } from '#/application/selectors/family';
 import { Avatar } from '#/components/Avatar';
-import { useAddChild } from '#/hooks/useAddChild';
 import { useT } from '#/hooks/useLanguage';
-import { useNewChallenge } from '#/hooks/useNewChallenge';
-import { usePrompt } from '#/hooks/useOverlays';
+import { useOverlays } from '#/hooks/useOverlays';
+import { useAddChild, useNewChallenge } from '#/hooks/useRecordActions';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { useFamily } from '#/hooks/useStore';
 import { useToday } from '#/hooks/useToday';
@@ -14,7 +13,7 @@ import { formatLastCounted } from '#/i18n/formatDates';
 export function useEnterMarks() {
   const t = useT();
   const navigation = useStackNavigation();
-  const prompt = usePrompt();
+  const { prompt } = useOverlays();
   const family = useFamily();
   const today = useToday();
   const addChild = useAddChild();

@@ -1,5 +1,8 @@
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 40 } as const;
 
+/** Between the cards of a screen. */
+export const CARD_GAP = 12;
+
 export const radius = {
   control: 12,
   card: 18,
@@ -22,7 +25,7 @@ export const BAR_SIZES = {
 /** Wider screens centre a column of this width. */
 export const MAX_CONTENT_WIDTH = 560;
 
-export const motion = { pressScale: 0.96, pressMs: 150, slideMs: 200, fillMs: 350 } as const;
+export const motion = { pressScale: 0.96, slideMs: 200, fillMs: 350 } as const;
 
 export const shadow = {
   raised: '0 6px 16px rgba(67, 38, 23, 0.3)',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { BillingRefusal } from '#/services/billing/billing';
-import { BILLING_TIMEOUT_MS, PURCHASE_TIMEOUT_MS } from '#/services/billing/billingCalls';
+import { BILLING_TIMEOUT_MS, PURCHASE_TIMEOUT_MS } from '#/services/billing/subscription';
 import { DAY, Family } from '../support/family';
 import { stubBilling } from '../support/stubBilling';
 import { control, launch, pass, returnToForeground, systemBack, tap } from './phone';

@@ -1,14 +1,17 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { BillingRefusal } from '#/services/billing/billing';
-import { BILLING_TIMEOUT_MS, PURCHASE_TIMEOUT_MS } from '#/services/billing/billingCalls';
-import { GRACE_MS } from '#/services/billing/membershipWatcher';
-import { createSubscription } from '#/services/billing/subscription';
+import {
+  BILLING_TIMEOUT_MS,
+  createSubscription,
+  GRACE_MS,
+  PURCHASE_TIMEOUT_MS,
+} from '#/services/billing/subscription';
 import { createStore } from '#/services/storage/store';
 import { DAY } from '../support/family';
 import { countingIds, memoryStorage } from '../support/memoryStorage';
 import { stubBilling } from '../support/stubBilling';
 
-let billing, storage, store, subscription, membership;
+let billing, storage, store, subscription;
 const settings = () => store.getSnapshot().settings;
 const pass = (milliseconds) => vi.advanceTimersByTimeAsync(milliseconds);
 const ago = (milliseconds) => new Date(Date.now() - milliseconds).toISOString();
@@ -19,7 +22,7 @@ beforeEach(async () => {
   [billing, storage] = [stubBilling(), memoryStorage()];
   store = createStore(storage, countingIds);
   subscription = createSubscription(billing, store);
-  membership = subscription.membership;
+  
   await store.load();
 });
 afterEach(() => vi.useRealTimers());
@@ -88,13 +91,13 @@ it('says so when the answer cannot be stored', async () => {
 describe('the newest answer wins', () => {
   function startSlowCheck() {
     billing.delay = 5000;
-    void membership.refresh();
+    void subscription.refresh();
     billing.delay = 0;
   }
 
   it('when a check ends Premium', async () => {
     await subscription.subscribe();
-    await membership.refresh();
+    await subscription.refresh();
     expect(settings().isPremium).toBe(false);
   });
 
@@ -110,7 +113,7 @@ describe('the newest answer wins', () => {
     billing.results.active = true;
     startSlowCheck();
     Object.assign(billing, { delay, results: { active: false } });
-    void membership.refresh();
+    void subscription.refresh();
     await pass(6000);
     expect(settings().isPremium).toBe(false);
   });
@@ -118,8 +121,8 @@ describe('the newest answer wins', () => {
   it.each([true, false])('over a cached answer of %s from before the purchase', async (active) => {
     await subscription.subscribe();
     Object.assign(billing.results, { active, checkedAt: ago(8 * DAY) });
-    await membership.refresh();
-    expect([membership.get(), settings().premiumCheckedAt]).toEqual(['active', ago(0)]);
+    await subscription.refresh();
+    expect([subscription.getMembership(), settings().premiumCheckedAt]).toEqual(['active', ago(0)]);
   });
 });
 
@@ -138,10 +141,10 @@ describe('a failure', () => {
   });
 
   it('outlasts the check made on return from the store’s own sheet', async () => {
-    await membership.refresh();
+    await subscription.refresh();
     billing.results.purchase = 'cancelled';
     await subscription.subscribe();
-    await membership.refresh();
+    await subscription.refresh();
     expect(subscription.getState().failure).toBe('cancelled');
   });
 });
@@ -151,21 +154,21 @@ describe('a member last checked 30 days ago', () => {
 
   it('keeps Premium on screen for a moment only, if the store hangs', async () => {
     billing.delay = DAY;
-    membership.watch();
+    subscription.watch();
     await pass(GRACE_MS - 1);
-    expect(membership.get()).toBe('active');
+    expect(subscription.getMembership()).toBe('active');
     await pass(1);
-    expect(membership.get()).toBe('unconfirmed');
+    expect(subscription.getMembership()).toBe('unconfirmed');
   });
 
   it('is checked once a minute while the store has only old answers, until the app closes', async () => {
     Object.assign(billing.results, { active: true, checkedAt: ago(20 * DAY) });
-    const stop = membership.watch();
+    const stop = subscription.watch();
     await pass(0);
     billing.calls.length = 0;
     await pass(3 * 60_000);
     stop();
     await pass(3 * 60_000);
-    expect([membership.get(), billing.calls.length]).toEqual(['unconfirmed', 3]);
+    expect([subscription.getMembership(), billing.calls.length]).toEqual(['unconfirmed', 3]);
   });
 });

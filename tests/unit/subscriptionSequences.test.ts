@@ -1,8 +1,7 @@
 import * as fc from 'fast-check';
 import { afterEach, expect, it, vi } from 'vitest';
 import { BillingRefusal } from '#/services/billing/billing';
-import { PURCHASE_TIMEOUT_MS } from '#/services/billing/billingCalls';
-import { createSubscription } from '#/services/billing/subscription';
+import { createSubscription, PURCHASE_TIMEOUT_MS } from '#/services/billing/subscription';
 import { createStore } from '#/services/storage/store';
 import { DAY } from '../support/family';
 import { countingIds, memoryStorage } from '../support/memoryStorage';
@@ -111,7 +110,7 @@ it('a check made while a purchase is being written does not undo it', async () =
   const subscription = createSubscription({ purchase: async () => 'active', getStatus }, store);
   void subscription.subscribe();
   await vi.advanceTimersByTimeAsync(WRITE_MS / 2);
-  void subscription.membership.refresh();
+  void subscription.refresh();
   await vi.advanceTimersByTimeAsync(1000);
   expect(store.getSnapshot().settings.isPremium).toBe(true);
 });
@@ -123,7 +122,7 @@ it('through any mix of calls, failures and clock changes, the newest answer wins
     const store = createStore(slowStorage(), countingIds);
     const subscription = createSubscription(shop.billing, store);
     await store.load();
-    subscription.membership.watch();
+    subscription.watch();
 
     async function wait(time) {
       await vi.advanceTimersByTimeAsync(time);
@@ -135,7 +134,7 @@ it('through any mix of calls, failures and clock changes, the newest answer wins
       { kind: 'wait', time: 11 * MINUTE },
     ]) {
       if (kind === 'call') void subscription[name]();
-      if (kind === 'foreground') void subscription.membership.refresh();
+      if (kind === 'foreground') void subscription.refresh();
       if (kind === 'changeAtStore') shop.active = !shop.active;
       if (kind === 'moveClock') vi.setSystemTime(Date.now() + shift);
       // What the parent did counts from when it is stored. A check's write is left running.
@@ -146,7 +145,7 @@ it('through any mix of calls, failures and clock changes, the newest answer wins
 
     const age = Date.now() - Date.parse(store.getSnapshot().settings.premiumCheckedAt);
     const member = age >= 0 && age <= 7 * DAY ? 'active' : 'unconfirmed';
-    expect(subscription.membership.get()).toBe(shop.newest.active ? member : 'none');
+    expect(subscription.getMembership()).toBe(shop.newest.active ? member : 'none');
     expect([shop.overlaps, subscription.getState().pending]).toEqual([0, undefined]);
   });
   await fc.assert(property, { seed: 11, numRuns: 400 });

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import { MAX_FILE_BYTES, MAX_FILE_OBJECTS } from '../ranges';
 import { timestamp, type Records } from '../records';
-import { fail, type Result } from '../result';
+import { fail, ok, type Result } from '../result';
 import { toIsoDay } from '../rules/dates';
-import { readEnvelope, writeEnvelope, type LoadError } from './envelope';
+import { readEnvelope, writeEnvelope, type LoadError } from './document';
 import { hasMoreObjectsThan } from './size';
 
 export interface Backup {
@@ -16,7 +16,37 @@ export interface PickedFile {
   bytes: () => Promise<Uint8Array>;
 }
 
-const headerSchema = v.object({ exportedAt: timestamp });
+/** A stored document that was saved as a file has no date of its own. */
+const headerSchema = v.object({ exportedAt: v.optional(timestamp) });
+
+const MAX_OLD_COPIES = 20;
+
+function newestTimeIn({ children, challenges, markEntries }: Records): string {
+  const times = [...children, ...challenges]
+    .map((row) => row.createdAt)
+    .concat(markEntries.map((row) => row.enteredAt));
+  return new Date(
+    times.reduce((newest, time) => Math.max(newest, Date.parse(time)), 0),
+  ).toISOString();
+}
+
+function readCopy(text: string): Result<Backup, LoadError> {
+  const read = readEnvelope(text, headerSchema);
+  if (!read.ok) return read;
+  const { records, exportedAt = newestTimeIn(records) } = read.value;
+  return ok({ records, exportedAt });
+}
+
+/** Settings saves the copies that version 1 kept aside as one file, a copy a line, oldest first. */
+function readNewestSoundCopy(text: string) {
+  const lines = text.split('\n', MAX_OLD_COPIES);
+  return lines.length > 1
+    ? lines
+        .reverse()
+        .map(readCopy)
+        .find((copy) => copy.ok)
+    : undefined;
+}
 
 export const writeBackup = (records: Records, now: Date) => ({
   name: `study-rewards-${toIsoDay(now)}.json`,
@@ -29,15 +59,17 @@ export const oldDataFileName = (now: Date) => `study-rewards-old-data-${toIsoDay
 /** Judges a file by its content alone. One that is too large is refused unread. */
 export async function readBackup(file: PickedFile): Promise<Result<Backup, LoadError>> {
   if (file.size > MAX_FILE_BYTES) return fail({ cause: 'tooLarge' });
+  const bytes = await file.bytes().catch(() => undefined);
+  if (!bytes) return fail({ cause: 'unreadable' });
+  // Android's picker does not always know a file's size.
+  if (bytes.length > MAX_FILE_BYTES) return fail({ cause: 'tooLarge' });
   let text: string;
   try {
-    const bytes = await file.bytes();
-    // Android's picker does not always know a file's size.
-    if (bytes.length > MAX_FILE_BYTES) return fail({ cause: 'tooLarge' });
     text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    return fail({ cause: 'unreadable' });
+    return fail({ cause: 'notUtf8' });
   }
   if (hasMoreObjectsThan(text, MAX_FILE_OBJECTS)) return fail({ cause: 'tooManyItems' });
-  return readEnvelope(text, headerSchema);
+  const read = readCopy(text);
+  return read.ok ? read : (readNewestSoundCopy(text) ?? read);
 }

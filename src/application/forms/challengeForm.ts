@@ -70,7 +70,8 @@ function readSubjects(
     const maxMark = take(maxField, readWhole(row.maxMark, MAX_MARK_RANGE), MAX_MARK_RANGE.max);
     const mark = latest.get(row.id)?.mark ?? 0;
     if (mark > maxMark) fieldErrors.set(maxField, { code: 'belowMark', min: mark });
-    return { id: row.id, challengeId: form.id, name, maxMark, order };
+    const stored = before?.subjects.find(({ id }) => id === row.id);
+    return { ...stored, id: row.id, challengeId: form.id, name, maxMark, order };
   });
 }
 

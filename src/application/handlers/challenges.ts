@@ -26,9 +26,8 @@ export const reopenChallenge: Handler<'challenge/reopen'> = (state, { id }, { no
   );
 };
 
-export const deleteChallenge: Handler<'challenge/delete'> = ({ records, settings }, { id }) => {
-  const kept = [...groupByChallenge(records).values()].filter(
-    ({ challenge }) => challenge.id !== id,
-  );
-  return ok({ settings, records: recordsFrom(records.children, kept) });
+export const deleteChallenge: Handler<'challenge/delete'> = (state, { id }) => {
+  const groups = new Map(groupByChallenge(state.records));
+  if (!groups.delete(id)) return ok(state);
+  return ok({ ...state, records: recordsFrom(state.records.children, groups.values()) });
 };

@@ -24,23 +24,19 @@ export const saveChild: Handler<'child/save'> = (state, { id, name, avatarId }, 
     return fail({ kind: 'limit', limit: 'children' });
   }
 
-  const saved = {
-    id,
-    name: read.value,
-    avatarId,
-    createdAt: before?.createdAt ?? now.toISOString(),
-  };
+  const saved = { createdAt: now.toISOString(), ...before, id, name: read.value, avatarId };
   const children = before
     ? records.children.map((child) => (child === before ? saved : child))
     : [...records.children, saved];
   return ok({ settings, records: recordsFrom(children, groupByChallenge(records).values()) });
 };
 
-export const deleteChild: Handler<'child/delete'> = ({ records, settings }, { id }) =>
-  ok({
-    settings,
-    records: recordsFrom(
-      records.children.filter((child) => child.id !== id),
-      [...groupByChallenge(records).values()].filter(({ challenge }) => challenge.childId !== id),
-    ),
-  });
+export const deleteChild: Handler<'child/delete'> = (state, { id }) => {
+  const { records } = state;
+  const children = records.children.filter((child) => child.id !== id);
+  if (children.length === records.children.length) return ok(state);
+  const kept = [...groupByChallenge(records).values()].filter(
+    ({ challenge }) => challenge.childId !== id,
+  );
+  return ok({ ...state, records: recordsFrom(children, kept) });
+};

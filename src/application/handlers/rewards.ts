@@ -27,3 +27,13 @@ export const setRewardsGiven: Handler<'rewards/setGiven'> = (state, { ids, given
     }));
   return changed.length > 0 ? commitChallenges(state, changed, now) : ok(state);
 };
+
+export const giveRewards: Handler<'rewards/give'> = (state, { ids, count }, context) => {
+  const owed = new Set(
+    state.records.rewards
+      .filter((reward) => rewardState(reward) === 'unlocked')
+      .map(({ id }) => id),
+  );
+  const chosen = ids.filter((id) => owed.has(id)).slice(0, count);
+  return setRewardsGiven(state, { type: 'rewards/setGiven', ids: chosen, given: true }, context);
+};

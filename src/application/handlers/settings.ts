@@ -3,20 +3,34 @@ import { groupByChallenge } from '../challengeRecords';
 import { ok } from '../result';
 import { commitChallenges, commitSettings } from './commit';
 
-export const recordPlan: Handler<'plan/record'> = (state, { active, checkedAt }, { now }) => {
-  if (!active && !state.settings.isPremium) return ok(state);
-  // A store's clock may run ahead of the phone's, and a check time in the future is not trusted.
-  const reported = new Date(checkedAt ?? now);
-  const time = reported < now ? reported : now;
-  return commitSettings(state, { isPremium: active, premiumCheckedAt: time.toISOString() });
-};
+/** Another clock may run ahead of this phone's, and a time in the future is not trusted. */
+const notAfter = (time: string | Date, now: Date) =>
+  (new Date(time) < now ? new Date(time) : now).toISOString();
+
+export const recordPlan: Handler<'plan/record'> = (state, { active, checkedAt }, { now }) =>
+  active || state.settings.isPremium
+    ? commitSettings(state, {
+        isPremium: active,
+        premiumCheckedAt: notAfter(checkedAt ?? now, now),
+      })
+    : ok(state);
 
 export const chooseLanguage: Handler<'language/choose'> = (state, { language }) =>
   commitSettings(state, { language });
 
-/** Takes every record, even past the free limits, and leaves the settings as they are. */
-export const replaceRecords: Handler<'records/replace'> = ({ settings }, { records }, { now }) =>
-  commitChallenges({ settings, records }, [...groupByChallenge(records).values()], now);
+/** Takes every record, even past the free limits. The file counts as a backup of its own date. */
+export const replaceRecords: Handler<'records/replace'> = (
+  state,
+  { records, exportedAt },
+  { now },
+) => {
+  const lastBackupAt = exportedAt && notAfter(exportedAt, now);
+  const settings = { ...state.settings, lastBackupAt, childViewChildId: undefined };
+  return commitChallenges({ settings, records }, [...groupByChallenge(records).values()], now);
+};
+
+export const putOffBackup: Handler<'backup/putOff'> = (state, _, { now }) =>
+  commitSettings(state, { backupPutOffAt: now.toISOString() });
 
 export const recordBackup: Handler<'backup/record'> = (state, _, { now }) =>
   commitSettings(state, { lastBackupAt: now.toISOString() });

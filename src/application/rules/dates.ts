@@ -5,9 +5,16 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 /** The local midnight that starts a time's day, in epoch milliseconds. Days are compared by it. */
 export const startOfDay = (time: number | string | Date) => new Date(time).setHours(0, 0, 0, 0);
 
+export const endOfDay = (time: number) => new Date(time).setHours(23, 59, 59, 999);
+
 /** Calendar days from one time to another. Rounding absorbs a change to or from summer time. */
 export const daysBetween = (from: number | string, to: number) =>
   Math.round((startOfDay(to) - startOfDay(from)) / DAY_MS);
+
+export const MONTH_DAYS = 30;
+
+export const isOverAMonthOld = (time: number, today: number) =>
+  daysBetween(time, today) > MONTH_DAYS;
 
 /** The local day as 2027-01-06. */
 export function toIsoDay(time: number | Date): string {

@@ -1,6 +1,6 @@
 import type { FieldError } from '../fieldErrors';
 import { GATE_FACTOR_RANGE } from '../ranges';
-import type { Question, Settings } from '../records';
+import type { Question, Settings, State } from '../records';
 import { fail, ok, type Result } from '../result';
 import { readWhole } from './numbers';
 
@@ -8,6 +8,10 @@ const ANY_ANSWER = { min: 0, max: Infinity };
 const DEFAULT_QUESTION: Question = { a: 13, b: 17 };
 
 export const GATE_LOCK_MS = 30_000;
+
+/** While a child's view is open, no parent screen can be reached. */
+export const isChildViewing = ({ records, settings }: State) =>
+  records.children.some((child) => child.id === settings.childViewChildId);
 
 /** The stored question. Settings that are damaged, or from version 1, have none. */
 export const gateQuestion = (settings: Settings) => settings.childViewQuestion ?? DEFAULT_QUESTION;

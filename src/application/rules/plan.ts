@@ -53,8 +53,7 @@ export function excessRows(
   return Math.max(after.length - FREE_LIMITS[limit], 0);
 }
 
-export const showsAds = (plan: Plan, settings: Settings) =>
-  plan === 'free' && settings.childViewChildId === undefined;
+export const showsAds = (plan: Plan) => plan === 'free';
 
-/** Whether the boards that rank children against each other are open. */
-export const hasRankedBoards = (plan: Plan) => plan === 'premium';
+/** Whether the Family board, the Subject boards and the report card are open. */
+export const hasPremiumViews = (plan: Plan) => plan === 'premium';

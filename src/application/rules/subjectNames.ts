@@ -1,15 +1,6 @@
 import type { Language } from '../catalogue';
 import { KNOWN_SUBJECTS, type KnownSubject } from '../subjectCatalogue';
-
-/** Sinhala keyboards differ in whether they type the joiner, so matching ignores it. */
-export const foldName = (name: string) =>
-  name
-    .normalize('NFKC')
-    .replace(/[\u200b-\u200d]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .toUpperCase()
-    .toLowerCase();
+import { foldName } from './text';
 
 const knownByName = new Map(
   Object.values<KnownSubject>(KNOWN_SUBJECTS).flatMap((subject) => {

@@ -1,11 +1,34 @@
-import type { Records } from '../records';
-import { latestEntries } from '../rules/summary';
+import type { Records, Settings } from '../records';
+import { daysBetween, isOverAMonthOld, MONTH_DAYS } from '../rules/dates';
+import { rewardState } from '../rules/settle';
+import { lastEntryTime, latestEntries } from '../rules/summary';
+import type { Profile } from './family';
 
-/** How many of the phone's marks a restore would lose. One that the backup has since corrected is in it. */
-export function countMarksNotIn(backup: Records, phone: Records): number {
+/** The backup is asked for at this many results that are in none. */
+const UNSAVED_RESULTS_LIMIT = 10;
+
+/** The marks and Given ticks that a restore would lose. A mark that the backup has since corrected is in it. */
+export function countLostByRestore(backup: Records, phone: Records) {
   const backupMarks = latestEntries(backup.markEntries);
   const backupIds = new Set(backup.markEntries.map((entry) => entry.id));
-  return [...latestEntries(phone.markEntries).values()].filter(
+  const marks = [...latestEntries(phone.markEntries).values()].filter(
     ({ id, subjectId, mark }) => !backupIds.has(id) && backupMarks.get(subjectId)?.mark !== mark,
-  ).length;
+  );
+  const givenIn = ({ rewards }: Records) =>
+    rewards.filter((reward) => rewardState(reward) === 'given').map(({ id }) => id);
+  const backupTicks = new Set(givenIn(backup));
+  return { marks: marks.length, ticks: givenIn(phone).filter((id) => !backupTicks.has(id)).length };
+}
+
+/** How many results are in no backup, once that is worth saying, and until then 0. */
+export function countResultsToBackUp(family: Profile[], settings: Settings, today: number): number {
+  const { lastBackupAt, backupPutOffAt } = settings;
+  if (backupPutOffAt && Math.abs(daysBetween(backupPutOffAt, today)) < MONTH_DAYS) return 0;
+  const backedUp = lastBackupAt ? Date.parse(lastBackupAt) : 0;
+  const times = family
+    .flatMap(({ challenges }) => challenges.map(lastEntryTime))
+    .filter((time) => time > backedUp);
+  const due =
+    times.length >= UNSAVED_RESULTS_LIMIT || times.some((time) => isOverAMonthOld(time, today));
+  return due ? times.length : 0;
 }

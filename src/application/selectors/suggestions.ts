@@ -10,8 +10,9 @@ import {
 import type { RewardIdea } from '../forms/rewardsForm';
 import { GOAL_POINT_RANGE } from '../ranges';
 import { hasResult } from '../rules/personalBest';
-import { foldName, subjectKey } from '../rules/subjectNames';
+import { subjectKey } from '../rules/subjectNames';
 import { isFutureDated } from '../rules/summary';
+import { foldName } from '../rules/text';
 import { quickAddNames } from '../subjectCatalogue';
 import type { Profile } from './family';
 

@@ -1,7 +1,7 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors } from '#/theme/colors';
 import { CONTROL_HEIGHT, radius, shadow, space } from '#/theme/metrics';
-import { Icon, type IconName } from './Icon';
+import { Icon, Spinner, type IconName } from './Icon';
 import { PressableBase } from './PressableBase';
 import { Text } from './Text';
 
@@ -29,11 +29,11 @@ export function Button({ label, onPress, kind = 'primary', icon, disabled, busy 
     <PressableBase
       label={label}
       onPress={onPress}
-      disabled={disabled}
+      disabled={disabled || busy}
       aria-busy={busy}
-      style={[styles.button, styles[kind], disabled && styles.disabled]}
+      style={[styles.button, styles[kind]]}
     >
-      {busy && <ActivityIndicator aria-label={label} color={colors[textColor]} />}
+      {busy && <Spinner color={textColor} />}
       {icon && <Icon name={icon} color={textColor} />}
       <Text variant={kind === 'floating' ? 'floating' : 'label'} color={textColor} center>
         {label}
@@ -59,5 +59,4 @@ const styles = StyleSheet.create({
   danger: { borderWidth: 1, borderColor: colors.error },
   link: { paddingHorizontal: 0, paddingVertical: 0, flexShrink: 1 },
   onBrown: { backgroundColor: colors.gold },
-  disabled: { opacity: 0.6 },
 });

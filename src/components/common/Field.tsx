@@ -8,13 +8,21 @@ import {
   type Ref,
   type RefObject,
 } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps, type ViewProps } from 'react-native';
+import {
+  Keyboard,
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+  type TextStyle,
+  type ViewProps,
+} from 'react-native';
 import { useAnnouncement } from '#/hooks/useAnnouncement';
 import type { FieldState, FocusSignal } from '#/hooks/useForm';
-import { useLanguage } from '#/hooks/useLanguage';
+import { useLanguage, useT } from '#/hooks/useLanguage';
 import { colors } from '#/theme/colors';
-import { fieldBox } from '#/theme/fieldBox';
-import { space } from '#/theme/metrics';
+import { CONTROL_HEIGHT, radius, space } from '#/theme/metrics';
 import { typeStylesFor } from '#/theme/type';
 import { Icon } from './Icon';
 import { ScrollAreaContext } from './ScrollArea';
@@ -24,8 +32,21 @@ export type Focusable = Pick<TextInput, 'focus'>;
 
 interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur'>, FieldState {
   label: string;
+  value: string;
+  onChangeText: (text: string) => void;
   ref?: Ref<Focusable>;
 }
+
+/** The outline and fill of anything that takes a value. */
+export const fieldBox = {
+  minHeight: CONTROL_HEIGHT,
+  paddingHorizontal: 12,
+  borderRadius: radius.control,
+  borderWidth: 1.5,
+  borderStyle: 'solid',
+  borderColor: colors.fieldBorder,
+  backgroundColor: colors.field,
+} as const;
 
 const answered = new WeakSet<FocusSignal>();
 
@@ -39,29 +60,40 @@ function answer(signal: FocusSignal | undefined, label: string) {
 
 const FieldGroupContext = createContext<RefObject<View | null> | undefined>(undefined);
 
+interface FieldGroupProps extends ViewProps {
+  label?: string;
+  error?: string;
+}
+
 /** An input with its label and error. All of it is kept above the keyboard while it has focus. */
-export function FieldGroup({ style, ...rest }: ViewProps) {
+export function FieldGroup({ label, error, style, children, onLayout }: FieldGroupProps) {
   const group = useRef<View>(null);
   return (
     <FieldGroupContext value={group}>
-      <View {...rest} ref={group} collapsable={false} style={[styles.group, style]} />
+      <View ref={group} collapsable={false} onLayout={onLayout} style={[styles.group, style]}>
+        {label !== undefined && <Text variant="label">{label}</Text>}
+        {children}
+        {error !== undefined && <ErrorText>{error}</ErrorText>}
+      </View>
     </FieldGroupContext>
   );
 }
 
-/** A field's box alone, for a `FieldGroup` that lays out its label and error itself. */
-export function Input({ label, error, focusSignal, ref, style, onChangeText, ...rest }: Props) {
+function Input({ label, error, focusSignal, autoFocus, ref, style, onChangeText, ...rest }: Props) {
   const input = useRef<TextInput>(null);
   const groupRef = use(FieldGroupContext);
   const scrollArea = use(ScrollAreaContext);
   const [focused, setFocused] = useState(false);
   const [typing, setTyping] = useState(false);
+  // iOS selects the text for `focus()`, but not for its own `autoFocus`.
+  const [mountSignal] = useState(autoFocus ? {} : undefined);
   const { fontFamily, fontSize } = typeStylesFor(useLanguage()).body;
+  const { selectTextOnFocus, value } = rest;
 
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
   useEffect(() => {
-    if (answer(focusSignal, label)) input.current?.focus();
-  }, [focusSignal, label]);
+    if (answer(focusSignal ?? mountSignal, label)) input.current?.focus();
+  }, [focusSignal, mountSignal, label]);
   // Runs again for a refused Save, which may find the field focused but scrolled away.
   useEffect(() => {
     const view = groupRef?.current ?? input.current;
@@ -81,12 +113,17 @@ export function Input({ label, error, focusSignal, ref, style, onChangeText, ...
       autoComplete="off"
       placeholderTextColor={colors.fieldBorder}
       // Android selects all at the next layout after this turns on, so it stays off until blur.
-      selectTextOnFocus={rest.selectTextOnFocus && rest.value !== '' && !typing}
+      selectTextOnFocus={selectTextOnFocus && value !== '' && !typing}
       onChangeText={(text) => {
         setTyping(focused);
-        onChangeText?.(text);
+        onChangeText(text);
       }}
-      onFocus={() => setFocused(true)}
+      onFocus={() => {
+        setFocused(true);
+        // On iOS a tap selects nothing, so 9 typed over 8 would give 89.
+        if (selectTextOnFocus && Platform.OS === 'ios')
+          input.current?.setSelection(0, value.length);
+      }}
       onBlur={() => {
         setFocused(false);
         setTyping(false);
@@ -101,6 +138,39 @@ export function Input({ label, error, focusSignal, ref, style, onChangeText, ...
     />
   );
 }
+
+/** A box for a number, which typing replaces. On iOS a pad with no button label gets a blank bar. */
+export function NumberInput(props: Props) {
+  const t = useT();
+  return (
+    <Input
+      keyboardType="number-pad"
+      selectTextOnFocus
+      inputAccessoryViewButtonLabel={t('common.done')}
+      {...props}
+    />
+  );
+}
+
+/** A box for one line of text, which wraps and grows so that none of it is hidden. */
+export const WrappingInput = ({ onChangeText, style, ...rest }: Props) => (
+  <Input
+    multiline
+    returnKeyType="done"
+    // react-native-web does not know `submitBehavior` yet.
+    blurOnSubmit
+    onSubmitEditing={Keyboard.dismiss}
+    {...rest}
+    onChangeText={(text) => onChangeText(text.replace(/[\r\n]+/g, ' '))}
+    style={[styles.wrapping, style]}
+  />
+);
+
+export const TextField = (props: Props) => (
+  <FieldGroup label={props.label} error={props.error}>
+    <WrappingInput {...props} />
+  </FieldGroup>
+);
 
 interface ErrorTextProps extends Pick<FieldState, 'focusSignal'> {
   /** With `focusSignal`, for a problem that has no input: its name in the form's footer. */
@@ -129,24 +199,12 @@ function ErrorLine({ label = '', focusSignal, children }: ErrorTextProps) {
   );
 }
 
-export const Field = (props: Props) => (
-  <FieldGroup>
-    <Text variant="label">{props.label}</Text>
-    <Input {...props} />
-    <ErrorText>{props.error}</ErrorText>
-  </FieldGroup>
-);
-
 const styles = StyleSheet.create({
   group: { gap: space.xs },
   error: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  input: {
-    ...fieldBox,
-    minWidth: 0,
-    paddingHorizontal: 12,
-    paddingVertical: space.sm,
-    color: colors.text,
-  },
+  input: { ...fieldBox, minWidth: 0, paddingVertical: space.sm, color: colors.text },
+  // A phone sizes a multiline box to its text by itself, and a browser does with `fieldSizing`.
+  wrapping: { fieldSizing: 'content', paddingTop: 12, paddingBottom: 12 } as TextStyle,
   focused: {
     borderColor: colors.brown,
     outlineColor: colors.brown,

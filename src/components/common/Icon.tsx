@@ -1,4 +1,6 @@
-import { StyleSheet, Text } from 'react-native';
+import { ActivityIndicator, StyleSheet, Text } from 'react-native';
+import { useT } from '#/hooks/useLanguage';
+import { colors } from '#/theme/colors';
 import iconCodes from '#/theme/iconCodes.json';
 import { textColors, type TextColor } from '#/theme/type';
 
@@ -29,6 +31,11 @@ export const Emoji = ({ symbol, size }: { symbol: string; size: number }) => (
     {symbol}
   </Text>
 );
+
+export function Spinner({ color = 'brown' }: { color?: TextColor }) {
+  const t = useT();
+  return <ActivityIndicator aria-label={t('common.loading')} color={colors[color]} />;
+}
 
 const styles = StyleSheet.create({
   icon: { fontFamily: 'Ionicons', flexShrink: 0, userSelect: 'none' },

@@ -2,21 +2,26 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { joinWithCommas } from '#/i18n/format';
 import { space } from '#/theme/metrics';
-import { Icon } from './Icon';
+import { Icon, Spinner } from './Icon';
 import { PressableBase, type PressableBaseProps } from './PressableBase';
 import { Column } from './Stacks';
 import { FitText } from './Text';
 
-interface Props extends Pick<PressableBaseProps, 'onPress' | 'selected' | 'disabled'> {
+interface Props extends Pick<PressableBaseProps, 'onPress' | 'selected'> {
   title: string;
   detail?: string;
   leading?: ReactNode;
-  trailing?: ReactNode;
+  busy?: boolean;
 }
 
 /** A row of a settings group or of a sheet's list. */
-export const ListRow = ({ title, detail, leading, trailing, ...pressable }: Props) => (
-  <PressableBase {...pressable} label={joinWithCommas(title, detail)} style={styles.row}>
+export const ListRow = ({ title, detail, leading, busy, ...pressable }: Props) => (
+  <PressableBase
+    {...pressable}
+    disabled={busy}
+    label={joinWithCommas(title, detail)}
+    style={styles.row}
+  >
     {leading}
     <Column gap="none" grow>
       <FitText variant="label">{title}</FitText>
@@ -26,10 +31,10 @@ export const ListRow = ({ title, detail, leading, trailing, ...pressable }: Prop
         </FitText>
       )}
     </Column>
-    {trailing ??
-      (pressable.selected !== false && (
-        <Icon name={pressable.selected ? 'checkmark' : 'chevron-forward'} />
-      ))}
+    {busy && <Spinner />}
+    {!busy && pressable.selected !== false && (
+      <Icon name={pressable.selected ? 'checkmark' : 'chevron-forward'} />
+    )}
   </PressableBase>
 );
 

@@ -1,14 +1,15 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   Platform,
+  Pressable,
   StyleSheet,
   type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useReducedMotion } from '#/hooks/useReducedMotion';
 import { MIN_TOUCH_SIZE, motion } from '#/theme/metrics';
-import { AnimatedPressable, useAnimatedTransform } from './animation';
 
 const DOUBLE_TAP_MS = 350;
 const DOUBLE_TAP_DISTANCE = MIN_TOUCH_SIZE / 2;
@@ -33,7 +34,7 @@ export function isDoubleTap(event: GestureResponderEvent | undefined, repeatable
 
 export interface PressableBaseProps extends Pick<
   PressableProps,
-  'onLongPress' | 'delayLongPress' | 'disabled' | 'aria-busy'
+  'onLongPress' | 'disabled' | 'aria-busy' | 'accessibilityHint'
 > {
   label: string;
   onPress: () => void;
@@ -63,19 +64,21 @@ export function PressableBase({
   repeatable,
   ...rest
 }: PressableBaseProps) {
-  const [pressed, setPressed] = useState(false);
-  const shrink = useAnimatedTransform('scale', pressed ? motion.pressScale : 1, motion.pressMs);
+  const reducedMotion = useReducedMotion();
   return (
-    <AnimatedPressable
+    <Pressable
       {...rest}
       {...{ [SELECTED_ATTRIBUTE[role]]: selected }}
       role={ROLES[role]}
       aria-label={label}
       accessibilityState={role === 'button' ? { selected } : undefined}
       onPress={(event) => isDoubleTap(event, repeatable) || onPress()}
-      onPressIn={() => setPressed(true)}
-      onPressOut={() => setPressed(false)}
-      style={[styles.target, style, shrink, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && [styles.pressed, !reducedMotion && styles.shrunk],
+        rest.disabled && styles.disabled,
+      ]}
     />
   );
 }
@@ -83,4 +86,6 @@ export function PressableBase({
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
   pressed: { opacity: 0.85 },
+  shrunk: { transform: [{ scale: motion.pressScale }] },
+  disabled: { opacity: 0.55 },
 });

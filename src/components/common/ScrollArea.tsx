@@ -5,7 +5,7 @@ import {
   type NativeMethods,
   type ScrollViewProps,
 } from 'react-native';
-import { useRequiredContext } from '#/hooks/useServices';
+import { useRequiredContext } from '#/hooks/useStore';
 import { space } from '#/theme/metrics';
 
 export interface ScrollAreaControls {

@@ -14,13 +14,13 @@ interface Props<Value> {
 
 /** A segmented control with a sliding thumb. With very large text its segments stack. */
 export function SegmentedTabs<Value extends string>({ options, value, onChange }: Props<Value>) {
-  const { cramped } = useBreakpoints();
+  const { width } = useBreakpoints();
   const index = options.findIndex((option) => option.value === value);
   const slide = useAnimatedTransform('shift', index * 100, motion.slideMs);
   return (
     <View style={styles.track}>
-      <View role="tablist" collapsable={false} style={!cramped && styles.across}>
-        {!cramped && (
+      <View role="tablist" collapsable={false} style={width !== 'small' && styles.across}>
+        {width !== 'small' && (
           <AnimatedView
             style={[styles.thumb, styles.chosen, { width: `${100 / options.length}%` }, slide]}
           />
@@ -34,7 +34,7 @@ export function SegmentedTabs<Value extends string>({ options, value, onChange }
               label={option.label}
               selected={selected}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, cramped ? selected && styles.chosen : styles.share]}
+              style={[styles.segment, width === 'small' ? selected && styles.chosen : styles.share]}
             >
               <FitText variant="tag" color={selected ? 'onBrown' : 'text'} center>
                 {option.text}

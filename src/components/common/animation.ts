@@ -1,15 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
-import { Animated, Easing, Pressable } from 'react-native';
+import { Animated, Easing } from 'react-native';
 import { useReducedMotion } from '#/hooks/useReducedMotion';
 
 /** `shift` moves a view along by a percentage of its own width, and `rise` by points. */
-export type AnimatedProperty = 'scale' | 'shift' | 'rise';
+export type AnimatedProperty = 'shift' | 'rise';
 
 export const AnimatedView = Animated.View;
-export const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 /**
- * A style, for the two components above, that animates to each new value. It does without
+ * A style, for `AnimatedView`, that animates to each new value. It does without
  * Reanimated, which slowed the start and every screen in the benchmark.
  */
 export function useAnimatedTransform(
@@ -33,7 +32,6 @@ export function useAnimatedTransform(
     }).start();
   }, [animated, duration, property, value]);
 
-  if (property === 'scale') return { transform: [{ scale: animated }] };
   if (property === 'rise') return { transform: [{ translateY: animated }] };
   const percent = animated.interpolate({ inputRange: [0, 100], outputRange: ['0%', '100%'] });
   return { transform: [{ translateX: percent }] };

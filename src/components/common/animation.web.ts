@@ -1,7 +1,7 @@
 import { useReducedMotion } from '#/hooks/useReducedMotion';
 import type { AnimatedProperty } from './animation';
 
-export { Pressable as AnimatedPressable, View as AnimatedView } from 'react-native';
+export { View as AnimatedView } from 'react-native';
 
 /** A CSS transition, since in a browser `Animated` renders every frame through React. */
 export function useAnimatedTransform(
@@ -10,7 +10,6 @@ export function useAnimatedTransform(
   milliseconds: number,
 ) {
   const transforms = {
-    scale: `scale(${value})`,
     shift: `translateX(${value}%)`,
     rise: `translateY(${value}px)`,
   };

@@ -1,19 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { showsAds } from '#/application/rules/plan';
-import { useKeyboardOpen } from '#/hooks/useKeyboard';
 import { useT } from '#/hooks/useLanguage';
-import { usePlan } from '#/hooks/usePlan';
-import { useServices } from '#/hooks/useServices';
-import { useStore } from '#/hooks/useStore';
+import { useServices } from '#/hooks/useStore';
 import { colors } from '#/theme/colors';
 import { radius, space } from '#/theme/metrics';
 import { Caption } from '../common/Text';
-
-export function useAdShown(): boolean {
-  const plan = usePlan();
-  const keyboardOpen = useKeyboardOpen();
-  return useStore(({ settings }) => showsAds(plan, settings)) && !keyboardOpen;
-}
 
 export function AdBanner() {
   const t = useT();

@@ -5,11 +5,19 @@ import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { colors } from '#/theme/colors';
-import { TAB_ICONS, type TabId } from '#/theme/tabIcons';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { pageColumn, Row } from '../common/Stacks';
 import { FitText } from '../common/Text';
+
+export const TAB_ICONS = {
+  Family: 'people',
+  Challenges: 'flag',
+  Leaderboards: 'trophy',
+  Settings: 'settings',
+} as const;
+
+export type TabId = keyof typeof TAB_ICONS;
 
 export interface HeaderProps {
   title: string;

@@ -1,64 +1,140 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { selectViewingChild } from '#/application/selectors/childView';
-import { announce } from '#/hooks/useAnnouncement';
+import { AppState } from 'react-native';
+import { UNDO_MS } from '#/application/actions';
+import { isChildViewing } from '#/application/rules/gate';
+import { announce, useAnnouncement } from '#/hooks/useAnnouncement';
+import { formatFailure } from '#/hooks/useDispatch';
+import { useT } from '#/hooks/useLanguage';
 import {
-  CurrentToastContext,
   OverlayControlsContext,
+  type Choice,
   type OverlayControls,
   type Prompt,
-  type ToastMessage,
 } from '#/hooks/useOverlays';
-import { useStore } from '#/hooks/useStore';
+import { useServices, useStore } from '#/hooks/useStore';
 import { joinWithCommas } from '#/i18n/format';
-import { PromptSheet } from './PromptSheet';
+import { BottomSheet } from '../common/BottomSheet';
+import { Button } from '../common/Button';
+import { ListRow } from '../common/ListRow';
+import { Text } from '../common/Text';
+import { ToastsContext, type ToastMessage } from './Toasts';
 
 const TOAST_MS = { info: 2500, error: 6000 };
+const UNDO_TICK_MS = 250;
 
-/**
- * Holds the one prompt and the one toast, which the screen in front draws. A prompt that leads to
- * another reuses its sheet.
- */
-export function Overlays({ children }: { children: ReactNode }) {
-  const [prompt, setPrompt] = useState<Prompt>();
-  const [toast, setToast] = useState<ToastMessage>();
+interface Message {
+  text: string;
+  tone?: 'error';
+}
 
-  // Neither of them crosses into Child View, or out of it.
-  const inChildView = useStore((state) => selectViewingChild(state) !== undefined);
-  const [wasInChildView, setWasInChildView] = useState(inChildView);
-  if (inChildView !== wasInChildView) {
-    setWasInChildView(inChildView);
-    setPrompt(undefined);
-    setToast(undefined);
-  }
+interface UndoOffer {
+  text: string;
+  undone: string;
+  undoing?: boolean;
+}
 
-  const [controls] = useState<OverlayControls>({
-    showPrompt: setPrompt,
-    showToast({ action, ...message }) {
-      const shown: ToastMessage = message;
-      const dismiss = () => setToast((current) => (current === shown ? undefined : current));
-      shown.action = action && {
-        label: action.label,
-        onPress() {
-          dismiss();
-          action.onPress();
-        },
-      };
-      setToast(shown);
-      announce(joinWithCommas(shown.text, action?.label));
-      return dismiss;
-    },
-  });
+function PromptSheet({ prompt, onClose }: { prompt: Prompt; onClose: () => void }) {
+  const press = (choice: Choice) => () => {
+    if (!choice.keepsOpen) onClose();
+    choice.onPress();
+  };
+  const buttons = prompt.choices.map(
+    (choice, index) =>
+      choice.kind && (
+        <Button key={index} kind={choice.kind} label={choice.label} onPress={press(choice)} />
+      ),
+  );
+  return (
+    <BottomSheet
+      title={prompt.title}
+      closeLabel={prompt.dismissLabel}
+      onClose={onClose}
+      footer={buttons}
+    >
+      {prompt.lines?.map((line) => (
+        <Text key={line} color="quiet">
+          {line}
+        </Text>
+      ))}
+      {prompt.choices.map((choice, index) => {
+        const { kind, label, detail, leading, selected } = choice;
+        const row = { title: label, detail, leading, selected };
+        return !kind && <ListRow key={index} {...row} onPress={press(choice)} />;
+      })}
+    </BottomSheet>
+  );
+}
+
+/** The one Undo toast. Its time runs only while a parent can see it. */
+function useUndoToast(inChildView: boolean, showToast: OverlayControls['showToast']) {
+  const t = useT();
+  const { store } = useServices();
+  const [offer, setOffer] = useState<UndoOffer>();
+
+  useEffect(() => store.subscribe(() => store.canUndo() || setOffer(undefined)), [store]);
 
   useEffect(() => {
-    if (!toast) return;
-    const duration = toast.durationMs ?? TOAST_MS[toast.tone ?? 'info'];
-    const timer = setTimeout(() => setToast(undefined), duration);
+    if (!offer || offer.undoing || inChildView) return;
+    let left = UNDO_MS;
+    const timer = setInterval(() => {
+      if (AppState.currentState !== 'background') left = left - UNDO_TICK_MS;
+      if (left <= 0) setOffer(undefined);
+    }, UNDO_TICK_MS);
+    return () => clearInterval(timer);
+  }, [offer, inChildView]);
+
+  async function undo({ text, undone }: UndoOffer) {
+    setOffer({ text, undone, undoing: true });
+    const result = await store.undo();
+    if (result.ok) return showToast(undone);
+    showToast(formatFailure(t, result.error), 'error');
+    // A failed write leaves the records only in memory, so Undo is offered again.
+    setOffer((current) => current && { ...current, undoing: false });
+  }
+
+  const undoToast: ToastMessage | undefined = offer && {
+    text: offer.text,
+    action: { label: t('common.undo'), busy: offer.undoing, onPress: () => undo(offer) },
+  };
+  return { undoToast, offerUndo: (text: string, undone: string) => setOffer({ text, undone }) };
+}
+
+/**
+ * Holds the one prompt, and the toasts that the screen in front draws. None shows in Child View: a
+ * question is dropped, while an error and Undo wait for the parent to come back.
+ */
+export function Overlays({ children }: { children: ReactNode }) {
+  const inChildView = useStore(isChildViewing);
+  const [prompt, setPrompt] = useState<Prompt>();
+  const [message, setMessage] = useState<Message>();
+  const showToast = (text: string, tone?: 'error') => setMessage({ text, tone });
+  const { undoToast, offerUndo } = useUndoToast(inChildView, showToast);
+
+  if (inChildView && prompt) setPrompt(undefined);
+  if (inChildView && message && !message.tone) setMessage(undefined);
+
+  useEffect(() => {
+    if (!message || inChildView) return;
+    announce(message.text);
+    const timer = setTimeout(() => setMessage(undefined), TOAST_MS[message.tone ?? 'info']);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [message, inChildView]);
+  useAnnouncement(
+    inChildView ? undefined : joinWithCommas(undoToast?.text, undoToast?.action?.label),
+  );
+
+  const controls: OverlayControls = {
+    prompt: setPrompt,
+    showToast,
+    offerUndo(text, undone) {
+      setMessage(undefined);
+      offerUndo(text, undone);
+    },
+  };
 
   return (
     <OverlayControlsContext value={controls}>
-      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+      <ToastsContext value={{ message, undo: undoToast }}>{children}</ToastsContext>
       {prompt && <PromptSheet prompt={prompt} onClose={() => setPrompt(undefined)} />}
     </OverlayControlsContext>
   );

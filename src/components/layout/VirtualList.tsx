@@ -1,5 +1,11 @@
 import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View, type CellRendererProps, type FlatListProps } from 'react-native';
+import {
+  FlatList,
+  useWindowDimensions,
+  View,
+  type CellRendererProps,
+  type FlatListProps,
+} from 'react-native';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { space } from '#/theme/metrics';
 import { createRowLayout } from './rowLayout';
@@ -46,7 +52,8 @@ export function VirtualList<Item>({
   gap = space.md,
   ...rest
 }: Props<Item>) {
-  const { wordZoom, textHeight } = useBreakpoints();
+  const { wordZoom, zoom } = useBreakpoints();
+  const textHeight = useWindowDimensions().height / zoom;
   const [layout] = useState(createRowLayout);
   const keys = data.map(keyExtractor);
   const estimate = estimatedRowHeight * wordZoom + gap;

@@ -26,6 +26,9 @@ export const en = {
     emptyBody: 'There are no records on this phone, so no file was made. Add a child first.',
     lastMade: 'Last backup made {{date}}. Check that you have the file.',
     neverMade: 'No backup made yet.',
+    lostTicks_one: '{{count}} Given tick on this phone is not in the backup, and will be lost.',
+    lostTicks_other: '{{count}} Given ticks on this phone are not in the backup, and will be lost.',
+    saveFirst: 'Save a backup first',
   },
   boards: {
     personal: 'Personal best',
@@ -152,6 +155,8 @@ export const en = {
     ad: 'Ad space',
     date: '{{day}} {{month}} {{year}}',
     months: 'Jan,Feb,Mar,Apr,May,Jun,Jul,Aug,Sep,Oct,Nov,Dec',
+    done: 'Done',
+    saving: 'Saving…',
   },
   crash: {
     title: 'Something went wrong',
@@ -231,6 +236,9 @@ export const en = {
     readFailed: 'Not saved: your records couldn’t be read just now. Try again.',
     readableAgain: 'Nothing was replaced: your saved records opened after all.',
     cannotUndo: 'Too late to undo: the records have changed since.',
+    browserFull:
+      'Not saved: a browser gives the app only about 5 MB. Save a backup, then delete some old challenges.',
+    childViewing: 'Nothing was changed, as a child’s view had opened. Try again.',
   },
   family: {
     welcomeTitle: 'Turn marks into rewards',
@@ -302,6 +310,7 @@ export const en = {
     markOld: 'Mark all {{number}} older than {{days}} days as given',
     markedOld: '{{number}} rewards are marked as given',
     repeated: '{{title}} ×{{number}}',
+    undone: 'It is still to give',
   },
   habit: {
     unreachable: 'This goal can’t be reached: the tasks give at most {{possible}} points.',
@@ -349,12 +358,13 @@ export const en = {
     orphan: 'Some of its records belong to a child, challenge or subject that is not in it.',
     markAboveMax: 'A mark in it is above its max mark.',
     noSubjects: 'A challenge in it has no subjects.',
+    notUtf8:
+      'It is not UTF-8 text. It is another kind of file, or was saved again in another encoding, such as UTF-16.',
   },
   marks: {
     enter: 'Enter marks',
     pick: 'Which challenge?',
     next: 'Next',
-    done: 'Done',
     oneMore: '+1 for {{name}}',
     oneLess: '−1 for {{name}}',
     reachesGoal: 'Saving reaches the goal.',
@@ -406,6 +416,7 @@ export const en = {
       tasks: 'Add more tasks',
       rewards: 'Add more rewards',
       boards: 'Open every leaderboard',
+      reportCard: 'Open the report card',
     },
     why: {
       children: 'The free plan allows {{limit}} children.',
@@ -413,7 +424,7 @@ export const en = {
       subjects: 'The free plan allows {{limit}} subjects in each challenge.',
       tasks: 'The free plan allows {{limit}} tasks in each challenge.',
       rewards: 'The free plan allows {{limit}} rewards in each challenge.',
-      boards: 'The Family and Subject boards are part of Premium.',
+      boards: 'The Family board, the Subject boards and the report card are part of Premium.',
     },
     keepAll: {
       subjects: 'Keep all {{total}} subjects',
@@ -457,19 +468,10 @@ export const en = {
     cancel: 'Cancel subscription',
     cancelBody:
       'If you cancel, nothing is deleted or hidden. Only adding past the free limits stops.',
-    subscribed: 'Premium is on',
-    restored: 'Premium is restored',
-    cancelled: 'Premium is cancelled. All your records stay.',
     nothingToManage: 'You are on the free plan, so there is no subscription to manage.',
     unconfirmed:
       'The store has not confirmed Premium in the last {{days}} days, by this phone’s clock. The free plan applies until it does.',
     checkAgain: 'Check again',
-    checked: {
-      active: 'Premium is confirmed',
-      none: 'The store says that the subscription has ended.',
-      unconfirmed:
-        'The store could not confirm Premium. Check your connection and the phone’s date.',
-    },
     failure: {
       unreachable: 'The store can’t be reached. Check your connection and try again.',
       refused: 'The store refused the request. Nothing has changed.',
@@ -477,6 +479,10 @@ export const en = {
       cancelled: 'The purchase was cancelled. Nothing has changed.',
       nothingToRestore: 'There is no purchase to restore.',
       notSaved: 'The store’s answer could not be saved on this phone. Try again.',
+      ended:
+        'The store says that Premium has ended. The free plan applies, and all your records stay.',
+      unconfirmed:
+        'The store could not confirm Premium. Check your connection and the phone’s date.',
     },
     usage: {
       within: '{{used}} of {{limit}}',
@@ -485,6 +491,12 @@ export const en = {
     activeUsage: {
       within: '{{used}} of {{limit}} active',
       past: '{{used}} active (free plan allows {{limit}})',
+    },
+    done: {
+      subscribed: 'Premium is on',
+      restored: 'Premium is restored',
+      cancelled: 'Premium is cancelled. All your records stay.',
+      confirmed: 'Premium is confirmed',
     },
   },
   relock: {
@@ -530,6 +542,7 @@ export const en = {
       none: 'Free plan',
       active: 'Active',
       unconfirmed: 'Free plan for now',
+      buying: 'Waiting for the store to finish the purchase',
     },
     language: 'Language',
     systemLanguage: 'Same as the phone',

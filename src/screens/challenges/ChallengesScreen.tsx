@@ -13,8 +13,8 @@ import { VirtualList } from '#/components/layout/VirtualList';
 import { NoChildrenView } from '#/components/NoChildrenView';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
-import { useNewChallenge } from '#/hooks/useNewChallenge';
 import { useUsage } from '#/hooks/usePlan';
+import { useNewChallenge } from '#/hooks/useRecordActions';
 import { useRecords } from '#/hooks/useStore';
 import { useToday } from '#/hooks/useToday';
 import { ChallengeCard } from './components/ChallengeCard';
@@ -28,7 +28,7 @@ export function ChallengesScreen() {
   const t = useT();
   const records = useRecords();
   const family = selectFamily(records);
-  const { narrow } = useBreakpoints();
+  const { width } = useBreakpoints();
   const today = useToday();
   const newChallenge = useNewChallenge();
   const usage = useUsage('challenges', familyUsage(records).challenges);
@@ -56,7 +56,7 @@ export function ChallengesScreen() {
           }}
         />
       ))}
-      {count && narrow && <Caption>{count}</Caption>}
+      {count && width !== 'large' && <Caption>{count}</Caption>}
     </Row>
   );
 
@@ -78,7 +78,7 @@ export function ChallengesScreen() {
     <Screen
       tab="Challenges"
       title={t('tabs.Challenges')}
-      action={count && !narrow && <Caption style={styles.headerCount}>{count}</Caption>}
+      action={count && width === 'large' && <Caption style={styles.headerCount}>{count}</Caption>}
       floating={
         hasChild && (
           <Button kind="floating" icon="add" label={t('challenges.new')} onPress={newChallenge} />

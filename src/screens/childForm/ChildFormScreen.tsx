@@ -2,54 +2,39 @@ import { useState } from 'react';
 import { AVATAR_IDS } from '#/application/catalogue';
 import { fieldErrorsOf } from '#/application/fieldErrors';
 import { readChildName } from '#/application/handlers/children';
-import type { Child } from '#/application/records';
 import type { Profile } from '#/application/selectors/family';
 import { selectUnusedAvatar } from '#/application/selectors/suggestions';
 import { Avatar } from '#/components/Avatar';
 import { Button } from '#/components/common/Button';
+import { TextField } from '#/components/common/Field';
 import { Column } from '#/components/common/Stacks';
 import { Text } from '#/components/common/Text';
-import { SaveFooter } from '#/components/layout/SaveFooter';
-import { Screen } from '#/components/layout/Screen';
+import { SaveFooter, Screen } from '#/components/layout/Screen';
 import { PictureRadioGroup } from '#/components/PictureRadioGroup';
-import { WrappingField } from '#/components/WrappingInput';
 import { useForm } from '#/hooks/useForm';
 import { useT } from '#/hooks/useLanguage';
-import { usePrompt } from '#/hooks/useOverlays';
-import { useServices } from '#/hooks/useServices';
+import { useOverlays } from '#/hooks/useOverlays';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
-import { useFamily } from '#/hooks/useStore';
-import { useUndoToast } from '#/hooks/useUndoToast';
+import { useFamily, useServices } from '#/hooks/useStore';
 
 export function ChildFormScreen({ navigation, route }: ScreenProps<'ChildForm'>) {
   const t = useT();
-  const { newId, backupFiles } = useServices();
-  const showUndoToast = useUndoToast();
-  const prompt = usePrompt();
+  const { newId } = useServices();
+  const { prompt } = useOverlays();
   const family = useFamily();
   const profile = family.find(({ child }) => child.id === route.params.id);
   const [start] = useState(
     () => profile?.child ?? { id: newId(), name: '', avatarId: selectUnusedAvatar(family) },
   );
-  const [name, setName] = useState(start.name);
-  const [avatarId, setAvatarId] = useState(start.avatarId);
+  const [{ id, name, avatarId }, setValues] = useState(start);
   const form = useForm({
-    values: { name, avatarId },
+    setValues,
+    changed: name !== start.name || avatarId !== start.avatarId,
     fieldErrors: fieldErrorsOf(readChildName(name)),
   });
 
   const save = () =>
-    form.submit({ type: 'child/save', id: start.id, name, avatarId }, navigation.goBack);
-
-  function onDeleted(child: Child) {
-    navigation.goBack();
-    backupFiles.clearCache('offered');
-    backupFiles.clearCache('picked');
-    showUndoToast({
-      done: t('deletion.childDone', { name: child.name }),
-      undone: t('deletion.childUndone', { name: child.name }),
-    });
-  }
+    form.submit({ type: 'child/save', id, name, avatarId }, { onSaved: navigation.goBack });
 
   const askToDelete = ({ child, challenges }: Profile) =>
     prompt({
@@ -64,7 +49,14 @@ export function ChildFormScreen({ navigation, route }: ScreenProps<'ChildForm'>)
           label: t('common.delete'),
           kind: 'danger',
           onPress: () =>
-            form.submit({ type: 'child/delete', id: child.id }, () => onDeleted(child)),
+            form.submit(
+              { type: 'child/delete', id: child.id },
+              {
+                toast: t('deletion.childDone', { name: child.name }),
+                undoneToast: t('deletion.childUndone', { name: child.name }),
+                onSaved: navigation.goBack,
+              },
+            ),
         },
       ],
     });
@@ -72,13 +64,13 @@ export function ChildFormScreen({ navigation, route }: ScreenProps<'ChildForm'>)
   return (
     <Screen
       title={t(route.params.id ? 'child.editTitle' : 'family.addChild')}
-      footer={<SaveFooter error={form.error} onSave={save} />}
+      footer={<SaveFooter error={form.error} saving={form.saving} onSave={save} />}
     >
-      <WrappingField
+      <TextField
         {...form.field('name')}
         label={t('child.name')}
         value={name}
-        onChangeText={setName}
+        onChangeText={(typed) => form.edit((child) => ({ ...child, name: typed }))}
         autoCapitalize="words"
         autoCorrect={false}
         autoFocus={!profile}
@@ -91,7 +83,7 @@ export function ChildFormScreen({ navigation, route }: ScreenProps<'ChildForm'>)
           value={avatarId}
           nameOf={(_, index) => t('child.avatarNumber', { number: index + 1 })}
           draw={(option) => <Avatar avatarId={option} size={56} />}
-          onChange={setAvatarId}
+          onChange={(chosen) => form.edit((child) => ({ ...child, avatarId: chosen }))}
         />
       </Column>
       {profile && (

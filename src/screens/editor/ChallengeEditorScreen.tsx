@@ -1,8 +1,7 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { changeRewards } from '#/application/forms/draftEdits';
 import { Button } from '#/components/common/Button';
-import { SaveFooter } from '#/components/layout/SaveFooter';
-import { Screen } from '#/components/layout/Screen';
+import { SaveFooter, Screen } from '#/components/layout/Screen';
 import { RewardFields } from '#/components/RewardFields';
 import { useT } from '#/hooks/useLanguage';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
@@ -31,8 +30,8 @@ function DeleteButton() {
 }
 
 function Footer() {
-  const { error, save } = useEditor();
-  return <SaveFooter error={error} onSave={save} />;
+  const { error, saving, save } = useEditor();
+  return <SaveFooter error={error} saving={saving} onSave={save} />;
 }
 
 export function ChallengeEditorScreen({ route: { params } }: ScreenProps<'ChallengeEditor'>) {

@@ -1,9 +1,9 @@
 import { Button } from '#/components/common/Button';
 import { IconButton } from '#/components/common/IconButton';
 import { Screen } from '#/components/layout/Screen';
-import { useAddChild } from '#/hooks/useAddChild';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
+import { useAddChild } from '#/hooks/useRecordActions';
 import { useFamily, useStore } from '#/hooks/useStore';
 import { ChildGrid } from './components/ChildGrid';
 import { NextRewardCard } from './components/NextRewardCard';

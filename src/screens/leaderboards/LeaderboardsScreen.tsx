@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { CategoryFilter } from '#/application/rules/categoryFilter';
-import { hasRankedBoards } from '#/application/rules/plan';
+import { hasPremiumViews } from '#/application/rules/plan';
 import { selectBoardFilters } from '#/application/selectors/boards';
 import { CategoryChips } from '#/components/CategoryChips';
 import { SegmentedTabs } from '#/components/common/SegmentedTabs';
@@ -26,7 +26,7 @@ export function LeaderboardsScreen() {
   const [chosen, setChosen] = useState<CategoryFilter>();
 
   const filters = selectBoardFilters(family, chosen);
-  const locked = board !== 'personal' && !hasRankedBoards(plan);
+  const locked = board !== 'personal' && !hasPremiumViews(plan);
   const blocks = useBoardBlocks(board, { family, filter: filters.selected, today }, locked);
 
   const header = (

@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { GoBackIfDeleted } from '#/components/layout/GoBackIfDeleted';
-import { SaveFooter } from '#/components/layout/SaveFooter';
-import { Screen } from '#/components/layout/Screen';
+import { GoBackIfDeleted, SaveFooter, Screen } from '#/components/layout/Screen';
 import { useT } from '#/hooks/useLanguage';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
 import { useChallenge } from '#/hooks/useStore';
@@ -16,8 +14,8 @@ import { SavePreview } from './components/SavePreview';
 import { usePinning } from './hooks/usePinning';
 
 function Footer() {
-  const { error, save } = useMarksDraft();
-  return <SaveFooter error={error} onSave={save} />;
+  const { error, saving, save } = useMarksDraft();
+  return <SaveFooter error={error} saving={saving} onSave={save} />;
 }
 
 export function EnterMarksScreen({ route }: ScreenProps<'EnterMarks'>) {

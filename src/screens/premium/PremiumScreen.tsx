@@ -1,58 +1,58 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Button } from '#/components/common/Button';
 import { Card } from '#/components/common/Card';
-import { ErrorText } from '#/components/common/Field';
 import { Screen } from '#/components/layout/Screen';
 import { UnconfirmedNotice } from '#/components/UnconfirmedNotice';
 import { useT } from '#/hooks/useLanguage';
+import { useSubscription } from '#/hooks/usePlan';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
-import { useSubscription } from '#/hooks/useSubscription';
+import { useServices } from '#/hooks/useStore';
+import type { PriceResult } from '#/services/billing/subscription';
 import { PlanTable } from './components/PlanTable';
 import { PremiumHeader } from './components/PremiumHeader';
 import { Price } from './components/Price';
-import { usePrice } from './hooks/usePrice';
 
 export function PremiumScreen({ navigation, route }: ScreenProps<'Premium'>) {
   const t = useT();
   const { reason } = route.params;
-  const { membership, pending, error, subscribe, restore, manage } = useSubscription();
-  const { price, reloadPrice } = usePrice();
+  const { membership, pending, subscribe, restore, manage } = useSubscription();
+  const { subscription } = useServices();
+  const [price, setPrice] = useState<PriceResult>();
   const member = membership === 'active';
-  const busy = pending !== undefined || (!member && price === undefined);
+  const busy = pending.length > 0 || (!member && price === undefined);
+
+  useEffect(() => {
+    if (!price) void subscription.getPrice().then(setPrice);
+  }, [price, subscription]);
 
   // The screen that met the limit carries on once it has focus again.
   useEffect(() => {
     if (member && reason) navigation.goBack();
   }, [member, reason, navigation]);
 
-  const footer = (
+  const footer = member ? (
+    <Button
+      kind="outline"
+      label={t('premium.manage')}
+      onPress={manage}
+      disabled={busy}
+      busy={pending.includes('manage')}
+    />
+  ) : (
     <>
-      <ErrorText>{error}</ErrorText>
-      {member ? (
-        <Button
-          kind="outline"
-          label={t('premium.manage')}
-          onPress={manage}
-          disabled={busy}
-          busy={pending === 'manage'}
-        />
-      ) : (
-        <>
-          <Button
-            label={t('premium.subscribe')}
-            onPress={subscribe}
-            disabled={busy}
-            busy={pending === 'subscribe'}
-          />
-          <Button
-            kind="outline"
-            label={t('premium.restore')}
-            onPress={restore}
-            disabled={busy}
-            busy={pending === 'restore'}
-          />
-        </>
-      )}
+      <Button
+        label={t('premium.subscribe')}
+        onPress={subscribe}
+        disabled={busy}
+        busy={pending.includes('subscribe')}
+      />
+      <Button
+        kind="outline"
+        label={t('premium.restore')}
+        onPress={restore}
+        disabled={busy}
+        busy={pending.includes('restore')}
+      />
     </>
   );
 
@@ -64,7 +64,7 @@ export function PremiumScreen({ navigation, route }: ScreenProps<'Premium'>) {
         </Card>
       )}
       <PremiumHeader member={member} params={route.params} />
-      <Price price={price} onRetry={reloadPrice} />
+      <Price price={price} onRetry={() => setPrice(undefined)} />
       <PlanTable />
     </Screen>
   );

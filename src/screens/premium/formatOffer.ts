@@ -11,10 +11,10 @@ import type { PremiumParams } from '#/hooks/usePremiumOffer';
 
 /** Names each limit that led to the Premium screen, and what it takes to stay within it. */
 export function formatOffer(t: TFunction, params: PremiumParams, records: Records) {
-  const { reason, category, excess, startsNext } = params;
+  const { reason, category, excess, afterFinish } = params;
   if (!reason) return { title: t('premium.offerTitle'), body: t('premium.offerBody') };
-  if (reason === 'boards')
-    return { title: t('premium.reason.boards'), body: t('premium.why.boards') };
+  if (reason === 'boards' || reason === 'reportCard')
+    return { title: t(`premium.reason.${reason}`), body: t('premium.why.boards') };
 
   const rows = {
     subjects: category && isHabit(category) ? 'tasks' : 'subjects',
@@ -31,9 +31,9 @@ export function formatOffer(t: TFunction, params: PremiumParams, records: Record
     if (!excess?.[name]) continue;
     if (name !== reason) lines.push(why(name));
     const extra = t(`premium.rows.${rows[name]}`, { count: excess[name] });
-    lines.push(t(startsNext ? 'premium.toLeaveOut' : 'premium.toRemove', { extra }));
+    lines.push(t(afterFinish ? 'premium.toLeaveOut' : 'premium.toRemove', { extra }));
   }
-  if (list) lines.push(t(startsNext ? 'premium.finishThenRepeat' : 'premium.kept'));
+  if (list) lines.push(t(afterFinish ? 'premium.finishThenRepeat' : 'premium.kept'));
 
   const title =
     list && excess

@@ -3,35 +3,36 @@ import { fieldErrorsOf } from '#/application/fieldErrors';
 import { readRewardsForm, rewardRowsOf } from '#/application/forms/rewardsForm';
 import type { ChallengeWithChild } from '#/application/selectors/family';
 import { Caption } from '#/components/common/Text';
-import { GoBackIfDeleted } from '#/components/layout/GoBackIfDeleted';
-import { SaveFooter } from '#/components/layout/SaveFooter';
-import { Screen } from '#/components/layout/Screen';
+import { GoBackIfDeleted, SaveFooter, Screen } from '#/components/layout/Screen';
 import { RewardFields } from '#/components/RewardFields';
 import { useForm } from '#/hooks/useForm';
 import { useT } from '#/hooks/useLanguage';
-import { useShowToast } from '#/hooks/useOverlays';
 import { useStackNavigation, type ScreenProps } from '#/hooks/useStackNavigation';
 import { useChallenge } from '#/hooks/useStore';
 
 function RewardsForm({ summary, profile }: ChallengeWithChild) {
   const t = useT();
   const navigation = useStackNavigation();
-  const showToast = useShowToast();
-  const [rows, setRows] = useState(() => rewardRowsOf(summary.rewards));
+  const storedRows = rewardRowsOf(summary.rewards);
+  const [rows, setValues] = useState(storedRows);
   const form = useForm({
-    values: rows,
+    setValues,
+    changed: JSON.stringify(rows) !== JSON.stringify(storedRows),
     fieldErrors: fieldErrorsOf(readRewardsForm(rows, summary)),
   });
 
   const save = () =>
-    form.submit({ type: 'rewards/save', id: summary.challenge.id, rewards: rows }, () => {
-      navigation.goBack();
-      showToast(t('rewards.saved'));
-    });
+    form.submit(
+      { type: 'rewards/save', id: summary.challenge.id, rewards: rows },
+      { toast: t('rewards.saved'), onSaved: navigation.goBack },
+    );
 
   return (
-    <Screen title={t('rewards.edit')} footer={<SaveFooter error={form.error} onSave={save} />}>
-      <RewardFields profile={profile} rows={rows} onChange={setRows} field={form.field} />
+    <Screen
+      title={t('rewards.edit')}
+      footer={<SaveFooter error={form.error} saving={form.saving} onSave={save} />}
+    >
+      <RewardFields profile={profile} rows={rows} onChange={form.edit} field={form.field} />
       {summary.reached && <Caption>{t('rewards.unlockAtOnce')}</Caption>}
     </Screen>
   );

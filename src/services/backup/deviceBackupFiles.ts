@@ -37,6 +37,6 @@ export const deviceBackupFiles: BackupFiles = {
     const asset = picked.assets?.[0];
     if (!asset) return undefined;
     const file = new File(asset.uri);
-    return { size: asset.size ?? file.size, bytes: () => file.bytes() };
+    return { size: asset.size ?? file.size, bytes: async () => file.bytes() };
   },
 };

@@ -2,6 +2,7 @@
 export interface Billing {
   /** The price, as the store words it. */
   getProducts: () => Promise<string>;
+  /** A purchase that the store leaves pending must not settle until its outcome is known. */
   purchase: () => Promise<'active' | 'cancelled'>;
   restore: () => Promise<'active' | 'none'>;
   getStatus: () => Promise<{ active: boolean; checkedAt: string }>;

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { asyncStorage } from './asyncStorage';
+import { endsAsDocument } from '#/application/formats/document';
 import { withFileCopy, type PrivateFiles } from './fileCopy';
+import { asyncStorage } from './keyValueStore';
 
 /** Keys that version 1 stored point into this folder, so its name stays. */
 const folder = () => new Directory(Paths.document, 'large-values');
@@ -21,4 +22,4 @@ const privateFiles: PrivateFiles = {
   remove: async (name) => new File(folder(), name).delete(),
 };
 
-export const deviceStorage = withFileCopy(asyncStorage, privateFiles);
+export const deviceStorage = withFileCopy(asyncStorage, privateFiles, endsAsDocument);

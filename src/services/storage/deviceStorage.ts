@@ -1,1 +1,1 @@
-export { asyncStorage as deviceStorage } from './asyncStorage';
+export { asyncStorage as deviceStorage } from './keyValueStore';

@@ -4,7 +4,7 @@ import type { KeyValueStore } from './keyValueStore';
 const PREFIX = 'study-rewards-unreadable-';
 
 const findKeys = async (storage: KeyValueStore) =>
-  (await storage.keys()).filter((key) => key.startsWith(PREFIX));
+  (await storage.keys()).filter((key) => key.startsWith(PREFIX)).sort();
 
 /** The copies, one a line. Empty if there are none. */
 export async function readOldCopies(storage: KeyValueStore): Promise<string> {

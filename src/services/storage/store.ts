@@ -1,21 +1,29 @@
 import {
   appliesWithoutWrite,
+  isGateAction,
   isUndoable,
   removesChildren,
   type Action,
   type ActionError,
 } from '#/application/actions';
-import { readDocument, writeDocument } from '#/application/formats/document';
-import type { LoadError } from '#/application/formats/envelope';
+import {
+  readDocument,
+  readSettings,
+  writeDocument,
+  type LoadError,
+} from '#/application/formats/document';
 import { isLargerThan } from '#/application/formats/size';
 import { MAX_FILE_BYTES } from '#/application/ranges';
 import { EMPTY_STATE, type State } from '#/application/records';
 import { reduce } from '#/application/reducer';
 import { fail, ok, type Result } from '#/application/result';
+import { isChildViewing } from '#/application/rules/gate';
 import type { KeyValueStore } from './keyValueStore';
-import { readOldCopies, removeOldCopies } from './oldCopies';
 
 export const DOCUMENT_KEY = 'study-rewards';
+
+/** Lets a change be drawn before the whole document is serialised. */
+const AFTER_NEXT_FRAME_MS = 50;
 
 export interface Snapshot extends State {
   /** Set while the stored value cannot be used; the records are empty then. */
@@ -24,20 +32,33 @@ export interface Snapshot extends State {
   unreadableText?: string;
 }
 
+type WriteFailure = 'tooLarge' | 'browserFull' | 'writeFailed';
 export type SaveFailure =
   | ActionError
-  | {
-      kind:
-        'unreadable' | 'readableAgain' | 'readFailed' | 'tooLarge' | 'writeFailed' | 'cannotUndo';
-    };
+  | { kind: WriteFailure | 'unreadable' | 'readableAgain' | 'readFailed' | 'cannotUndo' };
 type SaveResult = Result<State, SaveFailure>;
 
-/** Holds the state, and shows a change only once storage has taken it. */
-export function createStore(storage: KeyValueStore, newId: () => string) {
+function toSnapshot(text: string): Snapshot {
+  const document = readDocument(text);
+  if (document.ok) return document.value;
+  const settings = readSettings(text);
+  return { ...EMPTY_STATE, settings, loadError: document.error, unreadableText: text };
+}
+
+/**
+ * Holds the state, runs actions in order, and shows a change of records only once it is stored.
+ * `removeCopies` must delete whatever else on the phone may hold a child who has been removed.
+ */
+export function createStore(
+  storage: KeyValueStore,
+  newId: () => string,
+  removeCopies?: (before: Snapshot) => Promise<void>,
+) {
   let snapshot: Snapshot = EMPTY_STATE;
   /** The stored text behind the snapshot. Undefined until a read succeeds. */
   let storedText: string | null | undefined;
-  /** What Undo goes back to, until records next change. */
+  let hasUnwrittenSettings = false;
+  /** What Undo goes back to, until the parent saves another record. */
   let undoTarget: Snapshot | undefined;
   let queue: Promise<unknown> = Promise.resolve();
   const listeners = new Set<() => void>();
@@ -45,77 +66,104 @@ export function createStore(storage: KeyValueStore, newId: () => string) {
   const isReadable = () => storedText !== undefined && !snapshot.loadError;
 
   function publish(next: Snapshot) {
-    if (next.records !== snapshot.records) undoTarget = undefined;
     snapshot = next;
     listeners.forEach((listener) => listener());
     return ok(next);
   }
 
-  function enqueue<Value>(task: () => Promise<Value>): Promise<Value> {
+  function enqueue<Value>(task: () => Value | Promise<Value>): Promise<Value> {
     const result = queue.then(task);
     queue = result.catch(() => undefined);
     return result;
   }
 
-  /** Whether storage answered. If it did not, records that are already shown stay. */
+  /** Whether storage answered. If it did not, whatever is shown stays. */
   async function read(): Promise<boolean> {
     const text = await storage.get(DOCUMENT_KEY).catch(() => undefined);
     // On iOS the read after a failed one gives null, which is no fresh install.
     if (text === undefined || (text === null && snapshot.loadError?.cause === 'unreadable')) {
-      if (!isReadable()) publish({ ...snapshot, loadError: { cause: 'unreadable' } });
+      if (storedText === undefined) publish({ ...snapshot, loadError: { cause: 'unreadable' } });
       return false;
     }
-    if (text === storedText && isReadable()) return true;
+    if (text === storedText) return true;
     storedText = text;
+    hasUnwrittenSettings = false;
+    undoTarget = undefined;
     publish(text === null ? EMPTY_STATE : toSnapshot(text));
     return true;
   }
 
-  async function write(next: Snapshot): Promise<SaveResult> {
+  async function write(next: Snapshot): Promise<WriteFailure | undefined> {
     const text = next.unreadableText ?? writeDocument(next);
-    if (isLargerThan(text, MAX_FILE_BYTES)) return fail({ kind: 'tooLarge' });
+    if (isLargerThan(text, MAX_FILE_BYTES)) return 'tooLarge';
     try {
       await storage.set(DOCUMENT_KEY, text);
-    } catch {
-      return fail({ kind: 'writeFailed' });
+    } catch (error) {
+      const overQuota = error instanceof Error && error.name === 'QuotaExceededError';
+      return overQuota ? 'browserFull' : 'writeFailed';
     }
     storedText = text;
-    return publish(next);
+    hasUnwrittenSettings = false;
+    return undefined;
   }
 
   /** A change must build on what another tab stored, or on a value that can be read by now. */
   const refresh = async () => (isReadable() && !storage.watch) || read();
 
+  const writeSettings = () =>
+    enqueue(async () => {
+      const refreshed = hasUnwrittenSettings && (await refresh());
+      if (refreshed && hasUnwrittenSettings && isReadable()) await write(snapshot);
+    });
+
   async function save(action: Action): Promise<SaveResult> {
     const wasUnreadable = snapshot.loadError !== undefined;
     const refreshed = await refresh();
     const before = snapshot;
+    const context = { now: new Date(), newId, random: Math.random };
+    const outcome = reduce(before, action, context);
+
+    // The notice of unreadable records must be readable in the parent's own language.
+    const forNotice = before.loadError && action.type === 'language/choose';
+    if (outcome.ok && (forNotice || appliesWithoutWrite(action, before))) {
+      hasUnwrittenSettings ||= outcome.value !== before;
+      if (isGateAction(action)) setTimeout(writeSettings, AFTER_NEXT_FRAME_MS);
+      return outcome;
+    }
+
     // A restore or a fresh start is the one write over an unreadable value.
     const replaces = action.type === 'records/replace';
     if (before.loadError && !replaces) return fail({ kind: 'unreadable' });
     if (replaces && wasUnreadable && !before.loadError) return fail({ kind: 'readableAgain' });
-
-    const outcome = reduce(before, action, { now: new Date(), newId, random: Math.random });
     if (!outcome.ok || outcome.value === before) return outcome;
-    const next = { records: outcome.value.records, settings: outcome.value.settings };
-    const notSaved = (failure: SaveFailure) =>
-      appliesWithoutWrite(action) ? publish(next) : fail(failure);
-    if (!refreshed && !before.loadError) return notSaved({ kind: 'readFailed' });
+    if (!refreshed && !before.loadError) return fail({ kind: 'readFailed' });
 
-    // They go first, as the write may need their room.
-    if (removesChildren(action)) await removeOldCopies(storage).catch(() => undefined);
-    const undoable = isUndoable(action) && storedText !== undefined;
-    const written = await write(next);
-    if (!written.ok) return notSaved(written.error);
-    if (undoable) undoTarget = before;
-    return written;
+    const next = { records: outcome.value.records, settings: outcome.value.settings };
+    const failure = await write(next);
+    if (failure) return fail({ kind: failure });
+    if (removesChildren(action)) await removeCopies?.(before).catch(() => undefined);
+
+    if (action.type === 'childView/celebrate') {
+      // Confetti does not end Undo, and does not play again after it.
+      const celebrated = undoTarget && reduce(undoTarget, action, context);
+      if (celebrated?.ok) undoTarget = celebrated.value;
+    } else if (replaces || next.records !== before.records) {
+      undoTarget = isUndoable(action) && refreshed ? before : undefined;
+    }
+    return ok(next);
   }
 
   /** Puts back the records, or the unreadable text, exactly. It is no addition, so no limit applies. */
   async function undo(): Promise<SaveResult> {
     if (!(await refresh())) return fail({ kind: 'readFailed' });
     if (!undoTarget) return fail({ kind: 'cannotUndo' });
-    return write({ ...undoTarget, settings: snapshot.settings });
+    if (isChildViewing(snapshot)) return fail({ kind: 'childViewing' });
+    const { lastBackupAt } = undoTarget.settings;
+    const next = { ...undoTarget, settings: { ...snapshot.settings, lastBackupAt } };
+    const failure = await write(next);
+    if (failure) return fail({ kind: failure });
+    undoTarget = undefined;
+    return publish(next);
   }
 
   const load = () => enqueue(read);
@@ -128,18 +176,21 @@ export function createStore(storage: KeyValueStore, newId: () => string) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    dispatch: (action: Action) => enqueue(() => save(action)),
+    /** `onSaved` runs in the tick that shows the change, so that React draws both at once. */
+    dispatch: (action: Action, onSaved?: () => void) =>
+      enqueue(async () => {
+        const result = await save(action);
+        if (result.ok && result.value !== snapshot) publish(result.value);
+        if (result.ok) onSaved?.();
+        return result;
+      }),
     canUndo: () => undoTarget !== undefined,
     undo: () => enqueue(undo),
-    readOldCopies: () => enqueue(() => readOldCopies(storage)).catch(() => ''),
+    /** Stores the settings that were applied without a write, if there are any. */
+    writeSettings,
+    /** Runs a task after all that was asked for before it. Any other use of storage goes here too. */
+    enqueue,
   };
-}
-
-function toSnapshot(text: string): Snapshot {
-  const document = readDocument(text);
-  return document.ok
-    ? document.value
-    : { ...EMPTY_STATE, loadError: document.error, unreadableText: text };
 }
 
 export type Store = ReturnType<typeof createStore>;

@@ -3,14 +3,12 @@ import { GATE_TRIES } from '#/application/ranges';
 import { gateQuestion, lockSecondsLeft } from '#/application/rules/gate';
 import { BottomSheet } from '#/components/common/BottomSheet';
 import { Button } from '#/components/common/Button';
-import { Field, type Focusable } from '#/components/common/Field';
+import { FieldGroup, NumberInput, type Focusable } from '#/components/common/Field';
 import { Text } from '#/components/common/Text';
 import { useAnnouncement } from '#/hooks/useAnnouncement';
 import { formatFailure } from '#/hooks/useDispatch';
 import { useT } from '#/hooks/useLanguage';
-import { useServices } from '#/hooks/useServices';
-import { useSingleFlight } from '#/hooks/useSingleFlight';
-import { useStore } from '#/hooks/useStore';
+import { useServices, useStore } from '#/hooks/useStore';
 import { formatFieldError } from '#/i18n/format';
 
 const TICK_MS = 250;
@@ -47,7 +45,7 @@ function GateSheet({ secondsLocked, onClose }: { secondsLocked: number; onClose:
   const question = useStore(({ settings }) => gateQuestion(settings));
   const [answer, setAnswer] = useState('');
   const [error, setError] = useState<string>();
-  const singleFlight = useSingleFlight();
+  const [checking, setChecking] = useState(false);
 
   // A field cannot take focus before its sheet is shown, and it is mounted anew after a lock.
   const field = useRef<Focusable>(null);
@@ -58,8 +56,10 @@ function GateSheet({ secondsLocked, onClose }: { secondsLocked: number; onClose:
   }, [shown, locked]);
 
   async function check() {
-    const result = await singleFlight(() => store.dispatch({ type: 'childView/answer', answer }));
-    if (!result) return;
+    if (checking) return;
+    setChecking(true);
+    const result = await store.dispatch({ type: 'childView/answer', answer });
+    setChecking(false);
     if (result.ok) {
       setAnswer('');
       return setError(undefined);
@@ -77,7 +77,7 @@ function GateSheet({ secondsLocked, onClose }: { secondsLocked: number; onClose:
       title={t('gate.title')}
       onShow={() => setShown(true)}
       onClose={onClose}
-      footer={<Button label={t('gate.check')} onPress={check} disabled={locked} />}
+      footer={<Button label={t('gate.check')} onPress={check} disabled={locked} busy={checking} />}
     >
       {locked ? (
         <Text variant="label" color="error" role="timer">
@@ -88,16 +88,18 @@ function GateSheet({ secondsLocked, onClose }: { secondsLocked: number; onClose:
           <Text variant="display" center aria-live="polite">
             {asked}
           </Text>
-          <Field
-            ref={field}
-            label={t('gate.answer')}
-            value={answer}
-            error={error ?? missed}
-            onChangeText={setAnswer}
-            onSubmitEditing={check}
-            blurOnSubmit={false}
-            keyboardType="number-pad"
-          />
+          <FieldGroup label={t('gate.answer')} error={error ?? missed}>
+            <NumberInput
+              ref={field}
+              label={t('gate.answer')}
+              value={answer}
+              error={error ?? missed}
+              onChangeText={setAnswer}
+              onSubmitEditing={check}
+              blurOnSubmit={false}
+              inputAccessoryViewButtonLabel={t('gate.check')}
+            />
+          </FieldGroup>
         </>
       )}
     </BottomSheet>

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { selectUncelebrated } from '#/application/selectors/childView';
 import type { Profile } from '#/application/selectors/family';
-import { useServices } from '#/hooks/useServices';
+import { useServices } from '#/hooks/useStore';
 
 /** By now the child has seen the confetti. If the app is closed sooner, it plays again. */
 const SEEN_AFTER_MS = 1500;

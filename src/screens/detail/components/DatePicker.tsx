@@ -1,5 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform, StyleSheet } from 'react-native';
+import { endOfDay } from '#/application/rules/dates';
+import { fieldBox } from '#/components/common/Field';
 import { Icon } from '#/components/common/Icon';
 import { PressableBase } from '#/components/common/PressableBase';
 import { Text } from '#/components/common/Text';
@@ -7,7 +9,6 @@ import { useT } from '#/hooks/useLanguage';
 import { joinWithCommas } from '#/i18n/format';
 import { formatDate } from '#/i18n/formatDates';
 import { colors } from '#/theme/colors';
-import { fieldBox } from '#/theme/fieldBox';
 
 export interface DatePickerProps {
   label: string;
@@ -23,7 +24,8 @@ export function DatePicker({ label, value, max, onChange }: DatePickerProps) {
   const picker = {
     mode: 'date',
     value: new Date(value),
-    maximumDate: new Date(max),
+    // iOS takes this to the millisecond, and would refuse any later time today.
+    maximumDate: new Date(endOfDay(max)),
     onValueChange: (_: unknown, date: Date) => onChange(date.getTime()),
   } as const;
 
@@ -54,5 +56,5 @@ export function DatePicker({ label, value, max, onChange }: DatePickerProps) {
 
 const styles = StyleSheet.create({
   compact: { alignSelf: 'flex-start' },
-  box: { ...fieldBox, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 12 },
+  box: { ...fieldBox, flexDirection: 'row', alignItems: 'center' },
 });

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { toIsoDay } from '#/application/rules/dates';
+import { fieldBox } from '#/components/common/Field';
 import { Caption } from '#/components/common/Text';
 import { useLanguage, useT } from '#/hooks/useLanguage';
 import { formatDate } from '#/i18n/formatDates';
 import { colors } from '#/theme/colors';
-import { fieldBox } from '#/theme/fieldBox';
 import { typeStylesFor } from '#/theme/type';
 import type { DatePickerProps } from './DatePicker';
 
@@ -26,7 +26,7 @@ export function DatePicker({ label, value, max, onChange }: DatePickerProps) {
           ...fieldBox,
           boxSizing: 'border-box',
           width: '100%',
-          padding: '0 12px',
+          paddingInline: fieldBox.paddingHorizontal,
           color: colors.text,
           fontFamily,
           fontSize,

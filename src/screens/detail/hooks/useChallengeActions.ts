@@ -1,18 +1,15 @@
 import type { Reward } from '#/application/records';
 import type { ChallengeWithChild } from '#/application/selectors/family';
-import { useDeleteChallenge } from '#/hooks/useDeleteChallenge';
 import { useDispatch } from '#/hooks/useDispatch';
 import { useT } from '#/hooks/useLanguage';
-import { useNewChallenge } from '#/hooks/useNewChallenge';
-import { useShowToast } from '#/hooks/useOverlays';
-import { useServices } from '#/hooks/useServices';
+import { useDeleteChallenge, useNewChallenge } from '#/hooks/useRecordActions';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
+import { useServices } from '#/hooks/useStore';
 
 export function useChallengeActions(selection: ChallengeWithChild) {
   const t = useT();
   const navigation = useStackNavigation();
   const { newId } = useServices();
-  const showToast = useShowToast();
   const dispatch = useDispatch();
   const deleteChallenge = useDeleteChallenge();
   const newChallenge = useNewChallenge();
@@ -20,10 +17,13 @@ export function useChallengeActions(selection: ChallengeWithChild) {
 
   function startNextOn(day: number) {
     const nextId = newId();
-    return dispatch({ type: 'challenge/finish', id, day, nextId }, () => {
-      navigation.setParams({ id: nextId, moment: undefined });
-      showToast(t('detail.nextStarted', { title }));
-    });
+    return dispatch(
+      { type: 'challenge/finish', id, day, nextId },
+      {
+        toast: t('detail.nextStarted', { title }),
+        onSaved: () => navigation.setParams({ id: nextId, moment: undefined }),
+      },
+    );
   }
 
   return {
@@ -36,14 +36,12 @@ export function useChallengeActions(selection: ChallengeWithChild) {
       dispatch({ type: 'rewards/setGiven', ids: [reward.id], given: !reward.givenAt }),
     repeat: () => newChallenge({ repeatId: id }),
     reopen: () =>
-      dispatch({ type: 'challenge/reopen', id }, () => showToast(t('detail.reopened', { title }))),
+      dispatch({ type: 'challenge/reopen', id }, { toast: t('detail.reopened', { title }) }),
     finishOn: (day: number) =>
-      dispatch({ type: 'challenge/finish', id, day }, () =>
-        showToast(t('detail.finished', { title })),
-      ),
+      dispatch({ type: 'challenge/finish', id, day }, { toast: t('detail.finished', { title }) }),
     startNextOn,
     setDate: (day: number) =>
-      dispatch({ type: 'challenge/setDate', id, day }, () => showToast(t('detail.dateSaved'))),
+      dispatch({ type: 'challenge/setDate', id, day }, { toast: t('detail.dateSaved') }),
     remove: () => deleteChallenge(selection),
   };
 }

@@ -1,6 +1,6 @@
 import { isChildFixed } from '#/application/forms/challengeForm';
 import { chooseCategory, setFields } from '#/application/forms/draftEdits';
-import { WrappingField } from '#/components/WrappingInput';
+import { TextField } from '#/components/common/Field';
 import { useT } from '#/hooks/useLanguage';
 import { CategoryChoice } from './CategoryChoice';
 import { ChildChoice } from './ChildChoice';
@@ -23,7 +23,7 @@ export function BasicFields() {
         initiallyExpanded={draft.categoryIsNew}
         onChange={(category) => edit(chooseCategory(category))}
       />
-      <WrappingField
+      <TextField
         error={error}
         focusSignal={focusSignal}
         label={t('editor.title')}

@@ -1,7 +1,7 @@
 import { createContext, type ReactNode } from 'react';
 import type { Profile } from '#/application/selectors/family';
-import { GoBackIfDeleted } from '#/components/layout/GoBackIfDeleted';
-import { useRequiredContext } from '#/hooks/useServices';
+import { GoBackIfDeleted } from '#/components/layout/Screen';
+import { useRequiredContext } from '#/hooks/useStore';
 import { useChallengeDraft, type Editor, type EditorParams } from '../hooks/useChallengeDraft';
 
 const EditorContext = createContext<(Editor & { profile: Profile }) | undefined>(undefined);

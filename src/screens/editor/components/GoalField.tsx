@@ -4,7 +4,7 @@ import { setFields } from '#/application/forms/draftEdits';
 import { GRADE_PERCENTS } from '#/application/rules/goal';
 import { selectLastTotal } from '#/application/selectors/suggestions';
 import { Chip } from '#/components/common/Chip';
-import { ErrorText, FieldGroup, Input } from '#/components/common/Field';
+import { ErrorText, FieldGroup, NumberInput } from '#/components/common/Field';
 import { Column, Row } from '#/components/common/Stacks';
 import { Caption, Text } from '#/components/common/Text';
 import { useT } from '#/hooks/useLanguage';
@@ -60,14 +60,12 @@ export function GoalField({ focusOnOpen }: { focusOnOpen: boolean }) {
     <Column>
       <FieldGroup>
         <Text variant="label">{t('editor.goalPoint')}</Text>
-        <Input
+        <NumberInput
           error={error}
           focusSignal={error ? focusSignal : ownSignal}
           label={t('editor.goalPoint')}
           value={form.goalPoint}
           onChangeText={(typed) => setGoal({ typed }, true)}
-          keyboardType="number-pad"
-          selectTextOnFocus
         />
         <ErrorText>{error}</ErrorText>
         <GoalExplanation form={form} onPickPercent={(percent) => setGoal({ percent })} />

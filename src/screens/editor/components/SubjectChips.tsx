@@ -1,12 +1,13 @@
-import { namesWithinPlan } from '#/application/forms/draftEdits';
+import { addSubjects, namesWithinPlan } from '#/application/forms/draftEdits';
 import { withoutTaken } from '#/application/rules/subjectNames';
 import { selectSubjectNames } from '#/application/selectors/suggestions';
 import { Chip } from '#/components/common/Chip';
 import { Row } from '#/components/common/Stacks';
 import { useLanguage, useT } from '#/hooks/useLanguage';
 import { usePlan } from '#/hooks/usePlan';
+import { useWithinLimit } from '#/hooks/usePremiumOffer';
+import { useServices } from '#/hooks/useStore';
 import { listWordingFor } from '#/i18n/format';
-import { useAddSubject } from '../hooks/useAddSubject';
 import { useEditor } from './EditorProvider';
 
 interface ChipProps {
@@ -27,7 +28,10 @@ export function SubjectChips() {
   const plan = usePlan();
   const { draft, stored, profile, edit } = useEditor();
   const { category, marked, subjects } = draft;
-  const addSubject = useAddSubject(category, edit);
+  const { newId } = useServices();
+  const withinLimit = useWithinLimit('subjects', category);
+  const addSubject = (name: string, fits: boolean) =>
+    withinLimit(fits, () => edit(addSubjects([{ id: newId(), name }])));
   const names = selectSubjectNames(profile, category, language, marked);
 
   return (

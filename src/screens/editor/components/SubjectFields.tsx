@@ -1,12 +1,11 @@
 import type { TFunction } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { editSubject, type DraftEdit } from '#/application/forms/draftEdits';
-import { ErrorText, FieldGroup, Input } from '#/components/common/Field';
+import { ErrorText, FieldGroup, NumberInput, WrappingInput } from '#/components/common/Field';
 import { Icon } from '#/components/common/Icon';
 import { IconButton } from '#/components/common/IconButton';
 import { PressableBase } from '#/components/common/PressableBase';
 import { Caption } from '#/components/common/Text';
-import { WrappingInput } from '#/components/WrappingInput';
 import type { FocusSignal } from '#/hooks/useForm';
 import { listWordingFor } from '#/i18n/format';
 import { space } from '#/theme/metrics';
@@ -74,14 +73,12 @@ export function SubjectFields({
           autoFocus={name === ''}
           style={styles.name}
         />
-        <Input
+        <NumberInput
           label={t(`${words}.maxFor`, { name: spokenName })}
           value={maxMark}
           onChangeText={(text) => onEdit(editSubject(id, { maxMark: text }))}
           error={maxError}
           focusSignal={maxFocus}
-          keyboardType="number-pad"
-          selectTextOnFocus
           style={[styles.max, { width: maxWidth }]}
         />
         {hasNotes && (

@@ -7,7 +7,7 @@ import { moveSubject, removeSubject } from '#/application/forms/draftEdits';
 import { useScrollArea } from '#/components/common/ScrollArea';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
-import { usePrompt } from '#/hooks/useOverlays';
+import { useOverlays } from '#/hooks/useOverlays';
 import { listWordingFor } from '#/i18n/format';
 import { space } from '#/theme/metrics';
 import { createRowDrag, type Drag } from '../rowDrag';
@@ -17,7 +17,7 @@ import { SubjectFields } from './SubjectFields';
 
 function SubjectRows({ isDropClick }: { isDropClick: () => boolean }) {
   const t = useT();
-  const prompt = usePrompt();
+  const { prompt } = useOverlays();
   const { zoom } = useBreakpoints();
   const { draft, stored, field, edit } = useEditor();
   const words = listWordingFor(draft.category);

@@ -6,10 +6,10 @@ import { Icon } from '#/components/common/Icon';
 import { Column } from '#/components/common/Stacks';
 import { Caption, Text } from '#/components/common/Text';
 import { useLanguage, useT } from '#/hooks/useLanguage';
-import { usePrompt, type Prompt } from '#/hooks/useOverlays';
+import { useOverlays, type Prompt } from '#/hooks/useOverlays';
 import { usePlan } from '#/hooks/usePlan';
-import { usePremiumOffer } from '#/hooks/usePremiumOffer';
-import { useServices } from '#/hooks/useServices';
+import { useWithinLimit } from '#/hooks/usePremiumOffer';
+import { useServices } from '#/hooks/useStore';
 import { joinWithCommas, listWordingFor } from '#/i18n/format';
 import { useEditor } from './EditorProvider';
 
@@ -18,10 +18,10 @@ export function UsualSets() {
   const t = useT();
   const language = useLanguage();
   const plan = usePlan();
-  const prompt = usePrompt();
-  const offerPremium = usePremiumOffer();
+  const { prompt } = useOverlays();
   const { newId } = useServices();
   const { draft, stored, edit } = useEditor();
+  const withinLimit = useWithinLimit('subjects', draft.category);
 
   const add = (names: string[]) => edit(addSet(names.map((name) => ({ id: newId(), name }))));
 
@@ -32,7 +32,7 @@ export function UsualSets() {
 
     function addAll() {
       add(fitting);
-      offerPremium('subjects', () => add(leftOut), { category: draft.category });
+      void withinLimit(false, () => add(leftOut));
     }
 
     const choices: Prompt['choices'] = [

@@ -2,15 +2,13 @@ import { useState } from 'react';
 import { fieldErrorsOf } from '#/application/fieldErrors';
 import { formOfDraft, proposeTitle, startDraft } from '#/application/forms/challengeDraft';
 import { readChallengeForm, relocksOnSave } from '#/application/forms/challengeForm';
-import type { DraftEdit } from '#/application/forms/draftEdits';
 import { selectChallenge, selectProfile } from '#/application/selectors/family';
-import { useDeleteChallenge } from '#/hooks/useDeleteChallenge';
 import { useForm } from '#/hooks/useForm';
 import { useT } from '#/hooks/useLanguage';
-import { useShowToast } from '#/hooks/useOverlays';
-import { useServices } from '#/hooks/useServices';
+import { useOverlays } from '#/hooks/useOverlays';
+import { useDeleteChallenge } from '#/hooks/useRecordActions';
 import { useStackNavigation, type ScreenProps } from '#/hooks/useStackNavigation';
-import { useRecords } from '#/hooks/useStore';
+import { useRecords, useServices } from '#/hooks/useStore';
 
 export type EditorParams = ScreenProps<'ChallengeEditor'>['route']['params'];
 
@@ -18,7 +16,7 @@ export type EditorParams = ScreenProps<'ChallengeEditor'>['route']['params'];
 export function useChallengeDraft(params: EditorParams) {
   const t = useT();
   const navigation = useStackNavigation();
-  const showToast = useShowToast();
+  const { showToast, prompt } = useOverlays();
   const { newId } = useServices();
   const records = useRecords();
   const deleteChallenge = useDeleteChallenge();
@@ -28,13 +26,14 @@ export function useChallengeDraft(params: EditorParams) {
   const [openedAt] = useState(() => new Date());
 
   const [draft, setDraft] = useState(() => startDraft(records, params, newId));
-  const edit: (change: DraftEdit) => void = setDraft;
   const profile = selectProfile(records, draft.childId);
   const proposedTitle = proposeTitle(t(`usualTitle.${draft.category}`), profile, draft.id);
   const form = formOfDraft(draft, proposedTitle);
 
-  const { field, submit, error } = useForm({
-    values: form,
+  const [initialForm] = useState(form);
+  const { edit, field, submit, saving, error } = useForm({
+    setValues: setDraft,
+    changed: JSON.stringify(form) !== JSON.stringify(initialForm),
     fieldErrors: fieldErrorsOf(readChallengeForm(form, stored, openedAt)),
   });
 
@@ -50,7 +49,19 @@ export function useChallengeDraft(params: EditorParams) {
     }
   }
 
+  function save() {
+    const onPress = () => submit({ type: 'challenge/save', form }, { onSaved: showSaved });
+    const count = relocksOnSave(form, stored, openedAt);
+    if (count === 0) return onPress();
+    prompt({
+      title: t('relock.title'),
+      lines: [t('relock.body', { count })],
+      choices: [{ label: t('relock.confirm'), kind: 'danger', onPress }],
+    });
+  }
+
   return {
+    saving,
     draft,
     form,
     stored,
@@ -58,8 +69,7 @@ export function useChallengeDraft(params: EditorParams) {
     field,
     error,
     edit,
-    save: () =>
-      submit({ type: 'challenge/save', form }, showSaved, relocksOnSave(form, stored, openedAt)),
+    save,
     /** Only for a restored draft, which has no Detail screen to be deleted from. */
     remove: restoredDraft && (() => deleteChallenge(restoredDraft, submit)),
   };

@@ -8,13 +8,13 @@ import { useUsage } from '#/hooks/usePlan';
 import { joinWithDots } from '#/i18n/format';
 import { ChildCard } from './ChildCard';
 
-const MAX_WORD_IN_A_HALF = { narrow: 10, wide: 14 };
+const MAX_WORD_IN_A_HALF = { small: 0, medium: 10, large: 14 };
 
 export function ChildGrid({ family }: { family: Profile[] }) {
   const t = useT();
-  const { narrow, cramped } = useBreakpoints();
+  const { width } = useBreakpoints();
   const wordLength = longestWord(family.map(({ child }) => child.name));
-  const asList = cramped || wordLength > MAX_WORD_IN_A_HALF[narrow ? 'narrow' : 'wide'];
+  const asList = width === 'small' || wordLength > MAX_WORD_IN_A_HALF[width];
   const usage = useUsage('children', family.length);
   return (
     <>

@@ -9,7 +9,7 @@ import { PressableBase } from '#/components/common/PressableBase';
 import { ProgressBar } from '#/components/common/ProgressBar';
 import { Caption, FitText, Text } from '#/components/common/Text';
 import { useT } from '#/hooks/useLanguage';
-import { useNewChallenge } from '#/hooks/useNewChallenge';
+import { useNewChallenge } from '#/hooks/useRecordActions';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { formatPoints, joinWithCommas, joinWithDots } from '#/i18n/format';
 

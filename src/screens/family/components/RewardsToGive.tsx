@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { UNDO_MS } from '#/application/actions';
 import type { Profile } from '#/application/selectors/family';
 import {
   RECENT_REWARD_DAYS,
@@ -17,7 +16,6 @@ import { GivenToggle } from '#/components/GivenToggle';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useDispatch } from '#/hooks/useDispatch';
 import { useT } from '#/hooks/useLanguage';
-import { useShowActionToast } from '#/hooks/useOverlays';
 import { useToday } from '#/hooks/useToday';
 import { joinWithDots } from '#/i18n/format';
 import { formatDay } from '#/i18n/formatDates';
@@ -30,8 +28,7 @@ export function RewardsToGive({ family }: { family: Profile[] }) {
   const t = useT();
   const today = useToday();
   const dispatch = useDispatch();
-  const showToast = useShowActionToast();
-  const { tight } = useBreakpoints();
+  const { width } = useBreakpoints();
   const [shown, setShown] = useState(FIRST_PAGE);
   const waiting = selectRewardsToGive(family, today);
   const old = waiting.filter((item) => item.old);
@@ -39,17 +36,17 @@ export function RewardsToGive({ family }: { family: Profile[] }) {
 
   function markGiven(items: RewardToGive[], text: string) {
     const ids = items.map(({ reward }) => reward.id);
-    const undo = () => dispatch({ type: 'rewards/setGiven', ids, given: false });
-    return dispatch({ type: 'rewards/setGiven', ids, given: true }, () =>
-      showToast({ text, action: { label: t('common.undo'), onPress: undo }, durationMs: UNDO_MS }),
+    return dispatch(
+      { type: 'rewards/give', ids, count: ids.length },
+      { toast: text, undoneToast: t('giving.undone') },
     );
   }
 
   function renderRow(item: RewardToGive) {
     const { child, reward, since } = item;
     return (
-      <Row key={reward.id} style={tight && styles.stacked}>
-        <Row grow={!tight}>
+      <Row key={reward.id} style={width === 'small' && styles.stacked}>
+        <Row grow={width !== 'small'}>
           <Emoji symbol={reward.icon} size={28} />
           <Column gap="none" grow>
             <FitText variant="label">{reward.title}</FitText>

@@ -1,18 +1,17 @@
-import type { LoadError } from '#/application/formats/envelope';
+import type { LoadError } from '#/application/formats/document';
 import { Button } from '#/components/common/Button';
 import { Card } from '#/components/common/Card';
 import { Caption, Text } from '#/components/common/Text';
+import { useSaveFile } from '#/hooks/useBackup';
 import { useT } from '#/hooks/useLanguage';
-import { useShowToast } from '#/hooks/useOverlays';
-import { useSaveFile } from '#/hooks/useSaveFile';
-import { useServices } from '#/hooks/useServices';
-import { useStore } from '#/hooks/useStore';
+import { useOverlays } from '#/hooks/useOverlays';
+import { useServices, useStore } from '#/hooks/useStore';
 import { formatLoadError } from '#/i18n/format';
 
 export function UnreadableNotice({ loadError }: { loadError: LoadError }) {
   const t = useT();
   const { store } = useServices();
-  const showToast = useShowToast();
+  const { showToast } = useOverlays();
   const { saveOldData } = useSaveFile();
   const text = useStore((snapshot) => snapshot.unreadableText);
 

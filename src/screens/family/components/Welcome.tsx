@@ -40,7 +40,12 @@ export function Welcome() {
           ))}
         </HeroCard>
       )}
-      <Button kind="outline" label={t('backup.restore')} onPress={backup.restore} />
+      <Button
+        kind="outline"
+        label={t('backup.restore')}
+        busy={backup.restoring}
+        onPress={backup.restore}
+      />
       <Caption center>{t('family.welcomeBody')}</Caption>
     </>
   );

@@ -23,7 +23,7 @@ export function BiggestChanges({
 }) {
   const t = useT();
   const language = useLanguage();
-  const { tight } = useBreakpoints();
+  const { width } = useBreakpoints();
   const changes = selectBiggestChanges(family, boards);
   const valuesOf = ({ name, value }: SubjectChange) => ({
     subject: subjectNameIn(language, name),
@@ -38,7 +38,7 @@ export function BiggestChanges({
         </Text>
         {changes.map(({ child, rise, fall }) => (
           <Row key={child.id}>
-            {!tight && <Avatar avatarId={child.avatarId} size={36} />}
+            {width !== 'small' && <Avatar avatarId={child.avatarId} size={36} />}
             <Column gap="none" grow>
               <FitText variant="label" color="onBrown">
                 {child.name}

@@ -42,7 +42,7 @@ export function BoardRow({
   hint,
   onPress,
 }: BoardRowProps) {
-  const { tight } = useBreakpoints();
+  const { width } = useBreakpoints();
 
   const content = (
     <>
@@ -51,7 +51,7 @@ export function BoardRow({
           {place?.crowned ? CROWN : place?.rank}
         </Text>
       )}
-      {avatarId && !tight && <Avatar avatarId={avatarId} size={36} />}
+      {avatarId && width !== 'small' && <Avatar avatarId={avatarId} size={36} />}
       <Column gap="none" grow>
         <Row spread>
           <FitText variant="label">{title}</FitText>

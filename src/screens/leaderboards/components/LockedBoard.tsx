@@ -13,13 +13,13 @@ import { BoardSection } from './BoardSection';
 /** A board's shape on the free plan. It is given names only, so it has no rank or value to leak. */
 export function LockedBoard({ title, rows }: { title: string; rows: Child[] }) {
   const t = useT();
-  const { tight } = useBreakpoints();
+  const { width } = useBreakpoints();
   return (
     <BoardSection title={title} measure={t('common.locked')}>
       {rows.map(({ id, name, avatarId }) => (
         <Row key={id}>
           <Icon name="lock-closed" size={16} color="quiet" />
-          {!tight && <Avatar avatarId={avatarId} size={36} />}
+          {width !== 'small' && <Avatar avatarId={avatarId} size={36} />}
           <Column gap="xs" grow>
             <Row spread>
               <FitText variant="label">{name}</FitText>

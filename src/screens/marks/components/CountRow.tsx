@@ -36,7 +36,7 @@ export function CountRow({
   onLayout,
 }: Props) {
   const t = useT();
-  const { zoom, cramped } = useBreakpoints();
+  const { width, zoom } = useBreakpoints();
   const { id, name, maxMark } = line.subject;
   const read = readCount(text, line);
   const count = read.ok ? read.value.count : line.entry?.mark;
@@ -44,9 +44,9 @@ export function CountRow({
   const capped = read.ok && read.value.capped ? t('habit.capped', { max: maxMark }) : undefined;
   useAnnouncement(capped);
 
-  const box = cramped ? styles.wholeRow : styles.halfRow;
+  const box = width === 'small' ? styles.wholeRow : styles.halfRow;
   const adding = amount !== undefined && takesAmounts(line.subject);
-  const input = { zoom, inputAccessoryViewButtonLabel: t('marks.done') };
+  const input = { zoom, inputAccessoryViewButtonLabel: t('common.done') };
   const total = (
     <MarkInput
       {...input}

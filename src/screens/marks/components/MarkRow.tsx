@@ -68,7 +68,7 @@ export const MarkRow = memo(function MarkRow(props: Props) {
           onKeyPress={({ nativeEvent }) => nativeEvent.key === text && props.onRetype(id, text)}
           onSubmitEditing={() => onNext(index)}
           enterKeyHint={last ? 'done' : 'next'}
-          inputAccessoryViewButtonLabel={t(last ? 'marks.done' : 'marks.next')}
+          inputAccessoryViewButtonLabel={t(last ? 'common.done' : 'marks.next')}
           blurOnSubmit={last}
           autoFocus={props.autoFocus}
         />

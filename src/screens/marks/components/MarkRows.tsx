@@ -19,15 +19,15 @@ interface Props {
   onRowLayout: ViewProps['onLayout'];
 }
 
-const MAX_WORD_BESIDE_BOX = { narrow: 8, wide: 14 };
+const MAX_WORD_BESIDE_BOX = { small: 0, medium: 8, large: 14 };
 
 function SubjectRows({ onRowLayout }: Props) {
   const { summary, after, edits, field, edit, retype, mayBeNextPaper } = useMarksDraft();
   const { lines, subjects } = summary;
   const inputs = useRef<(Focusable | null)[]>([]);
-  const { narrow, tight } = useBreakpoints();
+  const { width } = useBreakpoints();
   const wordLength = longestWord(subjects.map((subject) => subject.name));
-  const stacked = tight || wordLength > MAX_WORD_BESIDE_BOX[narrow ? 'narrow' : 'wide'];
+  const stacked = width === 'small' || wordLength > MAX_WORD_BESIDE_BOX[width];
   const firstToType = mayBeNextPaper ? 0 : lines.findIndex((line) => !line.entry);
 
   const register = (index: number, input: Focusable | null) => {

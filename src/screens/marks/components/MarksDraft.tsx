@@ -5,17 +5,23 @@ import { mayBeNextPaper } from '#/application/rules/nextPaper';
 import type { SubjectLine } from '#/application/rules/summary';
 import type { ChallengeWithChild } from '#/application/selectors/family';
 import { useForm } from '#/hooks/useForm';
-import { useRequiredContext } from '#/hooks/useServices';
+import { useRequiredContext } from '#/hooks/useStore';
 import { useToday } from '#/hooks/useToday';
 import { useSaveMarks } from '../hooks/useSaveMarks';
 
 function useDraft(selection: ChallengeWithChild) {
   const today = useToday();
-  const [edits, setEdits] = useState<MarkEdits>(() => new Map());
+  const [edits, setValues] = useState<MarkEdits>(() => new Map());
   const { profile, summary } = selection;
   const preview = previewMarks(selection, edits, today);
   const { changed, fieldErrors } = preview;
-  const { field, error, submit } = useForm({ values: changed, fieldErrors, eager: true });
+  const {
+    edit: setEdits,
+    field,
+    error,
+    saving,
+    submit,
+  } = useForm({ setValues, changed, fieldErrors, eager: true });
   const { saveHere, askIfNewPaper } = useSaveMarks(selection, today);
 
   return {
@@ -25,6 +31,7 @@ function useDraft(selection: ChallengeWithChild) {
     today,
     mayBeNextPaper: mayBeNextPaper(summary, today),
     edits,
+    saving,
     field,
     // A refused field takes focus and shows its own reason, in the room that this line would take.
     error: fieldErrors.size > 0 ? undefined : error,

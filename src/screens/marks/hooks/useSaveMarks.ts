@@ -6,9 +6,9 @@ import { unmarkedSubjects } from '#/application/rules/summary';
 import type { ChallengeWithChild } from '#/application/selectors/family';
 import { useForm } from '#/hooks/useForm';
 import { useT } from '#/hooks/useLanguage';
-import { usePrompt, useShowToast } from '#/hooks/useOverlays';
-import { useServices } from '#/hooks/useServices';
+import { useOverlays } from '#/hooks/useOverlays';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
+import { useServices } from '#/hooks/useStore';
 import { joinWithCommas, wordingFor } from '#/i18n/format';
 
 type Submit = ReturnType<typeof useForm>['submit'];
@@ -18,8 +18,8 @@ export function useSaveMarks(selection: ChallengeWithChild, today: number) {
   const t = useT();
   const navigation = useStackNavigation();
   const { newId } = useServices();
-  const prompt = usePrompt();
-  const showToast = useShowToast();
+  const { prompt } = useOverlays();
+  const { showToast } = useOverlays();
   const { profile, summary } = selection;
   const { id, title, category } = summary.challenge;
 
@@ -34,7 +34,13 @@ export function useSaveMarks(selection: ChallengeWithChild, today: number) {
       // A reached goal is its own message: the bar fills and the rewards turn to colour.
       if (changed && !moment) showToast(t(`${wordingFor(category)}.saved`));
     }
-    return submit({ type: 'marks/save', id, edits }, showSaved, effects?.relocks);
+    const onPress = () => submit({ type: 'marks/save', id, edits }, { onSaved: showSaved });
+    if (!effects?.relocks) return onPress();
+    prompt({
+      title: t('relock.title'),
+      lines: [t('relock.body', { count: effects.relocks })],
+      choices: [{ label: t('relock.confirm'), kind: 'danger', onPress }],
+    });
   }
 
   function askIfNewPaper(edits: MarkEdits, submit: Submit) {
@@ -63,7 +69,8 @@ export function useSaveMarks(selection: ChallengeWithChild, today: number) {
         {
           label: t('newPaper.confirm'),
           kind: reopened ? 'outline' : 'primary',
-          onPress: () => submit({ type: 'marks/saveAsNext', id, edits, nextId }, showSaved),
+          onPress: () =>
+            submit({ type: 'marks/saveAsNext', id, edits, nextId }, { onSaved: showSaved }),
         },
         {
           label: t('newPaper.correction'),

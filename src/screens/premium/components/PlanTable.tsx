@@ -10,7 +10,7 @@ const LIMITED = ['children', 'challenges', 'subjects', 'rewards'] as const;
 
 export function PlanTable() {
   const t = useT();
-  const { tight } = useBreakpoints();
+  const { width } = useBreakpoints();
   const rows = [
     ...LIMITED.map((limit) => ({
       feature: t(`premium.feature.${limit}`),
@@ -22,8 +22,8 @@ export function PlanTable() {
   ];
 
   const line = ({ feature, free, premium }: Record<'feature' | 'free' | 'premium', string>) => (
-    <Row wrap={tight} gap="xs">
-      <Text variant="tag" style={tight ? styles.wholeLine : styles.feature}>
+    <Row wrap={width === 'small'} gap="xs">
+      <Text variant="tag" style={width === 'small' ? styles.wholeLine : styles.feature}>
         {feature}
       </Text>
       <Caption style={styles.free}>{free}</Caption>

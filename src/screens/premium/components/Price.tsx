@@ -1,26 +1,24 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '#/components/common/Button';
 import { ErrorText } from '#/components/common/Field';
+import { Spinner } from '#/components/common/Icon';
 import { Column } from '#/components/common/Stacks';
 import { Caption, Text } from '#/components/common/Text';
 import { useT } from '#/hooks/useLanguage';
-import { useServices } from '#/hooks/useServices';
-import type { BillingResult } from '#/services/billing/billingCalls';
-import { colors } from '#/theme/colors';
+import { useServices } from '#/hooks/useStore';
+import type { PriceResult } from '#/services/billing/subscription';
 
 /** The store's price with the terms beside it, as both stores ask. */
-export function Price({ price, onRetry }: { price?: BillingResult<string>; onRetry: () => void }) {
+export function Price({ price, onRetry }: { price?: PriceResult; onRetry: () => void }) {
   const t = useT();
   const { subscription } = useServices();
 
   return (
     <Column gap="xs">
       {!price && (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.brown}
-          style={styles.spinner}
-        />
+        <View style={styles.spinner}>
+          <Spinner />
+        </View>
       )}
       {price?.ok && (
         <Text variant="title" center>
@@ -43,4 +41,4 @@ export function Price({ price, onRetry }: { price?: BillingResult<string>; onRet
   );
 }
 
-const styles = StyleSheet.create({ spinner: { height: 32 } });
+const styles = StyleSheet.create({ spinner: { height: 32, justifyContent: 'center' } });
