@@ -35,13 +35,19 @@ export default function App({ services = deviceServices }: { services?: Services
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    void Promise.allSettled([services.store.load(), prepareFonts()]).then(() => setReady(true));
+    void Promise.allSettled([
+      services.store.load(),
+      services.formKeeper.load(),
+      prepareFonts(),
+    ]).then(() => setReady(true));
   }, [services]);
 
   useEffect(() => {
     // The phone may end the app at any time once it is out of sight.
     const listener = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') void services.store.writeSettings();
+      if (state === 'active') return;
+      void services.formKeeper.write();
+      void services.store.writeSettings();
     });
     return () => listener.remove();
   }, [services]);

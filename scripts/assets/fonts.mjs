@@ -7,7 +7,7 @@ const range = (from, to) =>
 
 const BASIC = range(0x20, 0x7e) + '\u00a0·×−–—‘’“”…';
 const JOINERS = '\u200b\u200c\u200d\u25cc';
-const LATIN = BASIC + range(0xa1, 0x17f);
+const LATIN = BASIC + '→▲▼' + range(0xa1, 0x17f);
 const SINHALA = BASIC + JOINERS + range(0xd80, 0xdff);
 const TAMIL = BASIC + JOINERS + range(0xb80, 0xbff);
 
@@ -18,11 +18,12 @@ const FAMILIES = [
 ];
 
 const ICONS =
-  `add alert-circle arrow-back calendar-outline card-outline checkmark checkmark-circle chevron-down
-  chevron-forward close create-outline download-outline ellipse-outline flag flag-outline gift
-  language-outline lock-closed lock-open pencil people people-outline person-add-outline
+  `add alert-circle arrow-back calendar-outline card-outline checkmark checkmark-circle chevron-back
+  chevron-down chevron-forward close create-outline download-outline ellipse-outline
+  ellipsis-horizontal flag flag-outline gift
+  language-outline lock-closed pencil people people-outline person-add-outline
   refresh-outline remove reorder-two-outline settings settings-outline share-outline sparkles
-  sparkles-outline star stats-chart-outline trophy trophy-outline`.split(/\s+/);
+  sparkles-outline star star-outline stats-chart-outline trophy trophy-outline`.split(/\s+/);
 
 async function subset(source, name, characters, options) {
   const font = await subsetFont(await readFile(source), characters, {

@@ -1,6 +1,7 @@
 import type { FieldErrors } from './fieldErrors';
 import type { ChallengeForm } from './forms/challengeForm';
-import type { MarkEdits } from './forms/marksForm';
+import type { MarkEdits, MarksTarget } from './forms/marksForm';
+import type { NextChallenge } from './forms/nextChallenge';
 import type { RewardRow } from './forms/rewardsForm';
 import type { Records, Settings, State } from './records';
 import type { Result } from './result';
@@ -10,13 +11,14 @@ export type Action =
   | { type: 'child/save'; id: string; name: string; avatarId: string }
   | { type: 'child/delete'; id: string }
   | { type: 'challenge/save'; form: ChallengeForm }
-  /** `day` is any time on the result's day. `nextId` starts the next challenge under that id. */
-  | { type: 'challenge/finish'; id: string; day?: number; nextId?: string }
+  /** `day` is any time on the result's day. */
+  | { type: 'challenge/finish'; id: string; day?: number; next?: NextChallenge }
   | { type: 'challenge/setDate'; id: string; day: number }
   | { type: 'challenge/reopen'; id: string }
   | { type: 'challenge/delete'; id: string }
-  | { type: 'marks/save'; id: string; edits: MarkEdits }
-  | { type: 'marks/saveAsNext'; id: string; edits: MarkEdits; nextId: string }
+  /** Without `correction`, the parent's own answer, no saved mark of a running paper is typed over. */
+  | { type: 'marks/save'; id: string; edits: MarkEdits; target?: MarksTarget; correction?: boolean }
+  | { type: 'marks/saveAsNext'; id: string; edits: MarkEdits; next: NextChallenge }
   | { type: 'rewards/setGiven'; ids: string[]; given: boolean }
   /** Gives the first `count` of these that are still owed, so that two quick taps give two. */
   | { type: 'rewards/give'; ids: string[]; count: number }
@@ -36,7 +38,7 @@ export type Action =
 export type ActionError =
   | { kind: 'invalid'; fieldErrors: FieldErrors }
   | LimitError
-  | { kind: 'missing' | 'readOnly' | 'locked' | 'childViewing' };
+  | { kind: 'missing' | 'readOnly' | 'locked' | 'childViewing' | 'alreadyMarked' | 'noMarks' };
 
 /** The time, the ids and the random numbers that the reducer is given, which keeps it pure. */
 export interface Context {

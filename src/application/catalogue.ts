@@ -12,9 +12,6 @@ export type Category = (typeof CATEGORIES)[number];
 /** Reading and chores are tallied day by day, where an exam's mark arrives once. */
 export const isHabit = (category: Category) => category === 'reading' || category === 'chores';
 
-/** Challenges of one kind can be compared: any two school ones, but never chores with a test. */
-export const kindOf = (category: Category) => (isHabit(category) ? category : 'school');
-
 export const LANGUAGES = ['en', 'si', 'ta'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
@@ -37,4 +34,5 @@ export const REWARD_PRESETS = [
   { id: 'storyBook', icon: '📚' },
   { id: 'beachDay', icon: '🏖️' },
   { id: 'bicycle', icon: '🚲' },
+  { id: 'pocketMoney', icon: '💰' },
 ] as const;

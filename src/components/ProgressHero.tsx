@@ -7,48 +7,74 @@ import { formatNumber, formatPoints, formatProgress, joinWithCommas } from '#/i1
 import { space } from '#/theme/metrics';
 import { HeroCard } from './common/Card';
 import { ProgressBar } from './common/ProgressBar';
-import { Text } from './common/Text';
+import { FitText, Text } from './common/Text';
+
+/** Fits "100% of goal", so that the bar keeps its length as the figure changes. */
+const PROGRESS_WIDTH = 84;
 
 interface Props {
   summary: ChallengeSummary;
   /** Where the bar starts, if it is about to fill to the challenge's progress. */
   barPercent?: number;
-  compact?: boolean;
   /** Follows typing, so the bar does not glide. */
   live?: boolean;
-  top?: ReactNode;
+  /** Whose challenge it is, above the total, and what stands on either side of the two. */
+  caption?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
   children?: ReactNode;
 }
 
 /** A challenge's total and progress. Each has a line to itself, so no figure changes the height. */
-export function ProgressHero({ summary, barPercent, compact, live, top, children }: Props) {
+export function ProgressHero({
+  summary,
+  barPercent,
+  live,
+  caption,
+  leading,
+  trailing,
+  children,
+}: Props) {
   const t = useT();
-  const { width, wordZoom } = useBreakpoints();
+  const { width, short, wordZoom } = useBreakpoints();
+  const stacked = width === 'small';
   const { total, challenge } = summary;
   const progress = formatProgress(t, summary);
-  const unit =
-    total > challenge.goalPoint
-      ? t('figures.pointsUnit')
-      : t('figures.ofGoal', { goal: challenge.goalPoint });
+  const unit = t(total > challenge.goalPoint ? 'figures.pastGoal' : 'figures.ofGoal', {
+    goal: challenge.goalPoint,
+  });
 
   return (
-    <HeroCard style={compact && (children ? styles.compact : styles.figuresOnly)}>
-      {top}
-      <Text variant={compact ? 'title' : 'display'} color="onBrown">
-        {formatNumber(total) + (width === 'small' ? '\n' : ' ')}
-        <Text variant={width === 'small' ? 'tag' : 'label'} color="onBrown" style={styles.inline}>
-          {unit}
-        </Text>
-      </Text>
-      <View style={width !== 'small' && styles.row}>
-        <View style={width !== 'small' && styles.bar}>
+    <HeroCard style={[styles.hero, short && styles.short]}>
+      <View style={styles.row}>
+        {width === 'large' && leading}
+        <View style={styles.fill}>
+          {caption !== undefined && (
+            <FitText variant="caption" color="onBrown">
+              {caption}
+            </FitText>
+          )}
+          <Text variant={short || width !== 'large' ? 'title' : 'figure'} color="onBrown">
+            {formatNumber(total) + (stacked ? '\n' : ' ')}
+            <Text
+              variant={width === 'large' ? 'label' : 'tag'}
+              color="onBrown"
+              style={styles.inline}
+            >
+              {unit}
+            </Text>
+          </Text>
+        </View>
+        {trailing}
+      </View>
+      <View style={!stacked && styles.row}>
+        <View style={!stacked && styles.fill}>
           <ProgressBar
             percent={barPercent ?? summary.progress}
             accessibility={{
               label: t('common.progress'),
               value: joinWithCommas(formatPoints(t, summary), progress),
             }}
-            height={12}
             instant={live}
             onBrown
           />
@@ -56,7 +82,7 @@ export function ProgressHero({ summary, barPercent, compact, live, top, children
         <Text
           variant="tag"
           color="onBrown"
-          style={width !== 'small' && [styles.progress, { minWidth: PROGRESS_WIDTH * wordZoom }]}
+          style={!stacked && [styles.progress, { minWidth: PROGRESS_WIDTH * wordZoom }]}
         >
           {progress}
         </Text>
@@ -66,15 +92,12 @@ export function ProgressHero({ summary, barPercent, compact, live, top, children
   );
 }
 
-/** Fits "100% of goal", so that the bar keeps its length as the figure changes. */
-const PROGRESS_WIDTH = 84;
-
 const styles = StyleSheet.create({
-  compact: { padding: space.md, gap: space.xs },
-  figuresOnly: { paddingVertical: space.sm, paddingHorizontal: space.md, gap: 0 },
+  hero: { paddingVertical: 12, paddingHorizontal: space.md, gap: space.xs },
+  short: { paddingVertical: space.sm, gap: 0 },
   // On a phone, a line height of its own would cut the top off the larger total.
   inline: { lineHeight: undefined },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  bar: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fill: { flex: 1 },
   progress: { flexShrink: 0, textAlign: 'right' },
 });

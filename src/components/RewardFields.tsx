@@ -5,11 +5,13 @@ import { rowField } from '#/application/fieldErrors';
 import {
   BLANK_REWARD,
   editReward,
-  findBlankReward,
+  givenTimeOf,
+  withReward,
   type RewardIdea,
   type RewardRow,
 } from '#/application/forms/rewardsForm';
-import { hasRoom } from '#/application/rules/plan';
+import type { Reward } from '#/application/records';
+import { excessRows } from '#/application/rules/plan';
 import type { Profile } from '#/application/selectors/family';
 import { selectRewardIdeas } from '#/application/selectors/suggestions';
 import type { FieldLookup, FieldState } from '#/hooks/useForm';
@@ -18,21 +20,22 @@ import { usePlan, useUsage } from '#/hooks/usePlan';
 import { useWithinLimit } from '#/hooks/usePremiumOffer';
 import { useServices } from '#/hooks/useStore';
 import { joinWithDots } from '#/i18n/format';
-import { colors } from '#/theme/colors';
-import { CONTROL_HEIGHT, radius, space } from '#/theme/metrics';
+import { CONTROL_HEIGHT, space } from '#/theme/metrics';
 import { BottomSheet } from './common/BottomSheet';
 import { Chip } from './common/Chip';
-import { ErrorText, WrappingInput } from './common/Field';
-import { Emoji } from './common/Icon';
+import { ErrorText, fieldBox, WrappingInput } from './common/Field';
+import { Emoji, Icon } from './common/Icon';
 import { IconButton } from './common/IconButton';
 import { PressableBase } from './common/PressableBase';
 import { SectionHeading } from './common/SectionHeading';
 import { Column, Row } from './common/Stacks';
+import { Caption } from './common/Text';
 import { PictureRadioGroup } from './PictureRadioGroup';
 
 interface Props {
   profile: Profile;
   rows: RewardRow[];
+  stored?: Reward[];
   onChange: (change: (rows: RewardRow[]) => RewardRow[]) => void;
   field: FieldLookup;
   /** Holds the one-tap ideas back until the list is changed. */
@@ -42,9 +45,10 @@ interface Props {
 interface RowProps extends FieldState, Pick<Props, 'onChange'> {
   row: RewardRow;
   number: number;
+  given: boolean;
 }
 
-function RewardRowFields({ row, number, error, focusSignal, onChange }: RowProps) {
+function RewardRowFields({ row, number, given, error, focusSignal, onChange }: RowProps) {
   const t = useT();
   const [picking, setPicking] = useState(false);
   const { id } = row;
@@ -79,6 +83,12 @@ function RewardRowFields({ row, number, error, focusSignal, onChange }: RowProps
           onPress={() => onChange((all) => all.filter((other) => other.id !== id))}
         />
       </Row>
+      {given && (
+        <Row gap="xs" style={styles.given}>
+          <Icon name="checkmark-circle" size={16} color="reached" />
+          <Caption color="reached">{t('rewardState.given')}</Caption>
+        </Row>
+      )}
       <ErrorText>{error}</ErrorText>
       {picking && (
         <BottomSheet title={t('rewards.pickIcon')} onClose={() => setPicking(false)}>
@@ -100,7 +110,7 @@ function RewardRowFields({ row, number, error, focusSignal, onChange }: RowProps
 }
 
 /** A chip for each of the child's recent rewards and each preset, and one that adds a blank row. */
-function RewardChips({ profile, rows, onChange, compact }: Omit<Props, 'field'>) {
+function RewardChips({ profile, rows, stored = [], onChange, compact }: Omit<Props, 'field'>) {
   const t = useT();
   const { newId } = useServices();
   const withinLimit = useWithinLimit('rewards');
@@ -109,17 +119,14 @@ function RewardChips({ profile, rows, onChange, compact }: Omit<Props, 'field'>)
   const ideas =
     compact && rows === initialRows
       ? []
-      : selectRewardIdeas(profile, rows, (id) => t(`rewardPreset.${id}`));
+      : selectRewardIdeas(profile, rows, stored, (id) => t(`rewardPreset.${id}`));
 
   function add(idea: RewardIdea) {
     const row = { id: newId(), ...idea };
-    withinLimit(hasRoom(plan, 'rewards', rows.length), () => onChange((all) => [...all, row]));
-  }
-
-  function pick(idea: RewardIdea) {
-    const blank = findBlankReward(rows);
-    if (blank) onChange(editReward(blank.id, idea));
-    else add(idea);
+    const change = (all: RewardRow[]) => withReward(all, row, stored, plan);
+    void withinLimit(excessRows(plan, 'rewards', stored, change(rows)) === 0, () =>
+      onChange(change),
+    );
   }
 
   return (
@@ -129,7 +136,7 @@ function RewardChips({ profile, rows, onChange, compact }: Omit<Props, 'field'>)
           key={idea.title}
           label={t('editor.addNamed', { name: idea.title })}
           text={`${idea.icon} ${idea.title}`}
-          onPress={() => pick(idea)}
+          onPress={() => add(idea)}
         />
       ))}
       <Chip
@@ -142,7 +149,7 @@ function RewardChips({ profile, rows, onChange, compact }: Omit<Props, 'field'>)
 }
 
 /** The editable list of a challenge's rewards. */
-export function RewardFields({ profile, rows, onChange, field, compact }: Props) {
+export function RewardFields({ profile, rows, stored, onChange, field, compact }: Props) {
   const t = useT();
   const usage = useUsage('rewards', rows.length);
   return (
@@ -154,10 +161,17 @@ export function RewardFields({ profile, rows, onChange, field, compact }: Props)
           {...field(rowField('reward', row.id))}
           row={row}
           number={index + 1}
+          given={givenTimeOf(row, stored ?? []) !== undefined}
           onChange={onChange}
         />
       ))}
-      <RewardChips profile={profile} rows={rows} onChange={onChange} compact={compact} />
+      <RewardChips
+        profile={profile}
+        rows={rows}
+        stored={stored}
+        onChange={onChange}
+        compact={compact}
+      />
     </Column>
   );
 }
@@ -165,14 +179,12 @@ export function RewardFields({ profile, rows, onChange, field, compact }: Props)
 const styles = StyleSheet.create({
   row: { marginRight: -12 },
   icon: {
+    ...fieldBox,
     width: CONTROL_HEIGHT,
-    height: CONTROL_HEIGHT,
+    paddingHorizontal: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.control,
-    borderWidth: 1.5,
-    borderColor: colors.fieldBorder,
-    backgroundColor: colors.field,
   },
+  given: { marginLeft: CONTROL_HEIGHT + space.sm },
   title: { flex: 1, marginRight: -space.sm },
 });

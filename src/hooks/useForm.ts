@@ -1,13 +1,23 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useDeferredValue, useRef, useState, type Dispatch, type SetStateAction } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type Dispatch,
+  type SetStateAction,
+} from 'react';
 import type { Action } from '#/application/actions';
 import type { FieldErrors } from '#/application/fieldErrors';
+import type { UnsavedForms } from '#/application/formats/unsavedForms';
+import { isChildViewing } from '#/application/rules/gate';
 import { formatFieldError } from '#/i18n/format';
 import type { SaveFailure } from '#/services/storage/store';
 import { formatFailure, useDispatch, type AfterSave } from './useDispatch';
 import { useT } from './useLanguage';
 import { useOverlays } from './useOverlays';
 import { useStackNavigation } from './useStackNavigation';
+import { useServices } from './useStore';
 
 /** A field takes focus each time that it gets a new one of these, and answers with its label. */
 export interface FocusSignal {
@@ -111,4 +121,31 @@ export function useForm<Values>({ setValues, changed, fieldErrors, eager }: Opti
 
   const field = (first || eager) && fieldErrors.size > 0 ? lookUp : NO_ERRORS;
   return { edit, field, submit, saving, error: formatError() };
+}
+
+/** Keeps a form's draft for the next launch, in case the phone ends the app. Leaving the form drops it. */
+export function useKeptForm<Name extends keyof UnsavedForms>(name: Name, form: UnsavedForms[Name]) {
+  const { store, formKeeper } = useServices();
+  useEffect(() => formKeeper.set(name, form), [formKeeper, name, form]);
+  useEffect(
+    () => () => {
+      // Child View closes every form without a question, so the draft waits behind the gate.
+      if (!isChildViewing(store.getSnapshot())) formKeeper.set(name, undefined);
+    },
+    [store, formKeeper, name],
+  );
+}
+
+/** Saves, after asking if that would lock this many rewards again. */
+export function useRelockQuestion() {
+  const t = useT();
+  const { prompt } = useOverlays();
+  return (count: number | undefined, save: () => void) => {
+    if (!count) return save();
+    prompt({
+      title: t('relock.title'),
+      lines: [t('relock.body', { count })],
+      choices: [{ label: t('relock.confirm'), kind: 'danger', onPress: save }],
+    });
+  };
 }

@@ -20,6 +20,9 @@ export const joinWithDots = (...parts: (string | false | undefined)[]) =>
 export const joinWithCommas = (...parts: (string | false | undefined)[]) =>
   parts.filter(Boolean).join(', ');
 
+export const joinSentences = (...parts: (string | false | undefined)[]) =>
+  parts.filter(Boolean).join(' ');
+
 /** The group of strings that speaks of subjects and marks, or of tasks and targets. */
 export const wordingFor = (category: Category) => (isHabit(category) ? 'habit' : 'school');
 
@@ -39,12 +42,6 @@ export const formatPoints = (t: TFunction, { total, challenge }: ChallengeSummar
     goal: challenge.goalPoint,
   });
 
-/** "3 of 9 marked", for challenges that have marks and not tallies. */
-export const formatMarked = (t: TFunction, { challenge, marked, subjects }: ChallengeSummary) =>
-  isHabit(challenge.category)
-    ? undefined
-    : t('figures.marked', { marked, subjects: subjects.length });
-
 export const formatPercent = (t: TFunction, value: number | string) =>
   t('common.percent', { value });
 
@@ -54,6 +51,14 @@ export const formatSigned = (change: number) =>
 /** A rise or a fall in percent, with its sign. */
 export const formatChange = (t: TFunction, change: number) =>
   formatPercent(t, formatSigned(change));
+
+/** "up 2", for a screen reader. */
+export function formatChangeInWords(t: TFunction, change: number | undefined) {
+  if (change === undefined) return undefined;
+  return change === 0
+    ? t('figures.same')
+    : t(change > 0 ? 'figures.up' : 'figures.down', { value: Math.abs(change) });
+}
 
 /** "77% of goal". */
 export const formatProgress = (t: TFunction, { progress }: ChallengeSummary) =>
@@ -69,11 +74,14 @@ export const formatSoFar = (
     : undefined;
 
 /** "Average 85% so far, 3 of 9", once there is a mark. */
-export function formatAverage(t: TFunction, summary: ChallengeSummary): string | undefined {
-  if (summary.marked === 0) return undefined;
-  const average = t('figures.averageOf', { value: summary.average });
-  return [average, formatSoFar(t, summary)].filter(Boolean).join(' ');
-}
+export const formatAverage = (
+  t: TFunction,
+  summary: ChallengeSummary,
+  value: number | string = summary.average,
+) =>
+  summary.marked > 0
+    ? joinSentences(t('figures.averageOf', { value }), formatSoFar(t, summary))
+    : undefined;
 
 export const formatLoadError = (t: TFunction, { cause }: LoadError) =>
   t(`loadError.${cause}`, { size: MAX_FILE_MB });
@@ -84,3 +92,7 @@ export function formatUsage(t: TFunction, limit: Limit, used: number) {
   const allowed = FREE_LIMITS[limit];
   return t(`premium.${counter}.${used > allowed ? 'past' : 'within'}`, { used, limit: allowed });
 }
+
+/** "Ice cream ×5". */
+export const formatRepeated = (t: TFunction, title: string, number: number) =>
+  number > 1 ? t('figures.repeated', { title, number }) : title;

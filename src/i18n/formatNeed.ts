@@ -1,21 +1,24 @@
 import type { TFunction } from 'i18next';
 import { needOf } from '#/application/rules/need';
 import type { ChallengeSummary } from '#/application/rules/summary';
-import { formatMarked, formatPercent, wordingFor } from './format';
+import { formatPercent, wordingFor } from './format';
 
+/** What it still takes to reach the goal, as a sentence. */
 export function formatNeed(t: TFunction, summary: ChallengeSummary): string {
   const need = needOf(summary);
-  const { toGo } = summary;
+  const count = summary.toGo;
   switch (need.kind) {
     case 'reached':
       return t('need.reached');
     case 'keepCounting':
-      return t('need.keepCounting', { toGo });
+      return t('need.keepCounting', { count });
     case 'spread': {
       const each =
-        'mark' in need.each ? t('need.markOutOf', need.each) : formatPercent(t, need.each.percent);
+        'mark' in need.each
+          ? t('figures.markOutOf', need.each)
+          : formatPercent(t, need.each.percent);
       return t(summary.marked > 0 ? 'need.spread' : 'need.spreadAll', {
-        toGo,
+        count,
         open: need.open,
         each,
       });
@@ -25,10 +28,13 @@ export function formatNeed(t: TFunction, summary: ChallengeSummary): string {
         return t(`${wordingFor(summary.challenge.category)}.unreachable`, {
           possible: need.bestTotal,
         });
-      return t(need.open > 0 ? 'need.outOfReach' : 'need.short', { toGo, ...need });
+      return t(need.open > 0 ? 'need.outOfReach' : 'need.short', {
+        count,
+        bestTotal: need.bestTotal,
+      });
     case 'lastSubject':
       return t('need.lastSubject', {
-        toGo,
+        count,
         mark: need.mark,
         max: need.subject.maxMark,
         name: need.subject.name,
@@ -36,9 +42,6 @@ export function formatNeed(t: TFunction, summary: ChallengeSummary): string {
   }
 }
 
-/** How many papers are back, and what is still needed. */
-export function formatGoalHint(t: TFunction, summary: ChallengeSummary): string {
-  const marked = summary.reached ? undefined : formatMarked(t, summary);
-  const need = formatNeed(t, summary);
-  return marked ? t('need.afterMarked', { marked, need }) : need;
-}
+/** What a Save that reaches the goal does. */
+export const formatUnlocks = (t: TFunction, count: number) =>
+  count > 0 ? t('marks.unlocks', { count }) : t('marks.reachesGoal');

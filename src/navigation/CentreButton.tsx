@@ -1,11 +1,52 @@
 import { StyleSheet, View } from 'react-native';
+import { startOfDay } from '#/application/rules/dates';
+import { selectFamily, selectRunning } from '#/application/selectors/family';
+import { Avatar } from '#/components/Avatar';
 import { Gradient } from '#/components/common/Gradient';
 import { Icon } from '#/components/common/Icon';
 import { PressableBase } from '#/components/common/PressableBase';
 import { useT } from '#/hooks/useLanguage';
+import { useOverlays } from '#/hooks/useOverlays';
+import { useAddChild, useNewChallenge } from '#/hooks/useRecordActions';
+import { useStackNavigation } from '#/hooks/useStackNavigation';
+import { useServices } from '#/hooks/useStore';
+import { joinWithDots } from '#/i18n/format';
+import { formatStage } from '#/i18n/formatDates';
 import { colors } from '#/theme/colors';
 import { radius, shadow, space } from '#/theme/metrics';
-import { useEnterMarks } from './useEnterMarks';
+
+/** The shortest way to Enter Marks: straight there, through a picker, or through the missing step. */
+function useEnterMarks() {
+  const t = useT();
+  const navigation = useStackNavigation();
+  const { prompt } = useOverlays();
+  const { store } = useServices();
+  const addChild = useAddChild();
+  const newChallenge = useNewChallenge();
+
+  const offer = (missing: 'noChild' | 'noActive', label: string, onPress: () => void) =>
+    prompt({
+      title: t(`challenges.${missing}Title`),
+      lines: [t(`challenges.${missing}Body`)],
+      choices: [{ label, kind: 'primary', onPress }],
+    });
+
+  return () => {
+    const family = selectFamily(store.getSnapshot().records);
+    const today = startOfDay(Date.now());
+    if (family.length === 0) return offer('noChild', t('family.addChild'), addChild);
+    const choices = selectRunning(family).map(({ profile: { child }, summary }) => ({
+      label: summary.challenge.title,
+      detail: joinWithDots(child.name, formatStage(t, summary, today)),
+      leading: <Avatar avatarId={child.avatarId} size={44} />,
+      onPress: () => navigation.navigate('EnterMarks', { id: summary.challenge.id }),
+    }));
+    const [first] = choices;
+    if (!first) return offer('noActive', t('challenges.new'), newChallenge);
+    if (choices.length === 1) return first.onPress();
+    prompt({ title: t('marks.pick'), choices });
+  };
+}
 
 export const CENTRE_SIZE = 60;
 

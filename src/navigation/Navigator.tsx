@@ -19,6 +19,7 @@ const editor = lazyScreen('ChallengeEditorScreen');
 const detail = lazyScreen('ChallengeDetailScreen');
 const marks = lazyScreen('EnterMarksScreen');
 const rewards = lazyScreen('EditRewardsScreen');
+const giving = lazyScreen('RewardsToGiveScreen');
 const history = lazyScreen('HistoryScreen');
 const premium = lazyScreen('PremiumScreen');
 const childView = lazyScreen('ChildViewScreen');
@@ -49,6 +50,7 @@ export function Navigator() {
             <Stack.Screen name="ChallengeDetail" getComponent={detail} />
             <Stack.Screen name="EnterMarks" getComponent={marks} />
             <Stack.Screen name="EditRewards" getComponent={rewards} />
+            <Stack.Screen name="RewardsToGive" getComponent={giving} />
             <Stack.Screen name="History" getComponent={history} />
             <Stack.Screen name="Premium" getComponent={premium} />
           </>

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState, useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '#/hooks/useStackNavigation';
+import { useServices } from '#/hooks/useStore';
 import { FamilyScreen } from '#/screens/family/FamilyScreen';
 import { lazyScreen } from './lazyScreen';
 import type { TabRoutes } from './routes';
@@ -23,7 +25,16 @@ function BrowserTab({ children }: { children: ReactNode }) {
   return <View style={selected ? styles.shown : styles.hidden}>{children}</View>;
 }
 
-export function Tabs() {
+export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
+  const { formKeeper } = useServices();
+
+  // The tabs mount at launch and after the grown-up question, so a kept form never opens past it.
+  useEffect(() => {
+    const { marks, editor } = formKeeper.prune();
+    if (marks) navigation.navigate('EnterMarks', { id: marks.id, draft: marks.draft });
+    if (editor) navigation.navigate('ChallengeEditor', { id: editor.id, draft: editor.draft });
+  }, [formKeeper, navigation]);
+
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

@@ -9,4 +9,5 @@ export { LeaderboardsScreen } from '#/screens/leaderboards/LeaderboardsScreen';
 export { EnterMarksScreen } from '#/screens/marks/EnterMarksScreen';
 export { PremiumScreen } from '#/screens/premium/PremiumScreen';
 export { EditRewardsScreen } from '#/screens/rewards/EditRewardsScreen';
+export { RewardsToGiveScreen } from '#/screens/rewards/RewardsToGiveScreen';
 export { SettingsScreen } from '#/screens/settings/SettingsScreen';

@@ -11,6 +11,7 @@ export const colors = {
   deepBrown: '#432617',
   onBrown: '#F4ECE3',
   gold: '#E9B44C',
+  star: '#C77D00',
   paleGold: '#FBEBC8',
   reached: '#1F6135',
   error: '#8F2A1E',
@@ -27,5 +28,17 @@ export const gradients = {
 } as const;
 
 export const avatarDiscs = ['#D8F3D0', '#FFE3B3', '#CFE8FA', '#FBD9E3', '#E4DBFA'];
+
+/** The ring around a child's avatar, level by level. */
+export const levelColors = [
+  '#F4ECE3',
+  '#2FB45A',
+  '#22C7D6',
+  '#3B82F6',
+  '#B07CFF',
+  '#FF6FA5',
+  '#FF7A2E',
+  '#FFD23F',
+];
 
 export const confettiColors = ['#E9B44C', '#E8590C', '#E03177', '#2FB45A', '#3B82F6', '#9B5CF6'];

@@ -5,7 +5,16 @@ import type { Weight } from './fontFiles';
 import { familyOf, TEXT_ZOOM } from './fonts';
 
 export type Variant =
-  'display' | 'title' | 'body' | 'label' | 'floating' | 'caption' | 'tag' | 'section' | 'tab';
+  | 'display'
+  | 'figure'
+  | 'title'
+  | 'body'
+  | 'label'
+  | 'floating'
+  | 'caption'
+  | 'tag'
+  | 'section'
+  | 'tab';
 
 type TypeStyle = TextStyle & { fontSize: number; lineHeight: number };
 
@@ -15,6 +24,7 @@ const LINE_HEIGHT = 1.45;
 /** Large type is legible already, and grows less with the text size setting. */
 export const MAX_FONT_SCALE: Partial<Record<Variant, number>> = {
   display: 1.25,
+  figure: 1.25,
   title: 1.6,
   // A toast or floating button would hide the content under it.
   floating: 1.4,
@@ -34,6 +44,7 @@ function stylesFor(language: Language): Record<Variant, TypeStyle> {
   const titleSize = language === 'en' ? 22 : 19;
   return StyleSheet.create({
     display: style(32, 700, MAX_FONT_SCALE.display),
+    figure: style(28, 700, MAX_FONT_SCALE.figure),
     title: style(titleSize, 600, MAX_FONT_SCALE.title),
     body: style(16, 400),
     label: style(15, 600),
@@ -60,6 +71,8 @@ export const textColors = StyleSheet.create({
   brown: { color: colors.brown },
   deepBrown: { color: colors.deepBrown },
   onBrown: { color: colors.onBrown },
+  star: { color: colors.star },
+  fieldBorder: { color: colors.fieldBorder },
   gold: { color: colors.gold },
   reached: { color: colors.reached },
   error: { color: colors.error },

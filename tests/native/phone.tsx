@@ -10,8 +10,8 @@ import { writeDocument } from '#/application/formats/document';
 import { emptyAdSlot } from '#/services/ads/adSlot';
 import { deviceBackupFiles } from '#/services/backup/deviceBackupFiles';
 import { createLocalBilling } from '#/services/billing/localBilling';
-import { createSubscription } from '#/services/billing/subscription';
-import { createStore, DOCUMENT_KEY } from '#/services/storage/store';
+import { createServices } from '#/services/services';
+import { DOCUMENT_KEY } from '#/services/storage/store';
 import App from '../../App';
 import { countingIds, memoryStorage } from '../support/memoryStorage';
 
@@ -39,13 +39,14 @@ export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(
 /** Mounts the app on a family's records, with the phone's backup adapter and any services given. */
 export async function launch(family, { billing, ads = emptyAdSlot } = {}) {
   const storage = memoryStorage({ [DOCUMENT_KEY]: writeDocument(family.state) });
-  const store = createStore(storage, countingIds);
-  const subscription = createSubscription(billing ?? createLocalBilling(store), store);
-  render(
-    <App
-      services={{ store, subscription, ads, backupFiles: deviceBackupFiles, newId: countingIds }}
-    />,
-  );
+  const services = createServices({
+    storage,
+    createBilling: billing ? () => billing : createLocalBilling,
+    backupFiles: deviceBackupFiles,
+    ads,
+    newId: countingIds,
+  });
+  render(<App services={services} />);
   await pass();
   await pass();
   return { storage, stored: () => JSON.parse(storage.values.get(DOCUMENT_KEY)) };

@@ -1,5 +1,6 @@
 import { blankForm } from '#/application/forms/challengeForm';
-import { previewMarks } from '#/application/forms/marksForm';
+import { marksBase, previewMarks } from '#/application/forms/marksForm';
+import { nextTitleFor } from '#/application/forms/nextChallenge';
 import { EMPTY_STATE } from '#/application/records';
 import { reduce } from '#/application/reducer';
 import { startOfDay } from '#/application/rules/dates';
@@ -77,16 +78,45 @@ export class Family {
     return this.do({ type: 'challenge/save', form: this.form(title, options) });
   }
 
+  /** Each mark is what is typed, or a task's edit such as `{ amount: '15' }` or `{ steps: 1 }`. */
   edits(title, marks) {
-    return new Map(Object.entries(marks).map(([name, mark]) => [`${title}/${name}`, String(mark)]));
+    const idOf = (name) =>
+      this.select(title)?.summary.subjects.find((row) => row.name === name)?.id;
+    return Object.fromEntries(
+      Object.entries(marks).map(([name, mark]) => [
+        idOf(name) ?? `${title}/${name}`,
+        typeof mark === 'object' ? mark : { text: String(mark) },
+      ]),
+    );
   }
 
-  marks(title, marks) {
-    return this.do({ type: 'marks/save', id: title, edits: this.edits(title, marks) });
+  /** Saves marks in this challenge, as a correction of any that it has. */
+  marks(title, marks, options) {
+    const edits = this.edits(title, marks);
+    return this.do({ type: 'marks/save', id: title, edits, correction: true, ...options });
   }
 
-  finish(title, options) {
-    return this.do({ type: 'challenge/finish', id: title, ...options });
+  nextTitle(title) {
+    const { profile, summary } = this.select(title);
+    return nextTitleFor(profile, summary);
+  }
+
+  /** Saves marks as a new paper, or a habit's next week. Its id is its title. */
+  newPaper(title, marks, next) {
+    const id = this.nextTitle(title);
+    const edits = this.edits(title, marks);
+    return this.do({
+      type: 'marks/saveAsNext',
+      id: title,
+      edits,
+      next: { id, title: id, ...next },
+    });
+  }
+
+  /** `nextId` starts the next challenge under that id. */
+  finish(title, { day, nextId } = {}) {
+    const next = nextId && { id: nextId, title: this.nextTitle(title) };
+    return this.do({ type: 'challenge/finish', id: title, day, next });
   }
 
   /** A finished one-subject challenge with this average. */
@@ -106,8 +136,9 @@ export class Family {
     return startOfDay(this.now);
   }
 
-  preview(title, marks) {
-    return previewMarks(this.select(title), this.edits(title, marks), this.today);
+  preview(title, marks, target = 'current') {
+    const base = marksBase(this.select(title), target, [], this.today);
+    return previewMarks(base, target, this.edits(title, marks), this.today);
   }
 
   give(id, given = true) {
@@ -204,10 +235,10 @@ export function weeklyFamily(weeks) {
     for (const [turn, { summary }] of selectRunning(selectFamily(family.state.records)).entries()) {
       const { id } = summary.challenge;
       const share = (index) => (58 + ((week * 11 + turn * 7 + index * 5) % 38)) / 100;
-      const edits = new Map(
+      const edits = Object.fromEntries(
         summary.subjects.map((subject, index) => [
           subject.id,
-          String(Math.round(subject.maxMark * share(index))),
+          { text: String(Math.round(subject.maxMark * share(index))) },
         ]),
       );
       family.do({ type: 'marks/save', id, edits }).finish(id, { nextId: `week-${week}-${turn}` });

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 type Row = Record<string, unknown>;
 
-const isRow = (value: unknown): value is Row => typeof value === 'object' && value !== null;
+export const isRow = (value: unknown): value is Row => typeof value === 'object' && value !== null;
 
 const isCustom = (schema: v.GenericSchema): schema is v.CustomSchema<unknown, undefined> =>
   schema.type === 'custom';

@@ -1,24 +1,30 @@
 import { isHabit, type Category } from '../catalogue';
 import type { Records } from '../records';
 import { goalAtPercent } from '../rules/goal';
-import { nextTitle } from '../rules/nextTitle';
+import { allSeries, seriesName } from '../rules/series';
 import { findKnownSubject, subjectKey } from '../rules/subjectNames';
-import { foldName } from '../rules/text';
+import type { ChallengeSummary } from '../rules/summary';
+import { isSameName } from '../rules/text';
+import { withoutCounter } from '../rules/titles';
 import { selectChallenge, selectFamily, type Profile } from '../selectors/family';
 import { blankForm, formOf, type ChallengeForm, type SubjectFormRow } from './challengeForm';
-import { repeatFormOf } from './repeatForm';
+import { blankCopyOf, nextTitleFor, withNewIds } from './nextChallenge';
 
 export interface DraftSubject {
   id: string;
   name: string;
   /** Left out until it is typed. */
   maxMark?: string;
+  /** Whether it came with a set and has not been touched, so that another set may replace it. */
+  fromSet?: boolean;
 }
 
 /** What the parent has typed or picked in the editor. `formOfDraft` proposes the rest. */
 export interface ChallengeDraft extends Omit<ChallengeForm, 'title' | 'goalPoint' | 'subjects'> {
   /** Left out until it is typed. */
   title?: string;
+  /** The challenge that this one follows, whose title it counts on from. */
+  repeatId?: string;
   goal: { typed: string } | { percent: number };
   subjects: DraftSubject[];
   /** The stored subjects that have a mark, under each name that brings one back once removed. */
@@ -41,10 +47,14 @@ function draftOf({ goalPoint, title, ...form }: ChallengeForm): ChallengeDraft {
 export function startDraft(
   records: Records,
   { id, repeatId }: { id?: string; repeatId?: string },
+  now: Date,
   newId: () => string,
 ): ChallengeDraft {
   const repeated = selectChallenge(records, repeatId);
-  if (repeated) return draftOf(repeatFormOf(repeated, newId));
+  if (repeated) {
+    const copy = withNewIds(blankCopyOf(repeated.summary, now), newId(), newId);
+    return { ...draftOf(formOf(copy)), title: undefined, repeatId };
+  }
 
   const stored = selectChallenge(records, id)?.summary;
   if (!stored) return draftOf(blankForm(newId(), selectFamily(records)[0]?.child.id ?? ''));
@@ -53,16 +63,21 @@ export function startDraft(
   return { ...draftOf(form), marked: form.subjects.filter((row) => markedIds.has(row.id)) };
 }
 
-/** A category's usual title, counted on past those of the child's other active challenges. */
-export function proposeTitle(usualTitle: string, profile: Profile | undefined, id: string): string {
-  const others = profile?.running.filter(({ challenge }) => challenge.id !== id) ?? [];
-  const taken = others.map(({ challenge }) => challenge.title);
-  const isTaken = taken.map(foldName).includes(foldName(usualTitle));
-  return isTaken ? nextTitle(usualTitle, taken) : usualTitle;
+/** A repeat's next title. Otherwise the category's usual one, counted on from the child's last of that name. */
+export function proposeTitle(
+  usualTitle: string,
+  profile: Profile,
+  repeated: ChallengeSummary | undefined,
+): string {
+  const name = withoutCounter(usualTitle);
+  const last =
+    repeated ?? allSeries(profile).find((series) => isSameName(seriesName(series), name))?.newest;
+  return last ? nextTitleFor(profile, last) : usualTitle;
 }
 
 const USUAL_MAX_MARK = 100;
-const USUAL_TARGET = 10;
+/** A week of daily ticks. */
+const USUAL_TARGET = 7;
 
 const usualMax = (category: Category, name: string) =>
   isHabit(category) ? (findKnownSubject(name)?.target ?? USUAL_TARGET) : USUAL_MAX_MARK;

@@ -4,12 +4,13 @@ import { collectFieldErrors, rowField, type FieldErrors } from '../fieldErrors';
 import { GOAL_POINT_RANGE, MAX_LENGTH, MAX_MARK_RANGE } from '../ranges';
 import type { Subject } from '../records';
 import { fail, ok, type Result } from '../result';
-import { relockedRewards } from '../rules/effects';
+import { effectsOf } from '../rules/effects';
 import { readWhole } from '../rules/numbers';
 import { settle } from '../rules/settle';
 import { subjectKey } from '../rules/subjectNames';
-import { latestEntries, summarize, type ChallengeSummary } from '../rules/summary';
+import { latestEntries, summarize } from '../rules/summary';
 import { readText } from '../rules/text';
+import type { ChallengeWithChild } from '../selectors/family';
 import { readRewards, rewardRowsOf, type RewardRow } from './rewardsForm';
 
 export interface SubjectFormRow {
@@ -103,13 +104,13 @@ export function readChallengeForm(
   });
 }
 
-/** How many rewards saving the form would lock again. */
-export function relocksOnSave(
-  form: ChallengeForm,
-  before: ChallengeSummary | undefined,
+/** What saving the form would do to a challenge that has marks. Nothing is promised while it is refused. */
+export function previewEdit(
+  read: Result<ChallengeRecords, FieldErrors>,
+  { profile, summary }: ChallengeWithChild,
   now: Date,
-): number {
-  const read = readChallengeForm(form, before, now);
-  if (!before || !read.ok) return 0;
-  return relockedRewards(before, summarize(settle(read.value, now.toISOString())));
+) {
+  if (!read.ok) return undefined;
+  const after = summarize(settle(read.value, now.toISOString()));
+  return { total: after.total, ...effectsOf(summary, after, profile.xp, []) };
 }

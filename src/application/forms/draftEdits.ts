@@ -1,7 +1,7 @@
-import type { Category, Language } from '../catalogue';
+import type { Category } from '../catalogue';
 import { excessRows, type Plan } from '../rules/plan';
 import { withoutTaken } from '../rules/subjectNames';
-import { usualSets, type SubjectSet } from '../subjectCatalogue';
+import type { SubjectSet } from '../subjectCatalogue';
 import { subjectRowsOf, type ChallengeDraft, type DraftSubject } from './challengeDraft';
 import type { RewardRow } from './rewardsForm';
 
@@ -24,15 +24,26 @@ export const addSubjects =
   (rows: DraftSubject[]): DraftEdit =>
   (draft) => ({ ...draft, subjects: [...draft.subjects, ...rows] });
 
+/** The draft without the untouched rows of an earlier set. */
+export const withoutSet: DraftEdit = (draft) => ({
+  ...draft,
+  subjects: draft.subjects.filter((row) => !row.fromSet),
+});
+
 export const addSet =
   (rows: DraftSubject[]): DraftEdit =>
-  (draft) => ({ ...addSubjects(rows)(draft), categoryIsNew: false });
+  (draft) => ({
+    ...addSubjects(rows.map((row) => ({ ...row, fromSet: true })))(withoutSet(draft)),
+    categoryIsNew: false,
+  });
 
 export const editSubject =
-  (id: string, fields: Partial<Omit<DraftSubject, 'id'>>): DraftEdit =>
+  (id: string, fields: Partial<Pick<DraftSubject, 'name' | 'maxMark'>>): DraftEdit =>
   (draft) => ({
     ...draft,
-    subjects: draft.subjects.map((row) => (row.id === id ? { ...row, ...fields } : row)),
+    subjects: draft.subjects.map((row) =>
+      row.id === id ? { ...row, ...fields, fromSet: false } : row,
+    ),
   });
 
 /** A marked subject is remembered as it was last edited too, so that either name brings it back. */
@@ -56,15 +67,17 @@ export const moveSubject =
     return { ...draft, subjects };
   };
 
-/** The category's usual sets, less what is listed. They are offered until one has been added. */
-export function offeredSets(
-  { category, categoryIsNew, subjects }: ChallengeDraft,
-  language: Language,
-): SubjectSet[] {
-  if (!categoryIsNew && subjects.length > 0) return [];
-  return usualSets(category, language)
-    .map(({ id, names }) => ({ id, names: withoutTaken(names, subjects) }))
-    .filter(({ names }) => names.length > 0);
+/** The sets that would change the list, less what the parent has typed or picked there themselves. */
+export function offeredSets(draft: ChallengeDraft, sets: SubjectSet[]): SubjectSet[] {
+  const { categoryIsNew, subjects } = draft;
+  const kept = withoutSet(draft).subjects;
+  if (!categoryIsNew && kept.length > 0) return [];
+  const isIn = (rows: { name: string }[]) => (row: { name: string }) =>
+    withoutTaken([row.name], rows).length === 0;
+  return sets
+    .filter(({ rows }) => categoryIsNew || subjects.length === 0 || !subjects.every(isIn(rows)))
+    .map((set) => ({ ...set, rows: set.rows.filter((row) => !isIn(kept)(row)) }))
+    .filter(({ rows }) => rows.length > 0);
 }
 
 /** The names that Save would accept on this plan. A marked subject's return is no addition. */

@@ -19,11 +19,10 @@ export const reopenChallenge: Handler<'challenge/reopen'> = (state, { id }, { no
   const before = groupByChallenge(state.records).get(id);
   if (!before) return fail({ kind: 'missing' });
   if (before.challenge.status !== 'finished') return ok(state);
-  return commitWithinPlan(
-    state,
-    { ...before, challenge: { ...before.challenge, status: 'active' } },
-    now,
-  );
+  // A result keeps its date. Without a mark there was no result, so the next finish dates it anew.
+  const finishedAt = before.markEntries.length > 0 ? before.challenge.finishedAt : undefined;
+  const challenge = { ...before.challenge, status: 'active', finishedAt } as const;
+  return commitWithinPlan(state, { ...before, challenge }, now);
 };
 
 export const deleteChallenge: Handler<'challenge/delete'> = (state, { id }) => {

@@ -11,8 +11,7 @@ import {
   type LimitError,
 } from '../rules/plan';
 import { settle } from '../rules/settle';
-import { isRunning } from '../rules/summary';
-import { selectChallenge, type ChallengeWithChild } from '../selectors/family';
+import { isRunning, summarize, type ChallengeSummary } from '../rules/summary';
 
 /** Settles changed or new challenges and puts them in the state. */
 export function commitChallenges(state: State, changed: ChallengeRecords[], now: Date): Outcome {
@@ -49,9 +48,9 @@ export function commitWithinPlan(state: State, after: ChallengeRecords, now: Dat
 export function whileRunning(
   state: State,
   id: string,
-  change: (selection: ChallengeWithChild) => Outcome,
+  change: (summary: ChallengeSummary) => Outcome,
 ): Outcome {
-  const selection = selectChallenge(state.records, id);
-  if (!selection) return fail({ kind: 'missing' });
-  return isRunning(selection.summary.challenge) ? change(selection) : fail({ kind: 'readOnly' });
+  const group = groupByChallenge(state.records).get(id);
+  if (!group) return fail({ kind: 'missing' });
+  return isRunning(group.challenge) ? change(summarize(group)) : fail({ kind: 'readOnly' });
 }

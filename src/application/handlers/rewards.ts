@@ -7,7 +7,7 @@ import { rewardState } from '../rules/settle';
 import { commitChallenges, commitWithinPlan, whileRunning } from './commit';
 
 export const saveRewards: Handler<'rewards/save'> = (state, { id, rewards }, { now }) =>
-  whileRunning(state, id, ({ summary }) => {
+  whileRunning(state, id, (summary) => {
     const read = readRewardsForm(rewards, summary);
     if (!read.ok) return fail({ kind: 'invalid', fieldErrors: read.error });
     return commitWithinPlan(state, read.value, now);

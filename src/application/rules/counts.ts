@@ -1,60 +1,96 @@
+import type { ChallengeRecords } from '../challengeRecords';
 import type { FieldError } from '../fieldErrors';
 import type { Subject } from '../records';
 import { fail, ok, type Result } from '../result';
-import { daysBetween } from './dates';
+import { daysBetween, startOfDay } from './dates';
 import { readMark } from './numbers';
-import { latestEntries, type ChallengeSummary, type SubjectLine } from './summary';
+import { entriesInOrder, type ChallengeSummary, type SubjectLine } from './summary';
 
 /** A month of daily ticks. A larger target is pages or minutes, which come many at a time. */
 const MAX_STEPPED_TARGET = 31;
 
-/** Starts a count's text that adds to the saved count, and does not replace it. */
-export const ADD_SIGN = '+';
+/** What the parent did in one row of Enter Marks. A school subject has only `text`. */
+export interface MarkEdit {
+  /** The mark, or the task's total, if it was typed. */
+  text?: string;
+  /** What was typed under Add today. */
+  amount?: string;
+  /** The sum of the taps on +1 and −1. */
+  steps?: number;
+}
+
+type Task = Pick<SubjectLine, 'subject' | 'entry'>;
 
 export const takesAmounts = ({ maxMark }: Subject) => maxMark > MAX_STEPPED_TARGET;
 
-/** The amount in a text such as "+23". */
-export const amountIn = (typed: string) =>
-  typed.startsWith(ADD_SIGN) ? typed.slice(ADD_SIGN.length) : undefined;
-
 const addTenths = (a: number, b: number) => Math.round((a + b) * 10) / 10;
 
-/** Reads a task's count: a total, or an amount to add. Either stops at the target. */
+function readNumber(typed: string, max: number) {
+  const read = readMark(typed, max);
+  return !read.ok && read.error.code === 'absent' ? fail({ code: 'notANumber' }) : read;
+}
+
+export const readAmount = ({ amount = '' }: MarkEdit) =>
+  readNumber(amount.replace(/^\s*\+/, ''), Infinity);
+
+const readTotal = ({ text }: MarkEdit, { subject, entry }: Task) =>
+  text === undefined ? ok(entry?.mark) : readNumber(text, subject.maxMark);
+
+const withinTarget = (count: number, { subject }: Task) =>
+  Math.min(Math.max(count, 0), subject.maxMark);
+
+/** The total in view plus what was added. A total above the target is refused; an addition stops there. */
 export function readCount(
-  typed: string,
-  { subject, entry }: SubjectLine,
+  edit: MarkEdit,
+  line: Task,
 ): Result<{ count: number | undefined; capped: boolean }, FieldError> {
-  const amount = amountIn(typed);
-  const read = readMark(amount ?? typed, Infinity);
-  if (!read.ok) return read.error.code === 'absent' ? fail({ code: 'notANumber' }) : read;
-  if (amount !== undefined && !read.value) return ok({ count: entry?.mark, capped: false });
-  if (read.value === undefined) return ok({ count: undefined, capped: false });
-  const total = addTenths(read.value, amount === undefined ? 0 : (entry?.mark ?? 0));
-  return ok({ count: Math.min(total, subject.maxMark), capped: total > subject.maxMark });
+  const [total, amount] = [readTotal(edit, line), readAmount(edit)];
+  if (!amount.ok) return amount;
+  if (!total.ok) return total;
+  const sum = addTenths(total.value ?? 0, (amount.value ?? 0) + (edit.steps ?? 0));
+  // Back at 0, a task that was not started is blank again.
+  const count = total.value === undefined && sum <= 0 ? undefined : withinTarget(sum, line);
+  return ok({ count, capped: sum > line.subject.maxMark });
 }
 
-/** A count's text after +1 or −1. Back at 0, a task that was not started is blank again. */
-export function stepCount(typed: string, step: 1 | -1, line: SubjectLine): string {
-  const read = readCount(typed, line);
-  if (!read.ok) return typed;
-  const count = Math.min(Math.max(addTenths(read.value.count ?? 0, step), 0), line.subject.maxMark);
-  return count === 0 && !line.entry ? '' : String(count);
+/** The edit after +1 or −1. */
+export function stepCount(edit: MarkEdit, step: 1 | -1, line: Task): MarkEdit {
+  const [total, read] = [readTotal(edit, line), readCount(edit, line)];
+  if (!total.ok || !read.ok) return edit;
+  const count = withinTarget((read.value.count ?? 0) + step, line);
+  return { text: edit.text, steps: addTenths(count, -(total.value ?? 0)) };
 }
 
-export type CountActivity =
-  { kind: 'none' } | { kind: 'today'; change: number } | { kind: 'earlier'; time: string };
-
-/** How far a task's count has moved today, or else when it was last counted. */
-export function countActivity(
-  { markEntries }: ChallengeSummary,
-  { subject, entry }: SubjectLine,
-  today: number,
-): CountActivity {
-  if (!entry) return { kind: 'none' };
-  const otherDays = markEntries.filter(({ enteredAt }) => daysBetween(enteredAt, today) !== 0);
-  const earlier = latestEntries(otherDays).get(subject.id);
-  const change = addTenths(entry.mark, -(earlier?.mark ?? 0));
-  if (change !== 0) return { kind: 'today', change };
-  if (!earlier) return { kind: 'none' };
-  return { kind: 'earlier', time: earlier.enteredAt };
+/** How far a task's count moved on each day that it has an entry, oldest first. */
+function dailyChanges(group: ChallengeRecords, subject: Subject): ReadonlyMap<number, number> {
+  const changes = new Map<number, number>();
+  let count = 0;
+  for (const { mark, enteredAt } of entriesInOrder(group, subject)) {
+    const day = startOfDay(enteredAt);
+    changes.set(day, addTenths(changes.get(day) ?? 0, mark - count));
+    count = mark;
+  }
+  return changes;
 }
+
+export const changeOnDay = (group: ChallengeRecords, subject: Subject, day: number) =>
+  dailyChanges(group, subject).get(day) ?? 0;
+
+/** The days on which any of these tasks ended higher than it began. */
+export const countedDays = (group: ChallengeRecords, subjects = group.subjects) =>
+  subjects
+    .flatMap((subject) => [...dailyChanges(group, subject)])
+    .flatMap(([day, change]) => (change > 0 ? day : []))
+    .sort((a, b) => a - b);
+
+/** Which day of the challenge this is. Day 1 is the day it was made, or an earlier one with a count. */
+export function dayNumber(group: ChallengeRecords, day: number): number {
+  const [firstCount = day] = countedDays(group);
+  return daysBetween(Math.min(Date.parse(group.challenge.createdAt), firstCount, day), day) + 1;
+}
+
+/** A finished habit shows only each task's last count, and the others would fill most of the document. */
+export const withLastCountsOnly = (summary: ChallengeSummary): ChallengeRecords => ({
+  ...summary,
+  markEntries: summary.lines.flatMap(({ entry }) => entry ?? []),
+});

@@ -1,6 +1,6 @@
 import { ISO_TIMESTAMP_REGEX } from 'valibot';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** The local midnight that starts a time's day, in epoch milliseconds. Days are compared by it. */
 export const startOfDay = (time: number | string | Date) => new Date(time).setHours(0, 0, 0, 0);
@@ -16,13 +16,26 @@ export const MONTH_DAYS = 30;
 export const isOverAMonthOld = (time: number, today: number) =>
   daysBetween(time, today) > MONTH_DAYS;
 
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
 /** The local day as 2027-01-06. */
 export function toIsoDay(time: number | Date): string {
   const date = new Date(time);
-  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
-    .map((part) => String(part).padStart(2, '0'))
-    .join('-');
+  return [date.getFullYear(), date.getMonth() + 1, date.getDate()].map(twoDigits).join('-');
 }
+
+/** A time with the phone's zone, as 2026-12-01T09:00:00.000+05:30. */
+export function toLocalTimestamp(time: number): string {
+  const minutes = -Math.round(new Date(time).getTimezoneOffset());
+  const zone = `${twoDigits(Math.floor(Math.abs(minutes) / 60))}:${twoDigits(Math.abs(minutes) % 60)}`;
+  return new Date(time + minutes * 60_000)
+    .toISOString()
+    .replace('Z', (minutes < 0 ? '-' : '+') + zone);
+}
+
+/** The day that a timestamp names in its own zone, as `startOfDay` gives it. */
+export const dayNamedBy = (timestamp: string) =>
+  Date.parse(`${timestamp.slice(0, 'YYYY-MM-DD'.length)}T00:00`);
 
 /** Whether `Date` reads it as an ISO time with a zone. It reads 30 February as a day in March. */
 const isParsable = (text: string) =>

@@ -1,5 +1,5 @@
-import { beatsAll, comparableResults, isFinal } from './comparison';
 import { levelOf } from './points';
+import { isBestYet } from './series';
 import { rewardState, type RewardState } from './settle';
 import type { ChallengeSummary } from './summary';
 
@@ -15,28 +15,24 @@ function rewardsMoved(
   ).length;
 }
 
-/** How many rewards a change takes back. A given one stays given. */
-export const relockedRewards = (before: ChallengeSummary, after: ChallengeSummary) =>
-  rewardsMoved(before, 'unlocked', after, 'locked');
-
-/** What a change of marks does, for a child with this XP and these challenges before it. */
+/** What a change of marks or goal does, for a child with this XP and these earlier results in the series. */
 export function effectsOf(
   before: ChallengeSummary,
   after: ChallengeSummary,
-  { xp, challenges }: { xp: number; challenges: ChallengeSummary[] },
+  xp: number,
+  earlier: ChallengeSummary[],
 ) {
   const level = levelOf(xp - before.total + after.total).number;
-  const isBest = (summary: ChallengeSummary) =>
-    isFinal(summary) && beatsAll(summary, comparableResults(summary, challenges));
   return {
     reachesGoal: after.reached && !before.reached,
     unlocks: rewardsMoved(before, 'locked', after, 'unlocked'),
-    relocks: relockedRewards(before, after),
+    /** A given reward stays given, and is not among these. */
+    relocks: rewardsMoved(before, 'unlocked', after, 'locked'),
     removesMarks: after.lines.filter((line, index) => !line.entry && before.lines[index]?.entry)
       .length,
     level,
     levelChange: level - levelOf(xp).number,
-    newBest: isBest(after) && !isBest(before),
+    bestYet: isBestYet(after, earlier) && !isBestYet(before, earlier),
   };
 }
 

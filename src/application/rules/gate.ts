@@ -13,6 +13,9 @@ export const GATE_LOCK_MS = 30_000;
 export const isChildViewing = ({ records, settings }: State) =>
   records.children.some((child) => child.id === settings.childViewChildId);
 
+/** Each opening draws a question, which then stays stored. */
+export const hasOpenedChildView = (settings: Settings) => settings.childViewQuestion !== undefined;
+
 /** The stored question. Settings that are damaged, or from version 1, have none. */
 export const gateQuestion = (settings: Settings) => settings.childViewQuestion ?? DEFAULT_QUESTION;
 

@@ -1,7 +1,8 @@
 import type { Settings } from '../records';
+import { DAY_MS } from './dates';
 
 export const TRUSTED_DAYS = 7;
-const TRUSTED_MS = TRUSTED_DAYS * 24 * 60 * 60 * 1000;
+const TRUSTED_MS = TRUSTED_DAYS * DAY_MS;
 
 /** Timers do not follow a changed clock, so a membership is looked at again at least this often. */
 const REVIEW_MS = 60_000;

@@ -10,7 +10,7 @@ export function markNeededInEach(points: number, maxMarks: number[]): MarkNeeded
   const percent = Math.ceil(points / maxMarks.length);
   const [max, ...others] = new Set(maxMarks);
   if (max === undefined || others.length > 0) return { percent };
-  return { mark: Math.ceil((percent * max * 10) / POINTS_PER_SUBJECT) / 10, max };
+  return { mark: smallestMarkFor(percent, max), max };
 }
 
 /** What it still takes to reach the goal. */
@@ -33,7 +33,7 @@ export function needOf({ challenge, lines, total, toGo, reached }: ChallengeSumm
   const [last] = open;
   if (last && open.length === 1) {
     const mark = smallestMarkFor(last.points + toGo, last.subject.maxMark);
-    return { kind: 'lastSubject', subject: last.subject, mark: habit ? Math.ceil(mark) : mark };
+    return { kind: 'lastSubject', subject: last.subject, mark };
   }
   if (habit) return { kind: 'keepCounting' };
   const maxMarks = open.map(({ subject }) => subject.maxMark);

@@ -1,25 +1,32 @@
-import { isHabit } from '../catalogue';
 import { isOutOfReach } from './need';
-import { isRunning, type ChallengeSummary } from './summary';
+import { awaitsCelebration, isRunning, isWhole, type ChallengeSummary } from './summary';
 
-export type Step = 'enterMarks' | 'showToChild' | 'finish' | 'changeGoal' | 'repeat' | 'reopen';
+export type Step =
+  | 'enterMarks'
+  | 'correctMarks'
+  | 'showToChild'
+  | 'finish'
+  | 'changeGoal'
+  | 'changeDate'
+  | 'edit'
+  | 'repeat'
+  | 'reopen'
+  | 'remove';
 
-function mainSteps({ challenge, reached, partial }: ChallengeSummary): Step[] {
-  const first = reached ? 'showToChild' : 'enterMarks';
-  if (partial) return [first];
-  // A count can still grow, while a missed exam only waits to be finished.
-  return reached || isHabit(challenge.category) ? [first, 'finish'] : ['finish'];
+function mainSteps(summary: ChallengeSummary, today: number): Step[] {
+  const { challenge, reached } = summary;
+  if (!isRunning(challenge))
+    return awaitsCelebration(summary, today) ? ['showToChild', 'correctMarks'] : ['correctMarks'];
+  if (isWhole(summary)) return reached ? ['showToChild', 'finish'] : ['finish', 'enterMarks'];
+  return reached ? ['showToChild', 'enterMarks'] : ['enterMarks', 'finish'];
 }
 
-/** What a parent can do with a challenge: the likely next steps, the likeliest first, and the rest. */
-export function nextSteps(summary: ChallengeSummary): { main: Step[]; other: Step[] } {
-  if (!isRunning(summary.challenge)) return { main: ['repeat'], other: ['reopen'] };
-  const main = mainSteps(summary);
-  const all: Step[] = [
-    'enterMarks',
-    ...(isOutOfReach(summary) ? (['changeGoal'] as const) : []),
-    'finish',
-    'repeat',
-  ];
-  return { main, other: all.filter((step) => !main.includes(step)) };
+/** What a parent can do with a challenge: at most two next steps, the likelier first, and the rest. */
+export function nextSteps(summary: ChallengeSummary, today: number) {
+  const main = mainSteps(summary, today);
+  const changeGoal: Step[] = isOutOfReach(summary) ? ['changeGoal'] : [];
+  const all: Step[] = isRunning(summary.challenge)
+    ? ['enterMarks', 'finish', ...changeGoal, 'edit', 'repeat', 'remove']
+    : ['repeat', 'changeDate', 'reopen', 'remove'];
+  return { main, more: all.filter((step) => !main.includes(step)) };
 }

@@ -11,9 +11,9 @@ const divideRounded = (dividend: number, divisor: number) =>
 export const pointsFor = (mark: number, maxMark: number) =>
   divideRounded(Math.round(mark * 10) * POINTS_PER_SUBJECT, maxMark * 10);
 
-/** The smallest mark, in tenths, that is worth these points. */
+/** The smallest whole mark, as a teacher would give it, that is worth these points. */
 export const smallestMarkFor = (points: number, maxMark: number) =>
-  Math.ceil(((2 * points - 1) * maxMark * 10) / (2 * POINTS_PER_SUBJECT)) / 10;
+  Math.ceil(((2 * points - 1) * maxMark) / (2 * POINTS_PER_SUBJECT));
 
 export const possiblePoints = (subjectCount: number) => subjectCount * POINTS_PER_SUBJECT;
 

@@ -11,6 +11,9 @@ export function rewardState({ givenAt, unlockedAt }: Reward): RewardState {
   return unlockedAt ? 'unlocked' : 'locked';
 }
 
+export const rewardsIn = (groups: ChallengeRecords[], state: RewardState) =>
+  groups.flatMap(({ rewards }) => rewards).filter((reward) => rewardState(reward) === state);
+
 function withFreshPoints({ subjects, markEntries }: ChallengeRecords): MarkEntry[] {
   const maxMarks = new Map(subjects.map((subject) => [subject.id, subject.maxMark]));
   return markEntries.flatMap((entry) => {

@@ -1,3 +1,4 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import type { Language } from '../catalogue';
 import { KNOWN_SUBJECTS, type KnownSubject } from '../subjectCatalogue';
 import { foldName } from './text';
@@ -20,6 +21,16 @@ export function subjectKey(name: string): string {
 /** A known subject's name in this language; any other name as it was typed. */
 export const subjectNameIn = (language: Language, name: string) =>
   findKnownSubject(name)?.[language] ?? name;
+
+const PLAIN_TASK_PICTURE = '✅';
+const EMOJI = /^[\p{Extended_Pictographic}\p{Regional_Indicator}]/u;
+
+/** A task's picture and words: a usual task has its own, and a parent's may start with an emoji. */
+export function taskLook(name: string) {
+  const [first = ''] = splitGraphemes(name);
+  if (EMOJI.test(first)) return { picture: first, words: name.slice(first.length).trim() };
+  return { picture: findKnownSubject(name)?.picture ?? PLAIN_TASK_PICTURE, words: name };
+}
 
 /** The names that the rows do not hold yet, under any spelling. */
 export function withoutTaken(names: string[], rows: { name: string }[]): string[] {

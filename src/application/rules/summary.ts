@@ -1,8 +1,8 @@
 import { isHabit } from '../catalogue';
 import type { ChallengeRecords } from '../challengeRecords';
 import type { Challenge, MarkEntry, Subject } from '../records';
-import { startOfDay } from './dates';
-import { pointsFor, progressOf, averageOf } from './points';
+import { dayNamedBy, isOverAMonthOld, startOfDay } from './dates';
+import { averageOf, pointsFor, progressOf } from './points';
 
 export interface SubjectLine {
   subject: Subject;
@@ -48,8 +48,7 @@ export function latestEntries(entries: MarkEntry[]): ReadonlyMap<string, MarkEnt
  * When the result came in: the last count of reading and chores, and otherwise the time at which
  * the last marked subject was first marked, so that a correction does not move it.
  */
-export function resultTime({ challenge, markEntries }: ChallengeRecords): number | undefined {
-  if (challenge.finishedAt) return Date.parse(challenge.finishedAt);
+export function markedTime({ challenge, markEntries }: ChallengeRecords): number | undefined {
   const pick = isHabit(challenge.category) ? Math.max : Math.min;
   const times = new Map<string, number>();
   for (const { subjectId, enteredAt } of markEntries) {
@@ -87,11 +86,17 @@ export function summarize(group: ChallengeRecords): ChallengeSummary {
     average: averageOf(total, averagedOver),
     averagedOver,
     partial: challenge.status !== 'finished' && latest.size < subjects.length,
-    date: startOfDay(resultTime(group) ?? challenge.createdAt),
+    date: challenge.finishedAt
+      ? dayNamedBy(challenge.finishedAt)
+      : startOfDay(markedTime(group) ?? challenge.createdAt),
   };
   summaryCache.set(group, summary);
   return summary;
 }
+
+/** The average to one decimal, so that 199 of 200 does not read as 100%. */
+export const averageInTenths = ({ total, averagedOver }: ChallengeSummary) =>
+  (averageOf(total * 10, averagedOver) / 10).toFixed(1);
 
 export const unmarkedSubjects = ({ lines }: ChallengeSummary) =>
   lines.filter((line) => !line.entry).map((line) => line.subject);
@@ -106,3 +111,29 @@ export const lastEntryTime = ({ markEntries }: ChallengeRecords) =>
 /** A habit's count can grow until its challenge is finished. */
 export const isStillCounting = ({ challenge }: ChallengeRecords) =>
   isHabit(challenge.category) && isRunning(challenge);
+
+export const isSchool = ({ challenge }: ChallengeRecords) => !isHabit(challenge.category);
+
+/** Whether a challenge counts on boards and charts. */
+export const hasResult = ({ marked, challenge }: ChallengeSummary) =>
+  marked > 0 && challenge.status !== 'draft';
+
+/** Whether it is a result that can be compared: finished, or a fully marked school challenge. */
+export const isWhole = (summary: ChallengeSummary) =>
+  hasResult(summary) && !summary.partial && !isStillCounting(summary);
+
+/** Whether a reached goal is still owed its confetti. An old report card is no news. */
+export const awaitsCelebration = ({ challenge, reached, date }: ChallengeSummary, today: number) =>
+  reached &&
+  !challenge.confettiShown &&
+  (isRunning(challenge) || (challenge.status === 'finished' && !isOverAMonthOld(date, today)));
+
+/** A subject's entries, oldest first. */
+export const entriesInOrder = ({ markEntries }: ChallengeRecords, { id }: Subject) =>
+  markEntries
+    .filter(({ subjectId }) => subjectId === id)
+    .sort((a, b) => Date.parse(a.enteredAt) - Date.parse(b.enteredAt));
+
+/** The school mark that a correction replaced. */
+export const correctedFrom = (summary: ChallengeSummary, subject: Subject) =>
+  isSchool(summary) ? entriesInOrder(summary, subject).at(-2)?.mark : undefined;

@@ -44,3 +44,5 @@ export const foldName = (name: string) =>
     .trim()
     .toUpperCase()
     .toLowerCase();
+
+export const isSameName = (a: string, b: string) => foldName(a) === foldName(b);

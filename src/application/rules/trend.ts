@@ -1,26 +1,20 @@
-import { isFutureDated, isStillCounting, type ChallengeSummary } from './summary';
+import { averageChange, lastTimeOf, subjectChange } from './series';
+import { isFutureDated, type ChallengeSummary, type SubjectLine } from './summary';
 
-/** A percentage and the challenge that it comes from: its average, or one subject's points. */
+/** A percentage and the challenge that it comes from: its average, or with `line` one subject's. */
 export interface ResultValue {
   value: number;
   summary: ChallengeSummary;
-}
-
-/** How a result differs from an earlier one, in percentage points. */
-export interface Change {
-  value: number;
-  from: ResultValue;
+  line?: SubjectLine;
 }
 
 export interface Trend {
-  /** Oldest first. */
+  /** Oldest first. One that is dated after today has no known place here. */
   results: ResultValue[];
-  first: ResultValue;
-  latest: ResultValue;
   best: number;
-  /** It needs two results. */
-  sinceLast: Change | undefined;
-  sinceFirst: number;
+  latest: ResultValue | undefined;
+  /** The latest against its last time. */
+  change: number | undefined;
 }
 
 export const averageValue = (summary: ChallengeSummary): ResultValue => ({
@@ -28,24 +22,26 @@ export const averageValue = (summary: ChallengeSummary): ResultValue => ({
   summary,
 });
 
-export const bestValue = (results: { value: number }[]) =>
-  results.reduce((best, { value }) => Math.max(best, value), 0);
+export function changeOf(
+  child: { challenges: ChallengeSummary[] },
+  { summary, line }: ResultValue,
+) {
+  const lastTime = lastTimeOf(child, summary);
+  return line ? subjectChange(line, lastTime) : averageChange(summary, lastTime);
+}
 
-/** The course of some results up to today. One dated after today has no known place in it. */
-export function trendOf(newestFirst: ResultValue[], today: number): Trend | undefined {
-  const upToToday = newestFirst.filter(({ summary }) => !isFutureDated(summary, today));
-  // Monday's first tick is no fall from last week's total, so it stands in only for want of one.
-  const whole = upToToday.filter(({ summary }) => !isStillCounting(summary));
-  const results = whole.length > 0 ? whole : upToToday.slice(0, 1);
-  const [latest, previous] = results;
-  if (!latest) return undefined;
-  const [first = latest] = results.reverse();
+/** The figures that a board's row and the page that it opens share. */
+export function trendOf(
+  child: { challenges: ChallengeSummary[] },
+  newestFirst: ResultValue[],
+  today: number,
+): Trend {
+  const results = newestFirst.filter(({ summary }) => !isFutureDated(summary, today)).reverse();
+  const latest = results.at(-1);
   return {
     results,
-    first,
+    best: newestFirst.reduce((best, { value }) => Math.max(best, value), 0),
     latest,
-    best: bestValue(results),
-    sinceLast: previous && { value: latest.value - previous.value, from: previous },
-    sinceFirst: latest.value - first.value,
+    change: latest && changeOf(child, latest),
   };
 }

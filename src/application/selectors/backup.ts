@@ -20,9 +20,14 @@ export function countLostByRestore(backup: Records, phone: Records) {
   return { marks: marks.length, ticks: givenIn(phone).filter((id) => !backupTicks.has(id)).length };
 }
 
+export type BackupDates = Pick<Settings, 'lastBackupAt' | 'backupPutOffAt'>;
+
 /** How many results are in no backup, once that is worth saying, and until then 0. */
-export function countResultsToBackUp(family: Profile[], settings: Settings, today: number): number {
-  const { lastBackupAt, backupPutOffAt } = settings;
+export function countResultsToBackUp(
+  family: Profile[],
+  { lastBackupAt, backupPutOffAt }: BackupDates,
+  today: number,
+): number {
   if (backupPutOffAt && Math.abs(daysBetween(backupPutOffAt, today)) < MONTH_DAYS) return 0;
   const backedUp = lastBackupAt ? Date.parse(lastBackupAt) : 0;
   const times = family

@@ -1,8 +1,14 @@
 import type { Child } from '../records';
 import type { ChallengeSummary } from '../rules/summary';
-import { selectListed, type Profile } from './family';
+import type { Profile } from './family';
 
-export type ChallengeList = Parameters<typeof selectListed>[1];
+export type ChallengeList = 'active' | 'past';
+
+/** What a child's Active or Past list shows. Drafts, which only a backup can bring, are Active. */
+const selectListed = (profile: Profile, list: ChallengeList) =>
+  list === 'past'
+    ? profile.finished
+    : profile.challenges.filter(({ challenge }) => challenge.status !== 'finished');
 
 /** How many of a child's past challenges show while the rest are folded away. */
 const FOLDED_ROWS = 2;

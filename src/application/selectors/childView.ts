@@ -1,14 +1,24 @@
-import { isHabit } from '../catalogue';
+import { groupBy, uniqueBy } from '../lists';
 import type { Reward, State } from '../records';
-import { beatsAll, comparableResults, isFinal, riseOver } from '../rules/comparison';
-import { daysBetween } from '../rules/dates';
+import { DAY_MS, MONTH_DAYS } from '../rules/dates';
 import { isOutOfReach } from '../rules/need';
 import { levelOf } from '../rules/points';
-import { rewardState, type RewardState } from '../rules/settle';
-import { isFutureDated, type ChallengeSummary } from '../rules/summary';
+import { earlierResults, isBestYet, seriesOf } from '../rules/series';
+import { rewardsIn, rewardState } from '../rules/settle';
+import {
+  awaitsCelebration,
+  entriesInOrder,
+  hasResult,
+  isRunning,
+  isSchool,
+  isStillCounting,
+  isWhole,
+  lastEntryTime,
+  type ChallengeSummary,
+} from '../rules/summary';
+import { foldName } from '../rules/text';
 import { selectProfile, type Profile } from './family';
 
-/** The child whose view is open. While there is one, no parent screen can be reached. */
 export const selectViewingChild = ({ records, settings }: State) =>
   selectProfile(records, settings.childViewChildId);
 
@@ -18,54 +28,121 @@ export interface GalleryItem {
   count: number;
 }
 
-const rewardsIn = (summaries: ChallengeSummary[], state: RewardState) =>
-  summaries.flatMap(({ rewards }) => rewards.filter((reward) => rewardState(reward) === state));
-
 /** What is owed, what can still be won, what was given, and last what is out of reach. */
-export function selectGallery({ running, finished }: Profile): GalleryItem[] {
-  const all = [...running, ...finished];
+export function selectGallery({ running, challenges }: Profile): GalleryItem[] {
   const inOrder = [
-    ...rewardsIn(all, 'unlocked'),
+    ...rewardsIn(challenges, 'unlocked'),
     ...rewardsIn(
       running.filter((summary) => !isOutOfReach(summary)),
       'locked',
     ),
-    ...rewardsIn(all, 'given'),
+    ...rewardsIn(challenges, 'given'),
     ...rewardsIn(running.filter(isOutOfReach), 'locked'),
   ];
-  const items = new Map<string, GalleryItem>();
-  for (const reward of inOrder) {
-    const key = `${rewardState(reward)}:${reward.title.toLowerCase()}`;
-    const item = items.get(key);
-    if (item) item.count += 1;
-    else items.set(key, { reward, count: 1 });
-  }
-  return [...items.values()];
+  const groups = groupBy(inOrder, (reward) => `${rewardState(reward)}:${foldName(reward.title)}`);
+  return [...groups.values()].map((rewards) => ({ reward: rewards[0], count: rewards.length }));
 }
 
-/** The rewards that a challenge's bar stands for: those not yet handed over. */
-export const selectPrizes = ({ rewards }: ChallengeSummary) =>
-  rewards.filter((reward) => rewardState(reward) !== 'given');
+/** What a challenge's bar stands for: the rewards not yet handed over, or else those that it won. */
+export function selectPrizes({ rewards, reached }: ChallengeSummary): Reward[] {
+  const toCome = rewards.filter((reward) => rewardState(reward) !== 'given');
+  return toCome.length === 0 && reached ? rewards : toCome;
+}
 
-/** For this long a school result is not displaced by a week of chores. */
-const SCHOOL_NEWS_DAYS = 30;
+/** The ids of the goals that have had no confetti yet, newest first. */
+export const selectUncelebrated = ({ challenges }: Profile, today: number) =>
+  challenges
+    .filter((summary) => awaitsCelebration(summary, today))
+    .map(({ challenge }) => challenge.id);
 
-/** The child's latest whole result, with whatever there is to be proud of in it. */
-export function selectLatestResult({ challenges, xp, level }: Profile, today: number) {
-  const results = challenges.filter((result) => isFinal(result) && !isFutureDated(result, today));
-  const school = results.find(({ challenge }) => !isHabit(challenge.category));
-  const summary =
-    school && daysBetween(school.date, today) <= SCHOOL_NEWS_DAYS ? school : results[0];
-  if (!summary) return undefined;
-  const rivals = comparableResults(summary, results.slice(results.indexOf(summary)));
+/** The challenge whose mark last took the child up to their present level. */
+function findLevelUp({ challenges, xp, level }: Profile, today: number): string | undefined {
+  const since = today - MONTH_DAYS * DAY_MS;
+  const gains = challenges
+    .filter((summary) => lastEntryTime(summary) >= since)
+    .flatMap((summary) => summary.subjects.map((subject) => entriesInOrder(summary, subject)))
+    .flatMap((entries) =>
+      entries.map(({ challengeId, points, enteredAt }, index) => ({
+        challengeId,
+        time: Date.parse(enteredAt),
+        points: points - (entries[index - 1]?.points ?? 0),
+      })),
+    )
+    .filter(({ time }) => time >= since)
+    .sort((a, b) => b.time - a.time);
+  let before = xp;
+  return gains.find(({ points }) => levelOf((before -= points)).number < level.number)?.challengeId;
+}
+
+/** The rise in points over as many subjects, and otherwise in the average. A fall is not told. */
+function riseOver(summary: ChallengeSummary, lastTime: ChallengeSummary) {
+  const rise =
+    summary.averagedOver === lastTime.averagedOver
+      ? ({ unit: 'points', amount: summary.total - lastTime.total } as const)
+      : ({ unit: 'average', amount: summary.average - lastTime.average } as const);
+  return rise.amount > 0 ? rise : undefined;
+}
+
+/** A challenge, with all that the child is told of it. */
+export interface ChallengeNews {
+  summary: ChallengeSummary;
+  rise?: ReturnType<typeof riseOver>;
+  bestYet?: boolean;
+  newLevel?: number;
+  missed?: boolean;
+}
+
+const hasGoodNews = ({ rise, bestYet, newLevel }: ChallengeNews) =>
+  Boolean(rise || bestYet || newLevel);
+
+function placeOf(news: ChallengeNews): number {
+  const { summary, missed } = news;
+  // Last week's words would push this week's stars out of a small child's view.
+  const isLastWeek = !isSchool(summary) && !isRunning(summary.challenge);
+  if (summary.reached || hasGoodNews(news)) return isLastWeek ? 1 : 0;
+  return missed || isOutOfReach(summary) ? 2 : 1;
+}
+
+/**
+ * Child View's cards, each result on one of them, good news first. The newest of the goals being
+ * celebrated leads. Every running challenge has a card, and a finished one only while it is news.
+ */
+export function selectNews(profile: Profile, celebratedIds: string[], today: number) {
+  const since = today - MONTH_DAYS * DAY_MS;
+  const recent = profile.challenges.filter(
+    (summary) => summary.date >= since && summary.date <= today && hasResult(summary),
+  );
+  const levelUpId = findLevelUp(profile, today);
+
+  function newsOf(summary: ChallengeSummary): ChallengeNews {
+    if (!recent.includes(summary)) return { summary };
+    const earlier = earlierResults(profile, summary);
+    const lastTime = earlier.at(-1);
+    const over = !isRunning(summary.challenge) || isOutOfReach(summary);
+    return {
+      summary,
+      rise: lastTime && isWhole(summary) ? riseOver(summary, lastTime) : undefined,
+      bestYet: isBestYet(summary, earlier),
+      newLevel: summary.challenge.id === levelUpId ? profile.level.number : undefined,
+      missed: summary === recent[0] && over && !summary.reached,
+    };
+  }
+
+  const [win, ...otherWins] = profile.challenges.filter(({ challenge }) =>
+    celebratedIds.includes(challenge.id),
+  );
+  const finished = uniqueBy(
+    recent.filter((summary) => !isStillCounting(summary)),
+    (summary) => seriesOf(profile, summary),
+  )
+    .filter(({ challenge }) => !isRunning(challenge) && !celebratedIds.includes(challenge.id))
+    .map(newsOf)
+    .filter((news) => hasGoodNews(news) || news.summary === recent[0]);
+  const running = profile.running.filter((summary) => summary !== win).map(newsOf);
+
   return {
-    summary,
-    rise: rivals[0] && riseOver(summary, rivals[0]),
-    newBest: beatsAll(summary, rivals),
-    newLevel: level.number > levelOf(xp - summary.total).number ? level.number : undefined,
+    win: win && newsOf(win),
+    otherWins: otherWins.length,
+    cards: [...running, ...finished].sort((a, b) => placeOf(a) - placeOf(b)),
   };
 }
-
-/** Goals that were reached and have had no confetti yet. */
-export const selectUncelebrated = ({ running, finished }: Profile) =>
-  [...running, ...finished].filter(({ reached, challenge }) => reached && !challenge.confettiShown);

@@ -72,12 +72,6 @@ export function selectChallenge(
 export const selectRunning = (family: Profile[]): ChallengeWithChild[] =>
   family.flatMap((profile) => profile.running.map((summary) => ({ profile, summary })));
 
-/** What a child's Active or Past list shows. Drafts, which only a backup can bring, are Active. */
-export const selectListed = (profile: Profile, list: 'active' | 'past') =>
-  list === 'past'
-    ? profile.finished
-    : profile.challenges.filter(({ challenge }) => challenge.status !== 'finished');
-
 /** Beside a running habit, the child's other ones, which are usually counted in the same sitting. */
 export function selectOtherHabits({ profile, summary }: ChallengeWithChild): ChallengeSummary[] {
   const habits = profile.running.filter(({ challenge }) => isHabit(challenge.category));

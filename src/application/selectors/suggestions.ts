@@ -2,32 +2,34 @@ import {
   AVATAR_IDS,
   DEFAULT_AVATAR,
   isHabit,
-  kindOf,
   REWARD_PRESETS,
   type Category,
   type Language,
 } from '../catalogue';
-import type { RewardIdea } from '../forms/rewardsForm';
+import type { ChallengeForm } from '../forms/challengeForm';
+import { removedRewards, type RewardIdea, type RewardRow } from '../forms/rewardsForm';
+import { uniqueBy } from '../lists';
 import { GOAL_POINT_RANGE } from '../ranges';
-import { hasResult } from '../rules/personalBest';
+import type { Reward } from '../records';
+import {
+  allSeries,
+  findMatchingSeries,
+  lastTimeOf,
+  resultsOf,
+  subjectKeysOf,
+} from '../rules/series';
 import { subjectKey } from '../rules/subjectNames';
-import { isFutureDated } from '../rules/summary';
 import { foldName } from '../rules/text';
-import { quickAddNames } from '../subjectCatalogue';
+import { quickAddNames, usualSets, type SubjectSet } from '../subjectCatalogue';
 import type { Profile } from './family';
-
-/** The first item of each key, in order. */
-function uniqueBy<Item>(items: Item[], keyOf: (item: Item) => string): Item[] {
-  const seen = new Set<string>();
-  return items.filter((item) => {
-    const key = keyOf(item);
-    return !seen.has(key) && seen.add(key);
-  });
-}
 
 const RECENT_CHALLENGES = 10;
 const MAX_RECENT_NAMES = 8;
 const MAX_RECENT_REWARDS = 3;
+const MAX_OWN_SETS = 3;
+
+/** Any two school challenges share their subjects' names, while reading and chores keep their own. */
+const kindOf = (category: Category) => (isHabit(category) ? category : 'school');
 
 /**
  * The quick-add subjects of a school category, then the child's own most recent names for this kind
@@ -39,7 +41,7 @@ export function selectSubjectNames(
   language: Language,
   marked: { name: string }[],
 ): string[] {
-  const quickAdd = isHabit(category) ? [] : quickAddNames(language);
+  const quickAdd = quickAddNames(category, language);
   const recent = profile.challenges
     .filter(({ challenge }) => kindOf(challenge.category) === kindOf(category))
     .slice(0, RECENT_CHALLENGES)
@@ -51,33 +53,55 @@ export function selectSubjectNames(
   );
 }
 
-/** The child's own most recent rewards, then the presets, less those that are listed already. */
+/** The subjects of the child's own series in this category. Without any, the category's usual ones. */
+export function selectSubjectSets(
+  profile: Profile,
+  category: Category,
+  language: Language,
+): SubjectSet[] {
+  const own = allSeries(profile)
+    .filter(({ newest }) => newest.challenge.category === category)
+    .slice(0, MAX_OWN_SETS)
+    .map(({ newest }): SubjectSet => ({
+      id: 'own',
+      title: newest.challenge.title,
+      rows: newest.subjects.map(({ name, maxMark }) => ({ name, maxMark: String(maxMark) })),
+    }));
+  return own.length > 0 ? own : usualSets(category, language);
+}
+
+/** What the form has removed, the child's most recent rewards and the presets, less those listed. */
 export function selectRewardIdeas(
   profile: Profile,
-  listed: RewardIdea[],
+  listed: RewardRow[],
+  stored: Reward[],
   presetTitle: (id: (typeof REWARD_PRESETS)[number]['id']) => string,
 ): RewardIdea[] {
   const presets = REWARD_PRESETS.map(({ id, icon }) => ({ icon, title: presetTitle(id) }));
   const keyOf = ({ title }: RewardIdea) => foldName(title);
   const taken = new Set(listed.map(keyOf));
   const recent = profile.challenges.slice(0, RECENT_CHALLENGES).flatMap(({ rewards }) => rewards);
-  return uniqueBy([...uniqueBy(recent, keyOf).slice(0, MAX_RECENT_REWARDS), ...presets], keyOf)
+  return uniqueBy(
+    [
+      ...removedRewards(listed, stored),
+      ...uniqueBy(recent, keyOf).slice(0, MAX_RECENT_REWARDS),
+      ...presets,
+    ],
+    keyOf,
+  )
     .filter((idea) => !taken.has(keyOf(idea)))
     .map(({ title, icon }) => ({ title, icon }));
 }
 
-/** The total of the child's last finished challenge in the category, if it can be a goal. */
+/** Last time's total in the series that the form would join, if it can be a goal. */
 export function selectLastTotal(
   profile: Profile,
-  category: Category,
+  { id, category, subjects }: ChallengeForm,
   today: number,
-): number | undefined {
-  const total = profile.finished.find(
-    (summary) =>
-      hasResult(summary) &&
-      summary.challenge.category === category &&
-      !isFutureDated(summary, today),
-  )?.total;
+) {
+  const series = findMatchingSeries(allSeries(profile), category, subjectKeysOf(subjects));
+  const stored = series?.challenges.find(({ challenge }) => challenge.id === id);
+  const total = (stored ? lastTimeOf(profile, stored) : resultsOf(series, today).at(-1))?.total;
   return total && total <= GOAL_POINT_RANGE.max ? total : undefined;
 }
 

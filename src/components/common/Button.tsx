@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { colors } from '#/theme/colors';
 import { CONTROL_HEIGHT, radius, shadow, space } from '#/theme/metrics';
 import { Icon, Spinner, type IconName } from './Icon';
@@ -21,9 +22,11 @@ interface Props {
   icon?: IconName;
   disabled?: boolean;
   busy?: boolean;
+  /** Shares the width of a `ButtonRow`. */
+  grow?: boolean;
 }
 
-export function Button({ label, onPress, kind = 'primary', icon, disabled, busy }: Props) {
+export function Button({ label, onPress, kind = 'primary', icon, disabled, busy, grow }: Props) {
   const textColor = TEXT_COLORS[kind];
   return (
     <PressableBase
@@ -31,7 +34,7 @@ export function Button({ label, onPress, kind = 'primary', icon, disabled, busy 
       onPress={onPress}
       disabled={disabled || busy}
       aria-busy={busy}
-      style={[styles.button, styles[kind]]}
+      style={[styles.button, styles[kind], grow && styles.grow]}
     >
       {busy && <Spinner color={textColor} />}
       {icon && <Icon name={icon} color={textColor} />}
@@ -42,7 +45,14 @@ export function Button({ label, onPress, kind = 'primary', icon, disabled, busy 
   );
 }
 
+/** Buttons side by side, which stack only when their words need it. */
+export const ButtonRow = ({ children }: { children: ReactNode }) => (
+  <View style={styles.row}>{children}</View>
+);
+
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  grow: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.sm },
   button: {
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',

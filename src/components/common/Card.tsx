@@ -4,8 +4,9 @@ import { radius, space } from '#/theme/metrics';
 import { Gradient } from './Gradient';
 import { PressableBase, type PressableBaseProps } from './PressableBase';
 
-export const Card = ({ style, ...rest }: ViewProps) => (
-  <View {...rest} style={[styles.card, style]} />
+/** A gold card holds a prize, or something that needs a look. */
+export const Card = ({ gold, style, ...rest }: ViewProps & { gold?: boolean }) => (
+  <View {...rest} style={[styles.card, gold && styles.gold, style]} />
 );
 
 export const CardButton = ({ style, ...rest }: PressableBaseProps) => (
@@ -22,6 +23,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     padding: space.md,
     gap: space.sm,
+  },
+  gold: {
+    backgroundColor: colors.paleGold,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineOffset: -1,
+    outlineColor: colors.gold,
   },
   hero: { backgroundColor: colors.brown, borderRadius: radius.hero, padding: 20, gap: space.sm },
 });

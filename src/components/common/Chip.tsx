@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { colors } from '#/theme/colors';
 import { radius, space } from '#/theme/metrics';
 import { PressableBase, type PressableBaseProps } from './PressableBase';
@@ -20,7 +20,37 @@ export const Chip = ({ text, leading, ...pressable }: Props) => (
   </PressableBase>
 );
 
+interface FilterProps<Value> {
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One row of chips, which scrolls out to the screen's edges. A single choice shows none. */
+export function FilterChips<Value>({ options, value, onChange }: FilterProps<Value>) {
+  if (options.length < 2) return null;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
+      {options.map((option, index) => (
+        <Chip
+          key={index}
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -space.lg },
+  row: { paddingHorizontal: space.lg, gap: space.sm },
   chip: {
     maxWidth: '100%',
     flexDirection: 'row',

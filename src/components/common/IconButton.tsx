@@ -6,12 +6,12 @@ import { PressableBase, type PressableBaseProps } from './PressableBase';
 
 interface Props extends Omit<PressableBaseProps, 'children' | 'style'> {
   icon: IconName;
-  kind?: 'disc' | 'bare' | 'onBrown';
+  kind?: 'disc' | 'bare' | 'onBrown' | 'solid';
 }
 
 export const IconButton = ({ icon, kind = 'disc', ...rest }: Props) => (
   <PressableBase {...rest} style={[styles.button, kind !== 'bare' && styles[kind]]}>
-    <Icon name={icon} color={kind === 'onBrown' ? 'onBrown' : 'brown'} size={22} />
+    <Icon name={icon} color={kind === 'disc' || kind === 'bare' ? 'brown' : 'onBrown'} size={22} />
   </PressableBase>
 );
 
@@ -23,6 +23,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
+  solid: { backgroundColor: colors.fieldBorder },
   disc: { backgroundColor: colors.wash },
   onBrown: { backgroundColor: colors.washOnBrown },
 });

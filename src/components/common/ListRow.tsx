@@ -12,10 +12,11 @@ interface Props extends Pick<PressableBaseProps, 'onPress' | 'selected'> {
   detail?: string;
   leading?: ReactNode;
   busy?: boolean;
+  onBrown?: boolean;
 }
 
-/** A row of a settings group or of a sheet's list. */
-export const ListRow = ({ title, detail, leading, busy, ...pressable }: Props) => (
+/** A row of a card's or a sheet's list. */
+export const ListRow = ({ title, detail, leading, busy, onBrown, ...pressable }: Props) => (
   <PressableBase
     {...pressable}
     disabled={busy}
@@ -24,16 +25,21 @@ export const ListRow = ({ title, detail, leading, busy, ...pressable }: Props) =
   >
     {leading}
     <Column gap="none" grow>
-      <FitText variant="label">{title}</FitText>
+      <FitText variant="label" color={onBrown ? 'onBrown' : 'text'}>
+        {title}
+      </FitText>
       {detail !== undefined && (
-        <FitText variant="caption" color="quiet">
+        <FitText variant="caption" color={onBrown ? 'onBrown' : 'quiet'}>
           {detail}
         </FitText>
       )}
     </Column>
     {busy && <Spinner />}
     {!busy && pressable.selected !== false && (
-      <Icon name={pressable.selected ? 'checkmark' : 'chevron-forward'} />
+      <Icon
+        name={pressable.selected ? 'checkmark' : 'chevron-forward'}
+        color={onBrown ? 'gold' : 'brown'}
+      />
     )}
   </PressableBase>
 );

@@ -7,7 +7,8 @@ import { PressableBase } from './PressableBase';
 import { FitText } from './Text';
 
 interface Props<Value> {
-  options: { value: Value; label: string; text: string }[];
+  /** `text` is shown where it is shorter than the name. */
+  options: { value: Value; label: string; text?: string }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -37,7 +38,7 @@ export function SegmentedTabs<Value extends string>({ options, value, onChange }
               style={[styles.segment, width === 'small' ? selected && styles.chosen : styles.share]}
             >
               <FitText variant="tag" color={selected ? 'onBrown' : 'text'} center>
-                {option.text}
+                {option.text ?? option.label}
               </FitText>
             </PressableBase>
           );

@@ -3,7 +3,7 @@ import { Animated, Easing } from 'react-native';
 import { useReducedMotion } from '#/hooks/useReducedMotion';
 
 /** `shift` moves a view along by a percentage of its own width, and `rise` by points. */
-export type AnimatedProperty = 'shift' | 'rise';
+export type AnimatedProperty = 'scale' | 'shift' | 'rise';
 
 export const AnimatedView = Animated.View;
 
@@ -32,6 +32,7 @@ export function useAnimatedTransform(
     }).start();
   }, [animated, duration, property, value]);
 
+  if (property === 'scale') return { transform: [{ scale: animated }] };
   if (property === 'rise') return { transform: [{ translateY: animated }] };
   const percent = animated.interpolate({ inputRange: [0, 100], outputRange: ['0%', '100%'] });
   return { transform: [{ translateX: percent }] };

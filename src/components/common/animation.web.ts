@@ -10,6 +10,7 @@ export function useAnimatedTransform(
   milliseconds: number,
 ) {
   const transforms = {
+    scale: `scale(${value})`,
     shift: `translateX(${value}%)`,
     rise: `translateY(${value}px)`,
   };

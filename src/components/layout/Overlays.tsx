@@ -20,6 +20,8 @@ import { Text } from '../common/Text';
 import { ToastsContext, type ToastMessage } from './Toasts';
 
 const TOAST_MS = { info: 2500, error: 6000 };
+/** More than a sheet can show at once. The rest of a long list is mounted only when asked for. */
+const FIRST_ROWS = 12;
 const UNDO_TICK_MS = 250;
 
 interface Message {
@@ -34,6 +36,9 @@ interface UndoOffer {
 }
 
 function PromptSheet({ prompt, onClose }: { prompt: Prompt; onClose: () => void }) {
+  const t = useT();
+  const [rowLimit, setRowLimit] = useState(FIRST_ROWS);
+  const total = prompt.choices.length;
   const press = (choice: Choice) => () => {
     if (!choice.keepsOpen) onClose();
     choice.onPress();
@@ -56,11 +61,18 @@ function PromptSheet({ prompt, onClose }: { prompt: Prompt; onClose: () => void 
           {line}
         </Text>
       ))}
-      {prompt.choices.map((choice, index) => {
+      {prompt.choices.slice(0, rowLimit).map((choice, index) => {
         const { kind, label, detail, leading, selected } = choice;
         const row = { title: label, detail, leading, selected };
         return !kind && <ListRow key={index} {...row} onPress={press(choice)} />;
       })}
+      {total > rowLimit && (
+        <Button
+          kind="outline"
+          label={t('common.showAll', { total })}
+          onPress={() => setRowLimit(total)}
+        />
+      )}
     </BottomSheet>
   );
 }

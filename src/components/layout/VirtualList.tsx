@@ -7,7 +7,7 @@ import {
   type FlatListProps,
 } from 'react-native';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
-import { space } from '#/theme/metrics';
+import { CARD_GAP } from '#/theme/metrics';
 import { createRowLayout } from './rowLayout';
 
 type OwnProps = 'data' | 'keyExtractor' | 'renderItem' | 'ListHeaderComponent';
@@ -49,7 +49,7 @@ export function VirtualList<Item>({
   renderRow,
   estimatedRowHeight,
   header,
-  gap = space.md,
+  gap = CARD_GAP,
   ...rest
 }: Props<Item>) {
   const { wordZoom, zoom } = useBreakpoints();

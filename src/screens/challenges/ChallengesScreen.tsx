@@ -1,8 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { familyUsage } from '#/application/rules/plan';
-import { selectChallengeRows } from '#/application/selectors/challengeList';
-import { selectFamily } from '#/application/selectors/family';
+import { toggled } from '#/application/lists';
+import {
+  selectChallengeRows,
+  type ChallengeList,
+  type ChildSection,
+} from '#/application/selectors/challengeList';
+import { selectRunning, type Profile } from '#/application/selectors/family';
+import { ChildHeading } from '#/components/Avatar';
 import { Button } from '#/components/common/Button';
 import { Chip } from '#/components/common/Chip';
 import { EmptyView } from '#/components/common/EmptyView';
@@ -15,31 +20,57 @@ import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
 import { useUsage } from '#/hooks/usePlan';
 import { useNewChallenge } from '#/hooks/useRecordActions';
-import { useRecords } from '#/hooks/useStore';
+import { useFamily } from '#/hooks/useStore';
 import { useToday } from '#/hooks/useToday';
+import { joinWithCommas } from '#/i18n/format';
 import { ChallengeCard } from './components/ChallengeCard';
-import { ChildSectionHeading } from './components/ChildSectionHeading';
-import { useChallengeList } from './hooks/useChallengeList';
 
 const LISTS = ['active', 'past'] as const;
 const EMPTY = { active: 'noActive', past: 'noPast' } as const;
 
+const runningIds = (family: Profile[]) =>
+  selectRunning(family).map(({ summary }) => summary.challenge.id);
+
+/** The list on show. A challenge that starts running, from wherever, brings Active up so that it is seen. */
+function useChallengeList(family: Profile[]) {
+  const [list, setList] = useState<ChallengeList>('active');
+  const [seen, setSeen] = useState(family);
+  // The chips are at the top already. As a key, this starts any other switch there too.
+  const [listKey, setListKey] = useState(0);
+
+  if (seen !== family) {
+    setSeen(family);
+    const known = new Set(runningIds(seen));
+    if (list === 'past' && runningIds(family).some((id) => !known.has(id))) {
+      setList('active');
+      setListKey(listKey + 1);
+    }
+  }
+  return { list, setList, listKey };
+}
+
+function SectionRow({ child, count, fold, onToggle }: ChildSection & { onToggle: () => void }) {
+  const t = useT();
+  const text =
+    fold === 'folded' ? t('common.showAll', { total: count }) : t('challenges.showFewer');
+  return (
+    <ChildHeading child={child}>
+      {fold && <Chip text={text} label={joinWithCommas(text, child.name)} onPress={onToggle} />}
+    </ChildHeading>
+  );
+}
+
 export function ChallengesScreen() {
   const t = useT();
-  const records = useRecords();
-  const family = selectFamily(records);
+  const family = useFamily();
   const { width } = useBreakpoints();
   const today = useToday();
   const newChallenge = useNewChallenge();
-  const usage = useUsage('challenges', familyUsage(records).challenges);
+  const usage = useUsage('challenges', selectRunning(family).length);
   const { list, setList, listKey } = useChallengeList(family);
   const [unfoldedIds, setUnfoldedIds] = useState<string[]>([]);
-  const [hasScrolled, setHasScrolled] = useState(false);
 
-  const toggleFold = (id: string) =>
-    setUnfoldedIds((ids) =>
-      ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
-    );
+  const toggleFold = (id: string) => setUnfoldedIds((ids) => toggled(ids, id));
 
   // On a narrow screen the count would squeeze the title, so it follows the chips.
   const count = list === 'active' && usage;
@@ -50,18 +81,12 @@ export function ChallengesScreen() {
           key={option}
           label={t(`challenges.${option}`)}
           selected={option === list}
-          onPress={() => {
-            setList(option);
-            setHasScrolled(false);
-          }}
+          onPress={() => setList(option)}
         />
       ))}
       {count && width !== 'large' && <Caption>{count}</Caption>}
     </Row>
   );
-
-  // Past is mostly opened for its latest rows, so those below the fold wait for a scroll.
-  const firstScreenOnly = { windowSize: 1, onScroll: () => setHasScrolled(true) };
 
   const hasChild = family.length > 0;
   const empty = hasChild ? (
@@ -95,13 +120,12 @@ export function ChallengesScreen() {
           }
           renderRow={(row) =>
             'child' in row ? (
-              <ChildSectionHeading t={t} {...row} onToggle={() => toggleFold(row.child.id)} />
+              <SectionRow {...row} onToggle={() => toggleFold(row.child.id)} />
             ) : (
-              <ChallengeCard t={t} summary={row} today={today} />
+              <ChallengeCard summary={row} today={today} />
             )
           }
           estimatedRowHeight={124}
-          {...(list === 'past' && !hasScrolled && firstScreenOnly)}
           header={chips}
           ListEmptyComponent={empty}
         />

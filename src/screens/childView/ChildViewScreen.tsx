@@ -2,34 +2,60 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { selectGallery, selectViewingChild } from '#/application/selectors/childView';
+import {
+  selectGallery,
+  selectNews,
+  selectUncelebrated,
+  selectViewingChild,
+} from '#/application/selectors/childView';
 import type { Profile } from '#/application/selectors/family';
 import { Card } from '#/components/common/Card';
+import { IconButton } from '#/components/common/IconButton';
 import { SectionHeading } from '#/components/common/SectionHeading';
-import { Column, pageColumn } from '#/components/common/Stacks';
+import { pageColumn } from '#/components/common/Stacks';
 import { Caption, Text } from '#/components/common/Text';
 import { VirtualList } from '#/components/layout/VirtualList';
-import { RewardTiles, useRewardRows } from '#/components/RewardTiles';
 import { useT } from '#/hooks/useLanguage';
-import { useStore } from '#/hooks/useStore';
+import { useServices, useStore } from '#/hooks/useStore';
+import { useToday } from '#/hooks/useToday';
 import { colors } from '#/theme/colors';
-import { space } from '#/theme/metrics';
-import { CelebrationCard } from './components/CelebrationCard';
+import { CARD_GAP, space } from '#/theme/metrics';
 import { ChildBanner } from './components/ChildBanner';
-import { ChildTopBar } from './components/ChildTopBar';
 import { Confetti } from './components/Confetti';
+import { GalleryRow, useGalleryRows } from './components/Gallery';
 import { Gate } from './components/Gate';
-import { GoalCard } from './components/GoalCard';
-import { LatestResultCard } from './components/LatestResultCard';
-import { useCelebration } from './hooks/useCelebration';
+import { GoalCard, WinCard } from './components/GoalCards';
 
-const TILE_HEIGHT = 122;
+/** By now the child has seen the confetti. If the app is closed sooner, it plays again. */
+const SEEN_AFTER_MS = 1500;
+
+/** The goals that this visit celebrates. They are stored as celebrated once seen, or on leaving. */
+function useCelebration(profile: Profile, today: number) {
+  const { store } = useServices();
+  const [challengeIds] = useState(() => selectUncelebrated(profile, today));
+
+  useEffect(() => {
+    let unseen = challengeIds.length > 0;
+    function markSeen() {
+      if (unseen) void store.dispatch({ type: 'childView/celebrate', challengeIds });
+      unseen = false;
+    }
+    const timer = setTimeout(markSeen, SEEN_AFTER_MS);
+    return () => {
+      clearTimeout(timer);
+      markSeen();
+    };
+  }, [challengeIds, store]);
+
+  return challengeIds;
+}
 
 function ChildView({ profile }: { profile: Profile }) {
   const t = useT();
-  const { bottom } = useSafeAreaInsets();
-  const { rows, columns } = useRewardRows(selectGallery(profile));
-  const celebrated = useCelebration(profile);
+  const { top, bottom } = useSafeAreaInsets();
+  const today = useToday();
+  const { rows, columns } = useGalleryRows(selectGallery(profile));
+  const { win, otherWins, cards } = selectNews(profile, useCelebration(profile, today), today);
   const [asking, setAsking] = useState(false);
 
   useEffect(() => {
@@ -41,45 +67,48 @@ function ChildView({ profile }: { profile: Profile }) {
   }, []);
 
   const header = (
-    <Column gap="md">
+    <>
       <ChildBanner profile={profile} />
-      <Column gap="md" style={pageColumn}>
-        {celebrated.length > 0 && <CelebrationCard goals={celebrated} />}
-        {profile.running.map((summary) => (
-          <GoalCard key={summary.challenge.id} summary={summary} />
+      <View style={[pageColumn, styles.cards]}>
+        {win && <WinCard news={win} otherWins={otherWins} today={today} />}
+        {cards.map((news) => (
+          <GoalCard key={news.summary.challenge.id} news={news} today={today} />
         ))}
-        <LatestResultCard profile={profile} />
-        {profile.running.length === 0 && (
+        {!win && profile.running.length === 0 && (
           <Card>
             <Text color="quiet">{t('childView.noChallenge')}</Text>
           </Card>
         )}
         <SectionHeading title={t('childView.rewards')} />
         {rows.length === 0 && <Caption>{t('childView.noRewards')}</Caption>}
-      </Column>
-    </Column>
+      </View>
+    </>
   );
 
   return (
-    <View role="main" style={styles.screen}>
+    // The border keeps the content from sliding under the status bar.
+    <View role="main" style={[styles.screen, { borderTopWidth: top }]}>
       <StatusBar style="light" />
-      <ChildTopBar level={profile.level} onExit={() => setAsking(true)} />
       <VirtualList
         data={rows}
         keyExtractor={(_, index) => String(index)}
-        renderRow={(items) => (
-          <View style={pageColumn}>
-            <RewardTiles items={items} columns={columns} />
-          </View>
-        )}
-        estimatedRowHeight={TILE_HEIGHT}
+        renderRow={(items) => <GalleryRow items={items} columns={columns} />}
+        estimatedRowHeight={112}
         header={header}
         gap={space.sm}
         tabIndex={0}
         bounces={false}
         contentContainerStyle={{ paddingBottom: bottom + space.md }}
       />
-      {celebrated.length > 0 && <Confetti />}
+      <View style={[pageColumn, styles.corner]}>
+        <IconButton
+          kind="solid"
+          icon="lock-closed"
+          label={t('childView.exit')}
+          onPress={() => setAsking(true)}
+        />
+      </View>
+      {win && <Confetti />}
       <Gate visible={asking} onClose={() => setAsking(false)} />
     </View>
   );
@@ -90,4 +119,14 @@ export function ChildViewScreen() {
   return profile ? <ChildView key={profile.child.id} profile={profile} /> : null;
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: colors.page } });
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page, borderColor: colors.brown },
+  cards: { gap: CARD_GAP, paddingTop: CARD_GAP },
+  corner: {
+    position: 'absolute',
+    top: 12,
+    alignSelf: 'center',
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+});

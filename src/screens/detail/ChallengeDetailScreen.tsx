@@ -1,108 +1,110 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { nextSteps, type Step } from '#/application/rules/nextSteps';
-import { isRunning } from '#/application/rules/summary';
+import { lastTimeOf } from '#/application/rules/series';
 import type { ChallengeWithChild } from '#/application/selectors/family';
-import { Button } from '#/components/common/Button';
+import { Button, ButtonRow } from '#/components/common/Button';
 import { IconButton } from '#/components/common/IconButton';
-import { Column } from '#/components/common/Stacks';
 import { GoBackIfDeleted, Screen } from '#/components/layout/Screen';
+import { useDispatch } from '#/hooks/useDispatch';
 import { useT } from '#/hooks/useLanguage';
-import type { ScreenProps } from '#/hooks/useStackNavigation';
+import { useOverlays } from '#/hooks/useOverlays';
+import { useDeleteChallenge, useNewChallenge } from '#/hooks/useRecordActions';
+import { useStackNavigation, type ScreenProps } from '#/hooks/useStackNavigation';
 import { useChallenge } from '#/hooks/useStore';
-import { DateSheet, FinishSheet } from './components/DateSheets';
+import { useToday } from '#/hooks/useToday';
 import { DetailHero } from './components/DetailHero';
-import { OtherHabits } from './components/OtherHabits';
-import { RewardSection } from './components/RewardSection';
-import { SubjectBars } from './components/SubjectBars';
-import { useChallengeActions } from './hooks/useChallengeActions';
-import { useDelayedClear } from './hooks/useDelayedClear';
+import { ResultDateSheet } from './components/ResultDateSheet';
+import { RewardRows } from './components/RewardRows';
+import { OtherHabits, SubjectBars } from './components/SubjectBars';
 
-const STEP_LABELS = {
-  enterMarks: 'marks.enter',
-  showToChild: 'detail.showToChild',
-  finish: 'detail.finish',
-  changeGoal: 'need.changeGoal',
-  repeat: 'detail.repeat',
-  reopen: 'detail.reopen',
-} as const;
+/** Long enough for the screen to slide in before anything on it moves. */
+const SLIDE_IN_MS = 400;
 
-function Detail({ selection, from }: { selection: ChallengeWithChild; from?: number }) {
+/** The value that the screen was mounted with, and then undefined. */
+function useDelayedClear(value: number | undefined) {
+  const [held, setHeld] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setHeld(undefined), SLIDE_IN_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return held;
+}
+
+function Detail({
+  selection,
+  reachedFrom,
+}: {
+  selection: ChallengeWithChild;
+  reachedFrom?: number;
+}) {
   const t = useT();
-  const fillFrom = useDelayedClear(from);
-  const [sheet, setSheet] = useState<'finish' | 'date'>();
-  const actions = {
-    ...useChallengeActions(selection),
-    finish: () => setSheet('finish'),
-    changeDate: () => setSheet('date'),
-  };
-  const closeSheet = () => setSheet(undefined);
-  const { summary } = selection;
-  const running = isRunning(summary.challenge);
-  const { main, other } = nextSteps(summary);
+  const navigation = useStackNavigation();
+  const { prompt } = useOverlays();
+  const dispatch = useDispatch();
+  const deleteChallenge = useDeleteChallenge();
+  const newChallenge = useNewChallenge();
+  const today = useToday();
+  const fillFrom = useDelayedClear(reachedFrom);
+  const [sheetOpen, setSheetOpen] = useState(false);
+  const { profile, summary } = selection;
+  const { id, childId, title } = summary.challenge;
+  const lastTime = lastTimeOf(profile, summary);
+  const { main, more } = nextSteps(summary, today);
 
-  const renderStep = (step: Step) => (
-    <Button
-      key={step}
-      kind={step === main[0] ? 'primary' : 'outline'}
-      label={t(STEP_LABELS[step])}
-      onPress={actions[step]}
-    />
-  );
-  const rewards = (
-    <RewardSection
-      rewards={summary.rewards}
-      greyed={fillFrom !== undefined}
-      onEdit={running ? actions.editRewards : undefined}
-      onToggleGiven={actions.toggleGiven}
-    />
-  );
+  const actions: Record<Step, () => void> = {
+    enterMarks: () => navigation.navigate('EnterMarks', { id }),
+    correctMarks: () => navigation.navigate('EnterMarks', { id }),
+    showToChild: () => dispatch({ type: 'childView/open', id: childId }),
+    finish: () => setSheetOpen(true),
+    changeDate: () => setSheetOpen(true),
+    changeGoal: () => navigation.navigate('ChallengeEditor', { id, focus: 'goalPoint' }),
+    edit: () => navigation.navigate('ChallengeEditor', { id }),
+    repeat: () => newChallenge({ repeatId: id }),
+    reopen: () =>
+      dispatch({ type: 'challenge/reopen', id }, { toast: t('detail.reopened', { title }) }),
+    remove: () => deleteChallenge(selection),
+  };
+  const choiceFor = (step: Step) => ({ label: t(`detail.${step}`), onPress: actions[step] });
+  const showMore = () => prompt({ title: t('detail.more'), choices: more.map(choiceFor) });
 
   return (
     <Screen
-      title={summary.challenge.title}
-      action={
-        running && (
-          <IconButton icon="create-outline" label={t('editor.editTitle')} onPress={actions.edit} />
-        )
+      title={title}
+      action={<IconButton icon="ellipsis-horizontal" label={t('detail.more')} onPress={showMore} />}
+      footer={
+        <ButtonRow>
+          {main
+            .map((step, index) => (
+              <Button
+                key={step}
+                kind={index === 0 ? 'primary' : 'outline'}
+                grow
+                {...choiceFor(step)}
+              />
+            ))
+            .reverse()}
+        </ButtonRow>
       }
-      // The likeliest step is lowest, under the thumb.
-      footer={main.map(renderStep).reverse()}
     >
-      <DetailHero selection={selection} barPercent={fillFrom} onChangeDate={actions.changeDate} />
-      <OtherHabits selection={selection} />
-      {summary.reached && rewards}
-      <SubjectBars summary={summary} />
-      {!summary.reached && rewards}
-      <Column>
-        {other.map(renderStep)}
-        <Button kind="danger" label={t('common.delete')} onPress={actions.remove} />
-      </Column>
-      {sheet === 'finish' && (
-        <FinishSheet
-          selection={selection}
-          onFinish={actions.finishOn}
-          onStartNext={actions.startNextOn}
-          onClose={closeSheet}
-        />
-      )}
-      {sheet === 'date' && (
-        <DateSheet selection={selection} onSave={actions.setDate} onClose={closeSheet} />
-      )}
+      <DetailHero selection={selection} lastTime={lastTime} today={today} barPercent={fillFrom} />
+      <RewardRows summary={summary} greyed={fillFrom !== undefined} />
+      <SubjectBars summary={summary} lastTime={lastTime} today={today} />
+      <OtherHabits selection={selection} today={today} />
+      {sheetOpen && <ResultDateSheet selection={selection} onClose={() => setSheetOpen(false)} />}
     </Screen>
   );
 }
 
 export function ChallengeDetailScreen({ route }: ScreenProps<'ChallengeDetail'>) {
-  const { id, moment } = route.params;
+  const { id, justReached } = route.params;
   const selection = useChallenge(id);
   if (!selection) return <GoBackIfDeleted />;
-  const { status } = selection.summary.challenge;
-  // The key starts the screen afresh, at its top, whenever the status changes.
+  // The key starts the screen afresh, at its top, for another challenge or a goal just reached.
   return (
     <Detail
-      key={[id, status, moment?.savedAt].join()}
+      key={`${id} ${justReached?.savedAt}`}
       selection={selection}
-      from={status === 'goal_reached' ? moment?.from : undefined}
+      reachedFrom={justReached?.from}
     />
   );
 }

@@ -5,10 +5,11 @@ import { SaveFooter, Screen } from '#/components/layout/Screen';
 import { RewardFields } from '#/components/RewardFields';
 import { useT } from '#/hooks/useLanguage';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
+import { useChallenge } from '#/hooks/useStore';
 import { BasicFields } from './components/BasicFields';
-import { EditorProvider, useEditor } from './components/EditorProvider';
 import { GoalField } from './components/GoalField';
 import { SubjectSection } from './components/SubjectSection';
+import { EditorProvider, useEditor } from './hooks/useEditor';
 
 function Rewards() {
   const { form, stored, profile, field, edit } = useEditor();
@@ -16,6 +17,7 @@ function Rewards() {
     <RewardFields
       profile={profile}
       rows={form.rewards}
+      stored={stored?.rewards}
       field={field}
       compact={Boolean(stored?.rewards.length)}
       onChange={(change) => edit(changeRewards(change))}
@@ -36,10 +38,11 @@ function Footer() {
 
 export function ChallengeEditorScreen({ route: { params } }: ScreenProps<'ChallengeEditor'>) {
   const t = useT();
+  const isStored = useChallenge(params.id) !== undefined;
   return (
     <GestureHandlerRootView>
       <EditorProvider params={params}>
-        <Screen title={t(params.id ? 'editor.editTitle' : 'challenges.new')} footer={<Footer />}>
+        <Screen title={t(isStored ? 'editor.editTitle' : 'challenges.new')} footer={<Footer />}>
           <BasicFields />
           <SubjectSection />
           <GoalField focusOnOpen={params.focus === 'goalPoint'} />

@@ -1,20 +1,17 @@
 import { Button } from '#/components/common/Button';
 import { IconButton } from '#/components/common/IconButton';
 import { Screen } from '#/components/layout/Screen';
-import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
 import { useAddChild } from '#/hooks/useRecordActions';
 import { useFamily, useStore } from '#/hooks/useStore';
 import { ChildGrid } from './components/ChildGrid';
-import { NextRewardCard } from './components/NextRewardCard';
-import { RewardsToGive } from './components/RewardsToGive';
+import { TopCard } from './components/TopCard';
 import { Welcome } from './components/Welcome';
 
 export function FamilyScreen() {
   const t = useT();
   const family = useFamily();
   const addChild = useAddChild();
-  const { short } = useBreakpoints();
   const unreadable = useStore(({ loadError }) => loadError !== undefined);
   const empty = family.length === 0;
 
@@ -41,11 +38,8 @@ export function FamilyScreen() {
         <Welcome />
       ) : (
         <>
-          {/* On a short screen the hero card would push the children's names out of view. */}
-          {!short && <NextRewardCard family={family} />}
+          <TopCard family={family} />
           <ChildGrid family={family} />
-          <RewardsToGive family={family} />
-          {short && <NextRewardCard family={family} />}
         </>
       )}
     </Screen>

@@ -1,34 +1,64 @@
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { marksTargets } from '#/application/forms/marksForm';
+import { isRunning } from '#/application/rules/summary';
+import { Column } from '#/components/common/Stacks';
 import { GoBackIfDeleted, SaveFooter, Screen } from '#/components/layout/Screen';
 import { useT } from '#/hooks/useLanguage';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
 import { useChallenge } from '#/hooks/useStore';
 import { wordingFor } from '#/i18n/format';
-import { space } from '#/theme/metrics';
-import { GoalActions } from './components/GoalActions';
-import { GrowOnlyView } from './components/GrowOnlyView';
+import { CARD_GAP } from '#/theme/metrics';
 import { MarkRows } from './components/MarkRows';
-import { MarksDraft, useMarksDraft } from './components/MarksDraft';
-import { SaveOutcome } from './components/SaveOutcome';
-import { SavePreview } from './components/SavePreview';
+import {
+  NewPaperQuestion,
+  NextChallengeFields,
+  TargetSwitch,
+} from './components/NextChallengeChoice';
+import { GoalActions, SaveOutcome, SavePreview } from './components/SavePreview';
+import { MarksFormProvider, useMarksForm } from './hooks/useMarksForm';
 import { usePinning } from './hooks/usePinning';
 
+const ROOM_FOR_AN_ERROR = 40;
+
 function Footer() {
-  const { error, saving, save } = useMarksDraft();
-  return <SaveFooter error={error} saving={saving} onSave={save} />;
+  const { error, saving, save, asking } = useMarksForm();
+  return (
+    <>
+      <SaveFooter error={error} saving={saving} onSave={save} />
+      {asking && <NewPaperQuestion />}
+    </>
+  );
 }
 
-export function EnterMarksScreen({ route }: ScreenProps<'EnterMarks'>) {
+/** Keeps its greatest height. A list scrolled to its end would otherwise slide as an error clears. */
+function GrowOnlyView({ children }: { children: ReactNode }) {
+  const [minHeight, setMinHeight] = useState(0);
+  return (
+    <View
+      style={{ minHeight, gap: CARD_GAP, paddingBottom: ROOM_FOR_AN_ERROR }}
+      onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))}
+    >
+      {children}
+    </View>
+  );
+}
+
+export function EnterMarksScreen({ route: { params } }: ScreenProps<'EnterMarks'>) {
   const t = useT();
-  const selection = useChallenge(route.params.id);
-  const { previewPinned, outcomePinned, onBodyLayout, onPartLayout } = usePinning();
+  const selection = useChallenge(params.id);
+  const { previewPinned, allPinned, onBodyLayout, onPartLayout } = usePinning();
   if (!selection) return <GoBackIfDeleted />;
 
+  const { challenge } = selection.summary;
+  const targets = marksTargets(selection.summary);
+  const targetSwitch = targets.length > 1 && (
+    <View onLayout={(event) => onPartLayout('switch', event)}>
+      <TargetSwitch targets={targets} />
+    </View>
+  );
   const preview = (
-    <View
-      style={!previewPinned && styles.unpinned}
-      onLayout={(event) => onPartLayout('preview', event)}
-    >
+    <View onLayout={(event) => onPartLayout('preview', event)}>
       <SavePreview />
     </View>
   );
@@ -39,24 +69,32 @@ export function EnterMarksScreen({ route }: ScreenProps<'EnterMarks'>) {
   );
 
   return (
-    <MarksDraft selection={selection}>
+    <MarksFormProvider selection={selection} params={params}>
       <Screen
-        title={t(`${wordingFor(selection.summary.challenge.category)}.title`)}
-        pinned={previewPinned && preview}
-        pinnedBottom={outcomePinned && outcome}
+        title={t(
+          isRunning(challenge) ? `${wordingFor(challenge.category)}.title` : 'detail.correctMarks',
+        )}
+        pinned={
+          previewPinned && (
+            <Column>
+              {allPinned && targetSwitch}
+              {preview}
+            </Column>
+          )
+        }
+        pinnedBottom={allPinned && outcome}
         footer={<Footer />}
         onBodyLayout={onBodyLayout}
       >
+        {!allPinned && targetSwitch}
         {!previewPinned && preview}
         <GrowOnlyView>
+          <NextChallengeFields />
           <MarkRows onRowLayout={(event) => onPartLayout('row', event)} />
-          {!outcomePinned && outcome}
+          {!allPinned && outcome}
           <GoalActions />
         </GrowOnlyView>
       </Screen>
-    </MarksDraft>
+    </MarksFormProvider>
   );
 }
-
-// It takes the same height as when pinned, so that the fields stay where they are.
-const styles = StyleSheet.create({ unpinned: { marginBottom: -space.xs } });

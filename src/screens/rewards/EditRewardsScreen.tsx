@@ -32,7 +32,13 @@ function RewardsForm({ summary, profile }: ChallengeWithChild) {
       title={t('rewards.edit')}
       footer={<SaveFooter error={form.error} saving={form.saving} onSave={save} />}
     >
-      <RewardFields profile={profile} rows={rows} onChange={form.edit} field={form.field} />
+      <RewardFields
+        profile={profile}
+        rows={rows}
+        stored={summary.rewards}
+        onChange={form.edit}
+        field={form.field}
+      />
       {summary.reached && <Caption>{t('rewards.unlockAtOnce')}</Caption>}
     </Screen>
   );

@@ -1,41 +1,40 @@
-import type { TFunction } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { isFutureDated, type ChallengeSummary } from '#/application/rules/summary';
-import { Badge } from '#/components/common/Badge';
 import { CardButton } from '#/components/common/Card';
 import { ProgressBar } from '#/components/common/ProgressBar';
-import { Caption, FitText } from '#/components/common/Text';
-import { FutureDateFlag } from '#/components/FutureDateFlag';
+import { Caption, FitText, Text } from '#/components/common/Text';
+import { FutureDateFlag } from '#/components/ResultMarks';
+import { useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import {
   formatAverage,
-  formatMarked,
   formatPoints,
   formatProgress,
   joinWithCommas,
   joinWithDots,
 } from '#/i18n/format';
-import { formatDate } from '#/i18n/formatDates';
+import { formatDate, formatStage } from '#/i18n/formatDates';
 import { colors } from '#/theme/colors';
 import { radius, space } from '#/theme/metrics';
 
 interface Props {
-  t: TFunction;
   summary: ChallengeSummary;
   today: number;
 }
 
-export function ChallengeCard({ t, summary, today }: Props) {
+export function ChallengeCard({ summary, today }: Props) {
+  const t = useT();
   const navigation = useStackNavigation();
   const { id, title, category, status } = summary.challenge;
   const finished = status === 'finished';
+  const won = status === 'goal_reached';
   const statusText = t(`status.${status}`);
   const about = joinWithDots(
     t(`category.${category}`),
-    finished ? formatDate(t, summary.date) : formatMarked(t, summary),
+    finished ? formatDate(t, summary.date) : formatStage(t, summary, today),
     finished && formatAverage(t, summary),
   );
-  const misdated = finished && isFutureDated(summary, today);
+  const misdated = isFutureDated(summary, today);
   const tone = summary.reached ? 'reached' : 'brown';
   const points = formatPoints(t, summary);
   const progress = formatProgress(t, summary);
@@ -56,7 +55,11 @@ export function ChallengeCard({ t, summary, today }: Props) {
       style={styles.card}
     >
       <FitText variant="label">{title}</FitText>
-      <Badge text={statusText} reached={status === 'goal_reached'} />
+      <View style={[styles.badge, won && styles.won]}>
+        <Text variant="tag" color={won ? 'onBrown' : 'quiet'}>
+          {statusText}
+        </Text>
+      </View>
       <Caption style={styles.line}>{about}</Caption>
       {misdated && <FutureDateFlag />}
       <View style={[styles.bar, finished && styles.track]}>
@@ -83,6 +86,14 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: 0,
   },
+  badge: {
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.wash,
+  },
+  won: { backgroundColor: colors.reached },
   line: { width: '100%' },
   bar: { width: '100%', marginVertical: space.sm },
   track: { borderRadius: radius.pill, backgroundColor: colors.wash },

@@ -1,38 +1,64 @@
 import { StyleSheet, View } from 'react-native';
+import type { Level } from '#/application/rules/points';
 import type { Profile } from '#/application/selectors/family';
 import { Avatar } from '#/components/Avatar';
-import { Column, pageColumn } from '#/components/common/Stacks';
+import { ProgressBar } from '#/components/common/ProgressBar';
+import { Column, pageColumn, Row } from '#/components/common/Stacks';
 import { FitText, Text } from '#/components/common/Text';
-import { LevelBar } from '#/components/LevelBadge';
+import { LevelBadge } from '#/components/LevelBadge';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
-import { colors } from '#/theme/colors';
-import { radius, space } from '#/theme/metrics';
+import { colors, levelColors } from '#/theme/colors';
+import { MIN_TOUCH_SIZE, radius, space } from '#/theme/metrics';
 
-/** The child's picture, name and XP. On a short screen it leaves room for a bar and its prize. */
+const RING = { first: 3, thickest: 7 };
+
+/** Each level has the next colour, and each time round the colours the ring grows. */
+function ringOf({ number }: Level) {
+  const rounds = Math.floor((number - 1) / levelColors.length);
+  return {
+    borderColor: levelColors[(number - 1) % levelColors.length],
+    borderWidth: Math.min(RING.first + 2 * rounds, RING.thickest),
+  };
+}
+
+/** The child's picture, name, level and XP. */
 export function ChildBanner({ profile: { child, level, xp } }: { profile: Profile }) {
   const t = useT();
   const { short } = useBreakpoints();
+  const toNext = t('childView.toNext', { xp: level.toNext, level: level.number + 1 });
   return (
     <View style={styles.banner}>
       <Column style={pageColumn}>
-        <View style={[styles.child, short && styles.sideBySide]}>
-          <Avatar avatarId={child.avatarId} size={short ? 56 : 112} />
-          <View style={short ? styles.beside : styles.below}>
+        <Row style={styles.child}>
+          <View testID="level-ring" style={[styles.ring, ringOf(level)]}>
+            <Avatar avatarId={child.avatarId} size={short ? 52 : 76} />
+          </View>
+          <View style={styles.name}>
             <FitText
-              variant={short ? 'title' : 'display'}
+              variant={short || child.name.length > 12 ? 'title' : 'figure'}
               color="onBrown"
               heading={1}
-              center={!short}
             >
               {child.name}
             </FitText>
-            <Text variant="label" color="gold" center={!short}>
-              {t('childView.xp', { xp })}
-            </Text>
+            <LevelBadge level={level} />
           </View>
-        </View>
-        <LevelBar level={level} onBrown />
+        </Row>
+        <ProgressBar
+          percent={level.progress}
+          accessibility={{ label: t('common.level', { level: level.number }), value: toNext }}
+          height={12}
+          onBrown
+        />
+        <Row spread>
+          <Text variant="tag" color="onBrown">
+            {t('childView.xp', { xp })}
+          </Text>
+          <Text variant="tag" color="onBrown">
+            {toNext}
+          </Text>
+        </Row>
       </Column>
     </View>
   );
@@ -40,13 +66,13 @@ export function ChildBanner({ profile: { child, level, xp } }: { profile: Profil
 
 const styles = StyleSheet.create({
   banner: {
-    paddingBottom: 12,
+    paddingVertical: 12,
     borderBottomLeftRadius: radius.hero,
     borderBottomRightRadius: radius.hero,
     backgroundColor: colors.brown,
   },
-  child: { alignItems: 'center', columnGap: 12, rowGap: space.xs },
-  sideBySide: { flexDirection: 'row' },
-  beside: { flex: 1 },
-  below: { alignSelf: 'stretch' },
+  // Exit lies over the banner's corner.
+  child: { gap: 12, paddingRight: MIN_TOUCH_SIZE + space.xs },
+  ring: { padding: 2, borderRadius: radius.pill },
+  name: { flex: 1, alignItems: 'flex-start' },
 });

@@ -15,11 +15,12 @@ export interface DatePickerProps {
   /** Days are given as any time within them, in epoch milliseconds. */
   value: number;
   max: number;
+  disabled: boolean;
   onChange: (day: number) => void;
 }
 
 /** The phone's own date picker: a compact control on iOS, and a dialog on Android. */
-export function DatePicker({ label, value, max, onChange }: DatePickerProps) {
+export function DatePicker({ label, value, max, disabled, onChange }: DatePickerProps) {
   const t = useT();
   const picker = {
     mode: 'date',
@@ -34,6 +35,7 @@ export function DatePicker({ label, value, max, onChange }: DatePickerProps) {
       <DateTimePicker
         {...picker}
         display="compact"
+        disabled={disabled}
         accessibilityLabel={label}
         accentColor={colors.brown}
         themeVariant="light"
@@ -45,6 +47,7 @@ export function DatePicker({ label, value, max, onChange }: DatePickerProps) {
   return (
     <PressableBase
       label={joinWithCommas(label, date)}
+      disabled={disabled}
       onPress={() => DateTimePickerAndroid.open(picker)}
       style={styles.box}
     >

@@ -9,7 +9,7 @@ import { typeStylesFor } from '#/theme/type';
 import type { DatePickerProps } from './DatePicker';
 
 /** The browser's own date picker. It keeps its own text, which is no date while half typed. */
-export function DatePicker({ label, value, max, onChange }: DatePickerProps) {
+export function DatePicker({ label, value, max, disabled, onChange }: DatePickerProps) {
   const t = useT();
   const { fontFamily, fontSize } = typeStylesFor(useLanguage()).body;
   const [initial] = useState(value);
@@ -18,6 +18,7 @@ export function DatePicker({ label, value, max, onChange }: DatePickerProps) {
       <input
         type="date"
         required
+        disabled={disabled}
         aria-label={label}
         defaultValue={toIsoDay(initial)}
         max={toIsoDay(max)}

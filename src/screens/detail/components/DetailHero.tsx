@@ -1,83 +1,75 @@
-import { isFutureDated } from '#/application/rules/summary';
+import { dayNumber } from '#/application/rules/counts';
+import {
+  averageInTenths,
+  isFutureDated,
+  isStillCounting,
+  type ChallengeSummary,
+} from '#/application/rules/summary';
 import type { ChallengeWithChild } from '#/application/selectors/family';
 import { Avatar } from '#/components/Avatar';
-import { Icon } from '#/components/common/Icon';
-import { IconButton } from '#/components/common/IconButton';
-import { Column, Row } from '#/components/common/Stacks';
 import { Caption, FitText, Text } from '#/components/common/Text';
 import { ProgressHero } from '#/components/ProgressHero';
-import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
-import { useToday } from '#/hooks/useToday';
 import { formatAverage, joinWithDots } from '#/i18n/format';
 import { formatDate } from '#/i18n/formatDates';
-import { formatGoalHint, formatNeed } from '#/i18n/formatNeed';
+import { formatNeed } from '#/i18n/formatNeed';
 
 interface Props {
   selection: ChallengeWithChild;
+  lastTime: ChallengeSummary | undefined;
+  today: number;
   barPercent?: number;
-  onChangeDate: () => void;
 }
 
-export function DetailHero({ selection: { profile, summary }, barPercent, onChangeDate }: Props) {
+export function DetailHero({
+  selection: { profile, summary },
+  lastTime,
+  today,
+  barPercent,
+}: Props) {
   const t = useT();
-  const { short } = useBreakpoints();
-  const today = useToday();
   const { name, avatarId } = profile.child;
-  const { category, status, goalPoint } = summary.challenge;
-  const average = formatAverage(t, summary);
-
-  const owner = (
-    <Row>
-      <Avatar avatarId={avatarId} size={36} />
-      <FitText variant="caption" color="onBrown" grow>
-        {joinWithDots(name, t(`category.${category}`))}
-      </FitText>
-    </Row>
+  const { category, status } = summary.challenge;
+  const finished = status === 'finished';
+  const counting = isStillCounting(summary);
+  const caption = joinWithDots(
+    name,
+    t(`category.${category}`),
+    counting
+      ? t('habit.day', { day: dayNumber(summary, today) })
+      : (finished || summary.marked > 0) && formatDate(t, summary.date, today),
+    finished && t('status.finished'),
   );
 
   return (
-    <ProgressHero summary={summary} barPercent={barPercent} compact={short} top={owner}>
-      {average && (
-        <Text variant="tag" color="onBrown">
-          {average}
-        </Text>
+    <ProgressHero
+      summary={summary}
+      barPercent={barPercent}
+      caption={caption}
+      leading={<Avatar avatarId={avatarId} size={40} />}
+    >
+      {summary.marked > 0 && (
+        <FitText variant="tag" color="onBrown">
+          {joinWithDots(
+            formatAverage(t, summary, averageInTenths(summary)),
+            lastTime &&
+              !counting &&
+              t('detail.lastTime', {
+                title: lastTime.challenge.title,
+                value: averageInTenths(lastTime),
+              }),
+          )}
+        </FitText>
       )}
-      {summary.reached && (
-        <Row aria-live="polite">
-          <Icon name="trophy" color="gold" />
-          <FitText variant={short ? 'tag' : 'label'} color="gold" grow>
-            {joinWithDots(
-              t('detail.goalReached', { goal: goalPoint }),
-              t('detail.cheer', { name }),
-            )}
-          </FitText>
-        </Row>
-      )}
-      {status === 'active' && (
+      {!summary.reached && (summary.marked > 0 || !finished) && (
         <Caption color="onBrown">
-          {average ? formatNeed(t, summary) : formatGoalHint(t, summary)}
+          {finished ? t('need.short', { count: summary.toGo }) : formatNeed(t, summary)}
         </Caption>
       )}
-      {status === 'finished' && (
-        <Row>
-          <Column gap="none" grow>
-            <Caption color="onBrown">
-              {t('detail.finishedOn', { date: formatDate(t, summary.date) })}
-            </Caption>
-            {isFutureDated(summary, today) && (
-              <Text variant="tag" color="gold">
-                {t('figures.futureDate')}
-              </Text>
-            )}
-          </Column>
-          <IconButton
-            kind="onBrown"
-            icon="calendar-outline"
-            label={t('detail.changeDate')}
-            onPress={onChangeDate}
-          />
-        </Row>
+      {isFutureDated(summary, today) && (
+        <Text variant="tag" color="gold">
+          {t('figures.futureDate')}
+        </Text>
       )}
     </ProgressHero>
   );

@@ -1,61 +1,164 @@
 import { StyleSheet, View } from 'react-native';
-import { isHabit } from '#/application/catalogue';
-import { countActivity } from '#/application/rules/counts';
-import type { ChallengeSummary, SubjectLine } from '#/application/rules/summary';
+import type { Subject } from '#/application/records';
+import { subjectChange } from '#/application/rules/series';
+import {
+  correctedFrom,
+  isRunning,
+  isStillCounting,
+  type ChallengeSummary,
+  type SubjectLine,
+} from '#/application/rules/summary';
+import { selectOtherHabits, type ChallengeWithChild } from '#/application/selectors/family';
 import { Card } from '#/components/common/Card';
+import { Icon } from '#/components/common/Icon';
+import { ListRow } from '#/components/common/ListRow';
+import { PressableBase } from '#/components/common/PressableBase';
 import { ProgressBar } from '#/components/common/ProgressBar';
 import { Caption, FitText, Text } from '#/components/common/Text';
+import { CHANGE_WIDTH, ChangeMark } from '#/components/ResultMarks';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
-import { useToday } from '#/hooks/useToday';
-import { formatNumber, wordingFor } from '#/i18n/format';
-import { formatActivity } from '#/i18n/formatDates';
+import { useStackNavigation } from '#/hooks/useStackNavigation';
+import { formatChangeInWords, formatNumber, joinWithCommas } from '#/i18n/format';
+import { formatActivity, formatLastCounted } from '#/i18n/formatDates';
 import { space } from '#/theme/metrics';
 
-export function SubjectBars({ summary }: { summary: ChallengeSummary }) {
-  const t = useT();
-  const today = useToday();
-  const { category } = summary.challenge;
+interface Props {
+  summary: ChallengeSummary;
+  lastTime: ChallengeSummary | undefined;
+  today: number;
+}
 
-  function renderLine(line: SubjectLine) {
-    const { subject, entry } = line;
-    const points = t('common.points', { count: line.points });
-    return (
-      <View key={subject.id} style={styles.line}>
-        <View style={styles.figures}>
-          <FitText variant="label" style={styles.name}>
-            {subject.name}
-          </FitText>
-          <Caption>
-            {entry
-              ? `${formatNumber(entry.mark)} / ${formatNumber(subject.maxMark)}`
-              : t(`${wordingFor(category)}.none`)}
-          </Caption>
-          {entry && <Text variant="tag">{points}</Text>}
+interface BarProps {
+  subject: Subject;
+  mark: number | undefined;
+  points: number;
+  /** "was 53", "+1 today" or "No mark yet". */
+  note: string | undefined;
+  change: number | undefined;
+  /** The width of the column of changes, if any subject has one. */
+  changeWidth: number | undefined;
+  /** With less room than this for the name, the figures move below it. */
+  nameWidth: number;
+}
+
+/** A subject's mark, change and bar. A tap opens Enter Marks at its field. */
+function SubjectBar({ subject, mark, points, note, change, changeWidth, nameWidth }: BarProps) {
+  const t = useT();
+  const navigation = useStackNavigation();
+  const { id, challengeId, name, maxMark } = subject;
+  const label = joinWithCommas(
+    name,
+    mark !== undefined && t('figures.markOutOf', { mark, max: maxMark }),
+    note,
+    formatChangeInWords(t, change),
+  );
+  return (
+    <PressableBase
+      label={label}
+      onPress={() => navigation.navigate('EnterMarks', { id: challengeId, focusId: id })}
+      style={styles.line}
+    >
+      <View style={styles.figures}>
+        <View style={[styles.name, { flexBasis: nameWidth }]}>
+          <FitText variant="label">{name}</FitText>
+          {note !== undefined && <Caption>{note}</Caption>}
         </View>
-        <ProgressBar
-          percent={line.points}
-          height={6}
-          accessibility={{ label: subject.name, value: points }}
-        />
-        {entry && isHabit(category) && (
-          <Caption>{formatActivity(t, countActivity(summary, line, today), today)}</Caption>
+        {mark !== undefined && mark !== points && (
+          <Caption>{t('common.points', { count: points })}</Caption>
         )}
+        {mark !== undefined && (
+          <Text variant="label">
+            {formatNumber(mark)}
+            <Caption style={styles.inline}>{` / ${formatNumber(maxMark)}`}</Caption>
+          </Text>
+        )}
+        {changeWidth !== undefined && <ChangeMark change={change} width={changeWidth} />}
       </View>
-    );
+      <ProgressBar percent={points} height={6} />
+    </PressableBase>
+  );
+}
+
+export function SubjectBars({ summary, lastTime, today }: Props) {
+  const t = useT();
+  const { zoom, wordZoom } = useBreakpoints();
+  const { challenge, lines } = summary;
+  const counting = isStillCounting(summary);
+  const changes = lines.map((line) => (counting ? undefined : subjectChange(line, lastTime)));
+  const changeWidth = changes.some((change) => change !== undefined)
+    ? CHANGE_WIDTH * zoom
+    : undefined;
+
+  function noteOn({ subject, entry }: SubjectLine) {
+    if (counting) return formatActivity(t, summary, subject, today);
+    if (!entry) return t(isRunning(challenge) ? 'school.none' : 'figures.noMark');
+    const mark = correctedFrom(summary, subject);
+    return mark === undefined ? undefined : t('detail.was', { mark });
   }
 
-  return <Card style={styles.card}>{summary.lines.map(renderLine)}</Card>;
+  return (
+    <Card style={styles.card}>
+      {lines.map((line, index) => (
+        <SubjectBar
+          key={line.subject.id}
+          subject={line.subject}
+          mark={line.entry?.mark}
+          points={line.points}
+          note={noteOn(line)}
+          change={changes[index]}
+          changeWidth={changeWidth}
+          nameWidth={100 * wordZoom}
+        />
+      ))}
+    </Card>
+  );
+}
+
+/** One tap to count the child's other reading or chores. */
+export function OtherHabits({
+  selection,
+  today,
+}: {
+  selection: ChallengeWithChild;
+  today: number;
+}) {
+  const t = useT();
+  const navigation = useStackNavigation();
+  const habits = selectOtherHabits(selection);
+  if (habits.length === 0) return null;
+  return (
+    <Card style={styles.card}>
+      {habits.map((habit) => (
+        <ListRow
+          key={habit.challenge.id}
+          leading={<Icon name="pencil" />}
+          title={t('habit.countOther', { title: habit.challenge.title })}
+          detail={formatLastCounted(t, habit, today)}
+          onPress={() => navigation.navigate('EnterMarks', { id: habit.challenge.id })}
+        />
+      ))}
+    </Card>
+  );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 12 },
-  line: { gap: space.xs },
+  card: { gap: 0, paddingVertical: 6 },
+  line: { justifyContent: 'center', gap: space.xs, paddingVertical: 7 },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'flex-end',
-    columnGap: 12,
+    columnGap: space.sm,
   },
-  name: { marginRight: 'auto' },
+  name: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+    flexGrow: 1,
+    flexShrink: 1,
+  },
+  inline: { lineHeight: undefined },
 });

@@ -1,33 +1,96 @@
 import { useState } from 'react';
+import { isHabit } from '#/application/catalogue';
 import type { ChallengeDraft } from '#/application/forms/challengeDraft';
+import type { ChallengeForm } from '#/application/forms/challengeForm';
 import { setFields } from '#/application/forms/draftEdits';
-import { GRADE_PERCENTS } from '#/application/rules/goal';
+import { explainGoal, GOAL_GRADES, goalAtPercent } from '#/application/rules/goal';
 import { selectLastTotal } from '#/application/selectors/suggestions';
+import { Button } from '#/components/common/Button';
+import { Card } from '#/components/common/Card';
 import { Chip } from '#/components/common/Chip';
 import { ErrorText, FieldGroup, NumberInput } from '#/components/common/Field';
 import { Column, Row } from '#/components/common/Stacks';
-import { Caption, Text } from '#/components/common/Text';
+import { Caption, FitText, Text } from '#/components/common/Text';
+import { useAnnouncement } from '#/hooks/useAnnouncement';
 import { useT } from '#/hooks/useLanguage';
 import { useToday } from '#/hooks/useToday';
-import { formatPercent, listWordingFor } from '#/i18n/format';
-import { useEditor } from './EditorProvider';
-import { GoalExplanation } from './GoalExplanation';
+import {
+  formatPercent,
+  joinSentences,
+  joinWithCommas,
+  joinWithDots,
+  listWordingFor,
+  wordingFor,
+} from '#/i18n/format';
+import { formatUnlocks } from '#/i18n/formatNeed';
+import { useEditor } from '../hooks/useEditor';
+
+interface Props {
+  form: ChallengeForm;
+  onPickPercent: (percent: number) => void;
+}
+
+function LowGoalWarning({ form, percent, onPickPercent }: Props & { percent?: number }) {
+  const t = useT();
+  useAnnouncement(t('editor.lowGoal'));
+  return (
+    <Card gold>
+      <Caption color="text" role="alert">
+        {t('editor.lowGoal')}
+      </Caption>
+      {percent !== undefined && (
+        <Button
+          kind="outline"
+          label={t('editor.useGoal', { goal: goalAtPercent(percent, form.subjects.length) })}
+          onPress={() => onPickPercent(percent)}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** What the Goal Point asks in marks, with a warning if it is out of reach or very low. */
+function GoalExplanation({ form, onPickPercent }: Props) {
+  const t = useT();
+  const meaning = explainGoal(form);
+  if (!meaning) return null;
+  if (meaning.kind === 'unreachable') {
+    return <ErrorText>{t(`${wordingFor(form.category)}.unreachable`, meaning)}</ErrorText>;
+  }
+
+  const { goal, possible, each } = meaning;
+  const words = listWordingFor(form.category);
+  const inMarks = form.subjects.length === 1 ? 'goalInOne' : 'goalInEach';
+  return (
+    <>
+      <Text variant="tag" aria-live="polite">
+        {'mark' in each
+          ? t(`${words}.${inMarks}`, { goal, possible, ...each })
+          : t(`${words}.goalPercent`, { goal, possible, ...each })}
+      </Text>
+      {meaning.kind === 'veryLow' && (
+        <LowGoalWarning form={form} percent={meaning.meantPercent} onPickPercent={onPickPercent} />
+      )}
+    </>
+  );
+}
 
 interface ChipsProps {
   goal: ChallengeDraft['goal'];
+  graded: boolean;
   lastTotal: number | undefined;
   onChange: (goal: ChallengeDraft['goal']) => void;
 }
 
-function GoalChips({ goal, lastTotal, onChange }: ChipsProps) {
+function GoalChips({ goal, graded, lastTotal, onChange }: ChipsProps) {
   const t = useT();
   return (
     <Row wrap>
-      {GRADE_PERCENTS.map((percent) => (
+      {GOAL_GRADES.map(({ grade, percent }) => (
         <Chip
           key={percent}
-          label={t('editor.gradeChip', { percent })}
-          text={formatPercent(t, percent)}
+          label={joinWithCommas(graded && grade, t('editor.gradeChip', { percent }))}
+          text={joinWithDots(graded && grade, formatPercent(t, percent))}
           selected={'percent' in goal && goal.percent === percent}
           onPress={() => onChange({ percent })}
         />
@@ -40,6 +103,24 @@ function GoalChips({ goal, lastTotal, onChange }: ChipsProps) {
         />
       )}
     </Row>
+  );
+}
+
+/** Where the child stands, and what saving this goal would unlock. */
+function TotalSoFar() {
+  const t = useT();
+  const { stored, profile, preview } = useEditor();
+  const unlocks = preview?.reachesGoal ? formatUnlocks(t, preview.unlocks) : undefined;
+  useAnnouncement(unlocks);
+  if (!stored?.marked) return null;
+  const total = t('editor.totalSoFar', {
+    name: profile.child.name,
+    count: (preview ?? stored).total,
+  });
+  return (
+    <FitText variant="tag" color={unlocks ? 'reached' : 'brown'} aria-live="polite">
+      {joinSentences(total, unlocks)}
+    </FitText>
   );
 }
 
@@ -58,8 +139,7 @@ export function GoalField({ focusOnOpen }: { focusOnOpen: boolean }) {
 
   return (
     <Column>
-      <FieldGroup>
-        <Text variant="label">{t('editor.goalPoint')}</Text>
+      <FieldGroup label={t('editor.goalPoint')} error={error}>
         <NumberInput
           error={error}
           focusSignal={error ? focusSignal : ownSignal}
@@ -67,12 +147,13 @@ export function GoalField({ focusOnOpen }: { focusOnOpen: boolean }) {
           value={form.goalPoint}
           onChangeText={(typed) => setGoal({ typed }, true)}
         />
-        <ErrorText>{error}</ErrorText>
         <GoalExplanation form={form} onPickPercent={(percent) => setGoal({ percent })} />
+        <TotalSoFar />
       </FieldGroup>
       <GoalChips
         goal={draft.goal}
-        lastTotal={selectLastTotal(profile, form.category, today)}
+        lastTotal={selectLastTotal(profile, form, today)}
+        graded={!isHabit(form.category)}
         onChange={setGoal}
       />
       <Caption>{t(`${listWordingFor(form.category)}.worth`)}</Caption>

@@ -10,9 +10,9 @@ import { useT } from '#/hooks/useLanguage';
 import { useOverlays } from '#/hooks/useOverlays';
 import { listWordingFor } from '#/i18n/format';
 import { space } from '#/theme/metrics';
+import { useEditor } from '../hooks/useEditor';
 import { createRowDrag, type Drag } from '../rowDrag';
 import { DragOverlay } from './DragOverlay';
-import { useEditor } from './EditorProvider';
 import { SubjectFields } from './SubjectFields';
 
 function SubjectRows({ isDropClick }: { isDropClick: () => boolean }) {

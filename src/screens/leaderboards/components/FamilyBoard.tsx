@@ -4,68 +4,74 @@ import { Column } from '#/components/common/Stacks';
 import { Caption } from '#/components/common/Text';
 import { useT } from '#/hooks/useLanguage';
 import { formatChange, formatPercent } from '#/i18n/format';
-import {
-  formatImprovement,
-  formatNoMarks,
-  formatSource,
-  longViewHighlight,
-} from '../formatDetails';
-import { BoardSection } from './BoardSection';
+import { formatImprovement, formatNoMarks, formatSource } from '../formatBoards';
+import { BoardRow, BoardSection } from './BoardRow';
 import { LeaderHero } from './LeaderHero';
-import { ResultRow } from './ResultRow';
 
 export function FamilyBoard({ scope }: { scope: BoardScope }) {
   const t = useT();
-  const { headline, topScorers, withoutActive, mostImproved, withoutHistory } =
+  const { today, filter } = scope;
+  const { headline, topScorers, unrankedScorers, mostImproved, unrankedImprovers } =
     selectFamilyBoard(scope);
-  const rowOf = ({ name, avatarId }: Child) => ({ t, title: name, avatarId, today: scope.today });
+  const rowOf = (child: Child) => ({ title: child.name, child, today });
 
   return (
     <Column gap="md">
-      {headline && <LeaderHero headline={headline} />}
-      <BoardSection title={t('boards.topScorer')} measure={t('figures.average')}>
+      {headline && <LeaderHero headline={headline} today={today} />}
+      <BoardSection
+        title={t('boards.topScorer')}
+        measure={<Caption>{t('figures.average')}</Caption>}
+      >
         {topScorers.map((row) => (
-          <ResultRow
+          <BoardRow
             key={row.child.id}
             {...rowOf(row.child)}
             place={row}
             figure={formatPercent(t, row.value)}
-            details={[formatSource(t, row.summary)]}
+            details={[formatSource(t, row.summary, today)]}
             summary={row.summary}
           />
         ))}
-        {withoutActive.map(({ child, latest }) => (
-          <ResultRow
+        {unrankedScorers.map(({ child, latest }) => (
+          <BoardRow
             key={child.id}
             {...rowOf(child)}
-            figure={latest && formatPercent(t, latest.value)}
+            figure={latest && formatPercent(t, latest.average)}
             details={
               latest
-                ? [t('boards.unranked'), formatSource(t, latest.summary)]
-                : [formatNoMarks(t, scope.filter)]
+                ? [t('boards.unranked'), formatSource(t, latest, today)]
+                : [formatNoMarks(t, filter)]
             }
-            summary={latest?.summary}
+            summary={latest}
           />
         ))}
       </BoardSection>
-      <BoardSection title={t('boards.mostImproved')} measure={t('boards.sinceLast')}>
+      <BoardSection
+        title={t('boards.mostImproved')}
+        measure={<Caption>{t('boards.sinceLast')}</Caption>}
+      >
         {mostImproved.map((row) => (
-          <ResultRow
+          <BoardRow
             key={row.child.id}
             {...rowOf(row.child)}
             place={row}
             figure={formatChange(t, row.value)}
-            details={[formatImprovement(t, row)]}
-            highlight={longViewHighlight(t, row)}
+            details={[
+              ...formatImprovement(t, row, row.uncounted),
+              ...(row.sinceFirst === undefined
+                ? []
+                : [t('boards.sinceFirst', { change: formatChange(t, row.sinceFirst) })]),
+            ]}
             summary={row.summary}
           />
         ))}
-        {withoutHistory.map(({ child }) => (
-          <ResultRow
+        {unrankedImprovers.map(({ child, improvement, uncounted }) => (
+          <BoardRow
             key={child.id}
             {...rowOf(child)}
-            details={[t('boards.notEnoughHistory')]}
-            summary={undefined}
+            figure={improvement && formatChange(t, improvement.value)}
+            details={formatImprovement(t, improvement, uncounted)}
+            summary={improvement?.summary ?? uncounted}
           />
         ))}
         {mostImproved.length === 0 && <Caption>{t('boards.needsTwo')}</Caption>}

@@ -7,11 +7,17 @@ import { Column, Row } from '#/components/common/Stacks';
 import { Caption, FitText, Text } from '#/components/common/Text';
 import { useT } from '#/hooks/useLanguage';
 import { formatChange, formatPercent } from '#/i18n/format';
-import { formatSource } from '../formatDetails';
+import { formatSource } from '../formatBoards';
 import { CROWN } from './BoardRow';
 
 /** The family's leader, or its latest result while no one is crowned. */
-export function LeaderHero({ headline: { kind, entry, tiedWith } }: { headline: Headline }) {
+export function LeaderHero({
+  headline: { kind, entry, tiedWith },
+  today,
+}: {
+  headline: Headline;
+  today: number;
+}) {
   const t = useT();
   const leaders = [entry.child, ...tiedWith];
   const improved = kind === 'mostImproved';
@@ -47,7 +53,7 @@ export function LeaderHero({ headline: { kind, entry, tiedWith } }: { headline: 
           {t(`boards.headline.${kind}`)}
         </Text>
         <Caption color="onBrown">
-          {tiedWith.length > 0 ? t('boards.tied') : formatSource(t, entry.summary)}
+          {tiedWith.length > 0 ? t('boards.tied') : formatSource(t, entry.summary, today)}
         </Caption>
       </Column>
     </HeroCard>

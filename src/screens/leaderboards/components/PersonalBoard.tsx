@@ -1,45 +1,42 @@
-import { selectPersonalBests, type BoardScope } from '#/application/selectors/boards';
-import { ChildHeading } from '#/components/ChildHeading';
+import { StyleSheet } from 'react-native';
+import { selectStandings, type BoardScope } from '#/application/selectors/boards';
+import { ChildHeading } from '#/components/Avatar';
 import { Card } from '#/components/common/Card';
 import { Column } from '#/components/common/Stacks';
 import { Caption } from '#/components/common/Text';
 import { useT } from '#/hooks/useLanguage';
 import { formatChange, formatPercent } from '#/i18n/format';
-import { formatImprovement, formatNoMarks, formatSource } from '../formatDetails';
-import { ResultRow } from './ResultRow';
+import { formatImprovement, formatNoMarks, formatSource } from '../formatBoards';
+import { BoardRow } from './BoardRow';
 
 export function PersonalBoard({ scope }: { scope: BoardScope }) {
   const t = useT();
   const { today, filter } = scope;
   return (
     <Column gap="md">
-      {selectPersonalBests(scope).map(({ child, best, improvement, misdated }) => (
-        <Card key={child.id}>
+      {selectStandings(scope).map(({ child, best, improvement, uncounted, misdated }) => (
+        <Card key={child.id} style={styles.card}>
           <ChildHeading child={child}>
             {best && <Caption>{t('figures.average')}</Caption>}
           </ChildHeading>
-          <ResultRow
-            t={t}
+          <BoardRow
             title={t('boards.personal')}
             figure={best && formatPercent(t, best.average)}
-            details={[best ? formatSource(t, best) : formatNoMarks(t, filter)]}
+            details={[best ? formatSource(t, best, today) : formatNoMarks(t, filter)]}
             summary={best}
             today={today}
           />
-          <ResultRow
-            t={t}
+          <BoardRow
             title={t(
               improvement && improvement.value <= 0 ? 'boards.sinceLast' : 'boards.mostImproved',
             )}
             figure={improvement && formatChange(t, improvement.value)}
-            details={[
-              improvement ? formatImprovement(t, improvement) : t('boards.notEnoughHistory'),
-            ]}
-            summary={improvement?.summary}
+            details={formatImprovement(t, improvement, uncounted)}
+            summary={improvement?.summary ?? uncounted}
             today={today}
           />
           {misdated && (
-            <ResultRow t={t} title={formatSource(t, misdated)} summary={misdated} today={today} />
+            <BoardRow title={formatSource(t, misdated, today)} summary={misdated} today={today} />
           )}
         </Card>
       ))}
@@ -47,3 +44,5 @@ export function PersonalBoard({ scope }: { scope: BoardScope }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: 0 } });

@@ -1,123 +1,141 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { ADD_SIGN, amountIn, readCount, takesAmounts } from '#/application/rules/counts';
-import type { SubjectLine } from '#/application/rules/summary';
-import { ErrorText, FieldGroup } from '#/components/common/Field';
+import { rowField } from '#/application/fieldErrors';
+import { countDay, editRow, markText } from '#/application/forms/marksForm';
+import {
+  readAmount,
+  readCount,
+  stepCount,
+  takesAmounts,
+  type MarkEdit,
+} from '#/application/rules/counts';
+import { taskLook } from '#/application/rules/subjectNames';
+import { isStillCounting, type SubjectLine } from '#/application/rules/summary';
+import { FieldGroup, NumberInput } from '#/components/common/Field';
+import { Emoji } from '#/components/common/Icon';
 import { IconButton } from '#/components/common/IconButton';
 import { Column, Row } from '#/components/common/Stacks';
-import { Caption, FitText, Text } from '#/components/common/Text';
+import { Caption, FitText, longestWord } from '#/components/common/Text';
 import { useAnnouncement } from '#/hooks/useAnnouncement';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
-import type { FieldState } from '#/hooks/useForm';
 import { useT } from '#/hooks/useLanguage';
 import { joinWithDots } from '#/i18n/format';
-import { MarkInput } from './MarkInput';
+import { formatActivity } from '#/i18n/formatDates';
+import { space } from '#/theme/metrics';
+import { useMarksForm } from '../hooks/useMarksForm';
 
-interface Props extends FieldState, Pick<ViewProps, 'onLayout'> {
-  /** The task as it is stored. */
-  line: SubjectLine;
-  text: string;
-  points: number | undefined;
-  /** "+1 today" or "Last counted Tuesday". */
-  activity: string;
-  onEdit: (subjectId: string, text: string) => void;
-  onStep: (line: SubjectLine, by: 1 | -1) => void;
-}
+const MAX_WORD_BESIDE_STEPPER = { small: 0, medium: 0, large: 10 };
 
-/** A task's count, with +1 and −1 or, for a large target, a box for today's amount. */
-export function CountRow({
-  line,
-  text,
-  points,
-  activity,
-  error,
-  focusSignal,
-  onEdit,
-  onStep,
-  onLayout,
-}: Props) {
+/** The props of a box for a mark or a count, which is wide enough for "999.5". */
+export const markBox = (zoom: number, digitsWidth = 44) =>
+  ({
+    keyboardType: 'decimal-pad',
+    style: { width: 26 + digitsWidth * zoom, textAlign: 'center' },
+  }) as const;
+
+/** A task's count, with +1 and −1 or, for a large target, a box for the day's amount. */
+export function CountRow({ line, onLayout }: { line: SubjectLine } & Pick<ViewProps, 'onLayout'>) {
   const t = useT();
-  const { width, zoom } = useBreakpoints();
-  const { id, name, maxMark } = line.subject;
-  const read = readCount(text, line);
-  const count = read.ok ? read.value.count : line.entry?.mark;
-  const amount = amountIn(text);
+  const { zoom, width } = useBreakpoints();
+  const { draft, preview, today, focusId, field, edit } = useMarksForm();
+  const { subject } = line;
+  const { id, name, maxMark } = subject;
+  const { picture, words } = taskLook(name);
+  const rowEdit = draft.edits[id] ?? {};
+  const change = (next: (current: MarkEdit) => MarkEdit) =>
+    edit((current) => editRow(current, id, next));
+
+  const read = readCount(rowEdit, line);
+  const count = read.ok ? read.value.count : undefined;
   const capped = read.ok && read.value.capped ? t('habit.capped', { max: maxMark }) : undefined;
   useAnnouncement(capped);
+  const problem = field(rowField('mark', id));
+  const amountRefused = !readAmount(rowEdit).ok;
+  const counting = isStillCounting(preview.after);
+  const hasAmountBox = counting && takesAmounts(subject);
+  const add = draft.target === 'yesterday' ? 'addYesterday' : 'addToday';
+  const stacked = hasAmountBox || longestWord([name]) > MAX_WORD_BESIDE_STEPPER[width];
 
-  const box = width === 'small' ? styles.wholeRow : styles.halfRow;
-  const adding = amount !== undefined && takesAmounts(line.subject);
-  const input = { zoom, inputAccessoryViewButtonLabel: t('common.done') };
   const total = (
-    <MarkInput
-      {...input}
-      {...(!adding && { error, focusSignal })}
+    <NumberInput
+      {...markBox(zoom, takesAmounts(subject) ? undefined : 32)}
+      {...(!amountRefused && problem)}
       label={t('habit.fieldFor', { name })}
-      value={adding ? String(count ?? '') : text}
-      onChangeText={(typed) => onEdit(id, typed)}
+      value={
+        read.ok && (rowEdit.amount || rowEdit.steps) ? String(count ?? '') : markText(line, rowEdit)
+      }
+      onChangeText={(text) => change(() => ({ text }))}
+      autoFocus={id === focusId && !hasAmountBox}
     />
+  );
+  const boxes = (
+    <Row wrap gap="md" style={styles.boxes}>
+      <View>
+        <Caption>{t(`habit.${add}`)}</Caption>
+        <NumberInput
+          {...markBox(zoom)}
+          {...(amountRefused && problem)}
+          label={t(`habit.${add}For`, { name })}
+          placeholder="+"
+          value={rowEdit.amount ?? ''}
+          onChangeText={(amount) => change((current) => ({ ...current, amount }))}
+          autoFocus={id === focusId}
+        />
+      </View>
+      <View>
+        <Caption>{t('habit.doneSoFar')}</Caption>
+        {total}
+      </View>
+    </Row>
+  );
+  const stepper = (
+    <Row gap="xs">
+      <IconButton
+        repeatable
+        icon="remove"
+        label={t('marks.oneLess', { name })}
+        onPress={() => change((current) => stepCount(current, -1, line))}
+      />
+      {total}
+      <IconButton
+        repeatable
+        icon={count === maxMark ? 'checkmark' : 'add'}
+        label={t('marks.oneMore', { name })}
+        disabled={count === maxMark}
+        onPress={() => change((current) => stepCount(current, 1, line))}
+      />
+    </Row>
   );
 
   return (
-    <Column gap="xs">
-      <FieldGroup onLayout={onLayout}>
-        <Row spread>
-          <FitText variant="label">{name}</FitText>
-          <Caption>{t('habit.outOf', { max: maxMark })}</Caption>
-        </Row>
-        {takesAmounts(line.subject) ? (
-          <Row wrap style={styles.boxes}>
-            <View style={box}>
-              <Caption>{t('habit.addToday')}</Caption>
-              <MarkInput
-                {...input}
-                {...(adding && { error, focusSignal })}
-                label={t('habit.addTodayFor', { name })}
-                placeholder={ADD_SIGN}
-                value={amount ?? ''}
-                onChangeText={(typed) => onEdit(id, ADD_SIGN + (amountIn(typed) ?? typed))}
-              />
-            </View>
-            <View style={box}>
-              <Caption>{t('habit.doneSoFar')}</Caption>
-              {total}
-            </View>
+    <FieldGroup error={problem.error} onLayout={onLayout}>
+      <View style={stacked ? styles.stacked : styles.row}>
+        <Column gap="none" grow={!stacked}>
+          <Row gap="xs">
+            <Emoji symbol={picture} size={18} />
+            <FitText variant="label">{words}</FitText>
           </Row>
-        ) : (
-          <Row>
-            <IconButton
-              repeatable
-              icon="remove"
-              label={t('marks.oneLess', { name })}
-              onPress={() => onStep(line, -1)}
-            />
-            {total}
-            <IconButton
-              repeatable
-              icon={count === maxMark ? 'checkmark' : 'add'}
-              label={t('marks.oneMore', { name })}
-              disabled={count === maxMark}
-              onPress={() => onStep(line, 1)}
-            />
-          </Row>
-        )}
-        <ErrorText>{error}</ErrorText>
-      </FieldGroup>
-      {!error && (
-        <Text variant="tag" color="brown">
-          {joinWithDots(activity, points !== undefined && t('common.points', { count: points }))}
-        </Text>
-      )}
+          <Caption>
+            {joinWithDots(
+              t('habit.outOf', { max: maxMark }),
+              counting &&
+                formatActivity(t, preview.after, subject, today, countDay(draft.target, today)),
+            )}
+          </Caption>
+        </Column>
+        {hasAmountBox ? boxes : stepper}
+      </View>
       {capped && (
         <Caption color="reached" role="alert">
           {capped}
         </Caption>
       )}
-    </Column>
+    </FieldGroup>
   );
 }
 
 const styles = StyleSheet.create({
+  // The buttons keep to the top, so that a caption that wraps does not move them between two taps.
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
+  stacked: { gap: space.xs },
   boxes: { alignItems: 'flex-end' },
-  halfRow: { flex: 1 },
-  wholeRow: { width: '100%' },
 });

@@ -1,34 +1,130 @@
-import { useRef } from 'react';
-import { Keyboard, StyleSheet, type ViewProps } from 'react-native';
-import { isHabit } from '#/application/catalogue';
+import { memo, useRef } from 'react';
+import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { rowField } from '#/application/fieldErrors';
-import { markText } from '#/application/forms/marksForm';
-import { countActivity } from '#/application/rules/counts';
+import { editRow, markText } from '#/application/forms/marksForm';
+import type { Subject } from '#/application/records';
+import { lineIn } from '#/application/rules/series';
+import { isSchool, type SubjectLine } from '#/application/rules/summary';
 import { Card } from '#/components/common/Card';
-import type { Focusable } from '#/components/common/Field';
-import { FitText, longestWord } from '#/components/common/Text';
+import { FieldGroup, NumberInput, type Focusable } from '#/components/common/Field';
+import { Caption, FitText, longestWord, Text } from '#/components/common/Text';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
+import type { FieldState } from '#/hooks/useForm';
 import { useT } from '#/hooks/useLanguage';
 import { joinWithDots } from '#/i18n/format';
-import { formatActivity } from '#/i18n/formatDates';
-import { CountRow } from './CountRow';
-import { MarkRow } from './MarkRow';
-import { useMarksDraft } from './MarksDraft';
+import { space } from '#/theme/metrics';
+import { useMarksForm, type MarksForm } from '../hooks/useMarksForm';
+import { CountRow, markBox } from './CountRow';
+import { ChallengeName } from './SavePreview';
+
+const MAX_WORD_BESIDE_BOX = { small: 0, medium: 8, large: 14 };
+
+/** Fits "100 points". The width is fixed, so that the box stays put as the points change. */
+const POINTS_WIDTH = 70;
+
+interface RowProps extends FieldState, Pick<ViewProps, 'onLayout'> {
+  subject: Subject;
+  text: string;
+  points: number | undefined;
+  /** The subject as it was last time, beside a new paper's blank field. */
+  lastLine: SubjectLine | undefined;
+  index: number;
+  last: boolean;
+  /** Puts the name on a line of its own. */
+  stacked: boolean;
+  autoFocus: boolean;
+  register: (index: number, input: Focusable | null) => void;
+  onEdit: MarksForm['edit'];
+  onNext: (index: number) => void;
+}
+
+/** A subject's name, box and points. React Compiler does not skip a list's rows, so `memo` does. */
+const MarkRow = memo(function MarkRow(props: RowProps) {
+  const { subject, text, points, lastLine, index, last, stacked, error, register, onEdit, onNext } =
+    props;
+  const t = useT();
+  const { zoom, wordZoom } = useBreakpoints();
+  const { id, name, maxMark } = subject;
+
+  const lastMark =
+    lastLine?.entry &&
+    (lastLine.subject.maxMark === maxMark
+      ? lastLine.entry.mark
+      : `${lastLine.entry.mark}/${lastLine.subject.maxMark}`);
+  const title = <FitText variant="label">{name}</FitText>;
+  const outOf = (
+    <Caption>
+      {joinWithDots(
+        t('school.outOf', { max: maxMark }),
+        lastMark !== undefined && t('school.lastTime', { mark: lastMark }),
+      )}
+    </Caption>
+  );
+  const earned = (
+    <Text
+      variant="tag"
+      color="brown"
+      style={!stacked && [styles.points, { width: POINTS_WIDTH * wordZoom }]}
+    >
+      {points === undefined ? '–' : t('common.points', { count: points })}
+    </Text>
+  );
+
+  return (
+    <FieldGroup error={error} onLayout={props.onLayout}>
+      {stacked && title}
+      <View style={[styles.row, stacked && styles.stacked]}>
+        {!stacked && (
+          <View style={styles.fill}>
+            {title}
+            {outOf}
+          </View>
+        )}
+        <NumberInput
+          {...markBox(zoom)}
+          ref={(input) => register(index, input)}
+          label={t('school.fieldFor', { name })}
+          value={text}
+          error={error}
+          focusSignal={props.focusSignal}
+          onChangeText={(typed) => onEdit((draft) => editRow(draft, id, () => ({ text: typed })))}
+          // A 9 typed over a selected 9 fires no change, yet it may be a mark of the next paper.
+          onKeyPress={({ nativeEvent }) =>
+            nativeEvent.key === text &&
+            onEdit((draft) => editRow(draft, id, (edit) => ({ text: edit.text ?? text })))
+          }
+          onSubmitEditing={() => onNext(index)}
+          enterKeyHint={last ? 'done' : 'next'}
+          inputAccessoryViewButtonLabel={t(last ? 'common.done' : 'marks.next')}
+          blurOnSubmit={last}
+          autoFocus={props.autoFocus}
+        />
+        {stacked && (
+          <View style={[styles.fill, { minWidth: POINTS_WIDTH * wordZoom }]}>
+            {outOf}
+            {!error && earned}
+          </View>
+        )}
+        {!stacked && earned}
+      </View>
+    </FieldGroup>
+  );
+});
 
 interface Props {
   onRowLayout: ViewProps['onLayout'];
 }
 
-const MAX_WORD_BESIDE_BOX = { small: 0, medium: 8, large: 14 };
-
 function SubjectRows({ onRowLayout }: Props) {
-  const { summary, after, edits, field, edit, retype, mayBeNextPaper } = useMarksDraft();
-  const { lines, subjects } = summary;
+  const { before, lastTime, preview, draft, focusId, field, edit } = useMarksForm();
+  const { lines, subjects } = before;
   const inputs = useRef<(Focusable | null)[]>([]);
   const { width } = useBreakpoints();
-  const wordLength = longestWord(subjects.map((subject) => subject.name));
-  const stacked = width === 'small' || wordLength > MAX_WORD_BESIDE_BOX[width];
-  const firstToType = mayBeNextPaper ? 0 : lines.findIndex((line) => !line.entry);
+  const stacked = longestWord(subjects.map((subject) => subject.name)) > MAX_WORD_BESIDE_BOX[width];
+  const isNext = draft.target === 'next';
+  const texts = lines.map((line) => markText(line, draft.edits[line.subject.id]));
+  const firstToType =
+    focusId && !isNext ? subjects.findIndex(({ id }) => id === focusId) : texts.indexOf('');
 
   const register = (index: number, input: Focusable | null) => {
     inputs.current[index] = input;
@@ -39,69 +135,48 @@ function SubjectRows({ onRowLayout }: Props) {
     else Keyboard.dismiss();
   };
 
-  return lines.map((line, index) => {
-    const { entry, points } = after.lines[index] ?? line;
-    return (
-      <MarkRow
-        key={line.subject.id}
-        {...field(rowField('mark', line.subject.id))}
-        subject={line.subject}
-        text={markText(line, edits)}
-        points={entry && points}
-        stacked={stacked}
-        index={index}
-        last={index === lines.length - 1}
-        autoFocus={index === firstToType}
-        register={register}
-        onEdit={edit}
-        onRetype={retype}
-        onNext={focusNext}
-        onLayout={onRowLayout}
-      />
-    );
-  });
+  return preview.after.lines.map(({ subject, entry, points }, index) => (
+    <MarkRow
+      // A switch mounts the rows again, which focuses the first blank one.
+      key={draft.target + subject.id}
+      {...field(rowField('mark', subject.id))}
+      subject={subject}
+      text={texts[index] ?? ''}
+      points={entry && points}
+      lastLine={isNext ? lineIn(lastTime, subject.name) : undefined}
+      stacked={stacked}
+      index={index}
+      last={index === lines.length - 1}
+      autoFocus={index === firstToType}
+      register={register}
+      onEdit={edit}
+      onNext={focusNext}
+      onLayout={onRowLayout}
+    />
+  ));
 }
 
-function TaskRows({ onRowLayout }: Props) {
-  const t = useT();
-  const { summary, after, edits, field, edit, step, today } = useMarksDraft();
-  return summary.lines.map((line, index) => {
-    const previewed = after.lines[index] ?? line;
-    return (
-      <CountRow
-        key={line.subject.id}
-        {...field(rowField('mark', line.subject.id))}
-        line={line}
-        text={markText(line, edits)}
-        points={previewed.entry && previewed.points}
-        activity={formatActivity(t, countActivity(after, previewed, today), today)}
-        onEdit={edit}
-        onStep={step}
-        onLayout={onRowLayout}
-      />
-    );
-  });
-}
-
-/** Whose marks these are, for a screen too short to say so in the preview. */
-function ChallengeName() {
-  const { child, summary } = useMarksDraft();
-  return (
-    <FitText variant="caption" color="quiet">
-      {joinWithDots(child.name, summary.challenge.title)}
-    </FitText>
-  );
-}
-
-export function MarkRows(props: Props) {
-  const habit = isHabit(useMarksDraft().summary.challenge.category);
+export function MarkRows({ onRowLayout }: Props) {
+  const { before } = useMarksForm();
   const { short } = useBreakpoints();
   return (
-    <Card style={habit ? styles.tasks : styles.subjects}>
+    <Card style={styles.card}>
       {short && <ChallengeName />}
-      {habit ? <TaskRows {...props} /> : <SubjectRows {...props} />}
+      {isSchool(before) ? (
+        <SubjectRows onRowLayout={onRowLayout} />
+      ) : (
+        before.lines.map((line) => (
+          <CountRow key={line.subject.id} line={line} onLayout={onRowLayout} />
+        ))
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ subjects: { gap: 12 }, tasks: { gap: 20 } });
+const styles = StyleSheet.create({
+  card: { gap: 14 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  stacked: { flexWrap: 'wrap', alignItems: 'flex-start' },
+  fill: { flex: 1 },
+  points: { textAlign: 'right' },
+});

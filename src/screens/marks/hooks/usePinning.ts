@@ -2,27 +2,27 @@ import { useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { space } from '#/theme/metrics';
 
-type Part = 'preview' | 'outcome' | 'row';
+type Part = 'preview' | 'switch' | 'outcome' | 'row';
 
 /**
  * Decides what stays pinned around the fields, from measured heights. A subject's name, box and
- * error come first: the outcome needs room for two such rows beside it, and the preview for one.
+ * error come first: the preview needs room for one such row beside it, and the rest for two.
  */
 export function usePinning() {
-  const heights = useRef({ body: Infinity, preview: 0, outcome: 0, row: 0 });
+  const heights = useRef({ body: Infinity, preview: 0, switch: 0, outcome: 0, row: 0 });
   const [previewPinned, setPreviewPinned] = useState(true);
-  const [outcomePinned, setOutcomePinned] = useState(true);
+  const [allPinned, setAllPinned] = useState(true);
 
   function update(changes: Partial<typeof heights.current>) {
-    const { body, preview, outcome, row } = Object.assign(heights.current, changes);
-    const forRows = body - preview - space.md;
-    setPreviewPinned(forRows >= row);
-    setOutcomePinned(forRows - outcome >= 2 * row);
+    const measured = Object.assign(heights.current, changes);
+    const forRows = measured.body - measured.preview - space.md;
+    setPreviewPinned(forRows >= measured.row);
+    setAllPinned(forRows - measured.switch - measured.outcome - space.md >= 2 * measured.row);
   }
 
   return {
     previewPinned,
-    outcomePinned,
+    allPinned,
     onBodyLayout: (body: number) => update({ body }),
     /** A part counts at its tallest so far, so that nothing flips back and forth during typing. */
     onPartLayout: (part: Part, { nativeEvent }: LayoutChangeEvent) =>

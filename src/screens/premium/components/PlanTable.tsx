@@ -18,6 +18,7 @@ export function PlanTable() {
       premium: t('premium.unlimited'),
     })),
     { feature: t('premium.feature.boards'), free: t('premium.no'), premium: t('premium.yes') },
+    { feature: t('premium.feature.reportCard'), free: t('premium.no'), premium: t('premium.yes') },
     { feature: t('premium.feature.ads'), free: t('premium.yes'), premium: t('premium.no') },
   ];
 
