@@ -16,10 +16,10 @@ const leaderboards = lazyScreen('LeaderboardsScreen');
 const settings = lazyScreen('SettingsScreen');
 
 /**
- * Hides an unselected tab from a browser's keyboard and screen readers. A phone hides it by itself,
- * and on iOS `display: 'none'` would drop the tab's native views at each switch.
+ * Hides an unselected tab from the keyboard and screen readers. iOS does so by itself, and there
+ * `display: 'none'` would drop the tab's native views at each switch.
  */
-function BrowserTab({ children }: { children: ReactNode }) {
+function HiddenUnlessSelected({ children }: { children: ReactNode }) {
   const { key } = useRoute();
   const selected = useNavigationState(({ routes, index }) => routes[index]?.key === key);
   return <View style={selected ? styles.shown : styles.hidden}>{children}</View>;
@@ -40,7 +40,9 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
       screenLayout={
-        Platform.OS === 'web' ? ({ children }) => <BrowserTab>{children}</BrowserTab> : undefined
+        Platform.OS !== 'ios'
+          ? ({ children }) => <HiddenUnlessSelected>{children}</HiddenUnlessSelected>
+          : undefined
       }
     >
       <Tab.Screen name="Family" component={FamilyScreen} />
