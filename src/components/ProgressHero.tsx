@@ -75,7 +75,7 @@ export function ProgressHero({
               label: t('common.progress'),
               value: joinWithCommas(formatPoints(t, summary), progress),
             }}
-            instant={live}
+            glides={!live}
             onBrown
           />
         </View>

@@ -117,4 +117,4 @@ export function readSettings(text: string): Settings {
 }
 
 /** Whether a written document is all there, found without parsing it: it ends with its last list. */
-export const endsAsDocument = (text: string) => text.trimEnd().endsWith(']}');
+export const endsAsDocument = (text: string) => text.endsWith(']}');

@@ -1,6 +1,6 @@
 import { groupByChallenge } from '../challengeRecords';
 import type { Records } from '../records';
-import { latestEntries } from '../rules/summary';
+import { summarize } from '../rules/summary';
 
 const idsOf = (rows: { id: string }[]) => new Set(rows.map((row) => row.id));
 
@@ -10,19 +10,14 @@ export function findIntegrityError(records: Records) {
 
   const childIds = idsOf(records.children);
   let ungrouped = records.subjects.length + records.rewards.length + records.markEntries.length;
-  for (const { challenge, subjects, rewards, markEntries } of groupByChallenge(records).values()) {
+  for (const group of groupByChallenge(records).values()) {
+    const { challenge, subjects, rewards, markEntries, lines, marked } = summarize(group);
     if (!childIds.has(challenge.childId)) return 'orphan';
     if (challenge.status !== 'draft' && subjects.length === 0) return 'noSubjects';
-
-    const latest = latestEntries(markEntries);
-    let marked = 0;
-    for (const { id, maxMark } of subjects) {
-      const entry = latest.get(id);
-      if (!entry) continue;
-      if (entry.mark > maxMark) return 'markAboveMax';
-      marked += 1;
-    }
-    if (marked < latest.size) return 'orphan';
+    if (lines.some(({ entry, subject }) => entry && entry.mark > subject.maxMark))
+      return 'markAboveMax';
+    // `marked` counts an entry's subject even if it is not one of the challenge's.
+    if (lines.filter(({ entry }) => entry).length < marked) return 'orphan';
     ungrouped -= subjects.length + rewards.length + markEntries.length;
   }
   return ungrouped > 0 ? 'orphan' : undefined;

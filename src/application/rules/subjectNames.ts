@@ -12,10 +12,14 @@ const knownByName = new Map(
 
 export const findKnownSubject = (name: string) => knownByName.get(foldName(name));
 
+/** Thousands of subjects share a few spellings, and each spelling is normalised once. */
+const keyCache = new Map<string, string>();
+
 /** Equal for all the names of one subject. */
 export function subjectKey(name: string): string {
-  const folded = foldName(name);
-  return knownByName.get(folded)?.en ?? folded;
+  const key = keyCache.get(name) ?? findKnownSubject(name)?.en ?? foldName(name);
+  keyCache.set(name, key);
+  return key;
 }
 
 /** A known subject's name in this language; any other name as it was typed. */

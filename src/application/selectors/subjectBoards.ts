@@ -11,7 +11,7 @@ import type { Profile } from './family';
 
 const HALF_YEAR_DAYS = 183;
 const HEADLINE_RESULTS = 3;
-const LINE_RESULTS = 8;
+const LINE_RESULTS = 5;
 
 /** One child in one subject. */
 export interface SubjectBoardRow extends Pick<Trend, 'latest' | 'change'> {

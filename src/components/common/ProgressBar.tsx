@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '#/theme/colors';
 import { motion, radius } from '#/theme/metrics';
@@ -11,19 +12,16 @@ interface Props {
   tone?: 'brown' | 'gold' | 'reached';
   height?: number;
   onBrown?: boolean;
-  /** For a bar that follows typing, where gliding would be a third of each keystroke's cost. */
-  instant?: boolean;
+  /** For a bar whose value changes in view. Any other is spared the cost of an animated view. */
+  glides?: boolean;
 }
 
-export function ProgressBar({
-  percent,
-  accessibility,
-  onBrown,
-  instant,
-  tone = onBrown ? 'gold' : 'brown',
-  height = 10,
-}: Props) {
-  const slide = useAnimatedTransform('shift', percent - 100, instant ? 0 : motion.fillMs);
+function GlidingFill({ percent, children }: { percent: number; children: ReactNode }) {
+  const slide = useAnimatedTransform('shift', percent - 100, motion.fillMs);
+  return <AnimatedView style={[styles.fill, slide]}>{children}</AnimatedView>;
+}
+
+export function ProgressBar({ percent, accessibility, onBrown, glides, tone, height = 10 }: Props) {
   const access = accessibility
     ? ({
         accessible: true,
@@ -35,11 +33,15 @@ export function ProgressBar({
         'aria-valuetext': accessibility.value,
       } as const)
     : { 'aria-hidden': true };
+  const fill = (
+    <Gradient
+      tone={tone ?? (onBrown ? 'gold' : 'brown')}
+      style={[styles.fill, !glides && { width: `${percent}%` }]}
+    />
+  );
   return (
     <View {...access} style={[styles.track, onBrown && styles.trackOnBrown, { height }]}>
-      <AnimatedView style={[styles.fill, slide]}>
-        <Gradient tone={tone} style={styles.fill} />
-      </AnimatedView>
+      {glides ? <GlidingFill percent={percent}>{fill}</GlidingFill> : fill}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
+import { State as GestureState, type PanGestureHandlerProps } from 'react-native-gesture-handler';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import type { ScrollAreaControls } from '#/components/common/ScrollArea';
 import { MIN_TOUCH_SIZE } from '#/theme/metrics';
@@ -57,37 +57,39 @@ export function createRowDrag({ scrollArea, onLift, onDrop }: Options) {
     onFrame(await scrollArea.measureViewport());
   }
 
-  const gesture = Gesture.Pan()
-    .runOnJS(true)
-    .withTestId('row-drag')
-    .hitSlop({ left: 0, width: MIN_TOUCH_SIZE })
-    .activeOffsetY([-START_DISTANCE, START_DISTANCE]);
+  function lift() {
+    const layout = list && measureLayout(list, touchDown.y);
+    if (!layout) return;
+    current = { layout, offset: makeMutable(0), moved: 0, scrolled: 0 };
+    onLift({ layout, offset: current.offset });
+    void scrollAtEdges(current);
+  }
 
-  gesture
-    .onBegin(({ y, absoluteY }) => {
-      touchDown = { y, absoluteY };
-    })
-    .onStart(() => {
-      const layout = list && measureLayout(list, touchDown.y);
-      if (!layout) return;
-      current = { layout, offset: makeMutable(0), moved: 0, scrolled: 0 };
-      onLift({ layout, offset: current.offset });
-      void scrollAtEdges(current);
-    })
-    .onUpdate(({ absoluteY }) => {
+  function letGo(released: boolean) {
+    if (!current) return;
+    const { layout, moved, scrolled } = current;
+    current = undefined;
+    onLift(undefined);
+    if (released) onDrop(layout.dragged.id, dropIndex(layout, moved + scrolled));
+    justDropped = true;
+    setTimeout(() => (justDropped = false));
+  }
+
+  const gesture: PanGestureHandlerProps = {
+    testID: 'row-drag',
+    hitSlop: { left: 0, width: MIN_TOUCH_SIZE },
+    activeOffsetY: [-START_DISTANCE, START_DISTANCE],
+    onHandlerStateChange({ nativeEvent: { state, y, absoluteY } }) {
+      if (state === GestureState.BEGAN) touchDown = { y, absoluteY };
+      else if (state === GestureState.ACTIVE) lift();
+      else letGo(state === GestureState.END);
+    },
+    onGestureEvent({ nativeEvent: { absoluteY } }) {
       if (!current) return;
       current.moved = absoluteY - touchDown.absoluteY;
       current.offset.set(dragOffset(current.layout, current.moved + current.scrolled));
-    })
-    .onFinalize((_event, released) => {
-      if (!current) return;
-      const { layout, moved, scrolled } = current;
-      current = undefined;
-      onLift(undefined);
-      if (released) onDrop(layout.dragged.id, dropIndex(layout, moved + scrolled));
-      justDropped = true;
-      setTimeout(() => (justDropped = false));
-    });
+    },
+  };
 
   return {
     gesture,

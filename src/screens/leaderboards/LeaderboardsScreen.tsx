@@ -96,7 +96,7 @@ export function LeaderboardsScreen() {
           data={blocks}
           keyExtractor={({ key }) => String(key)}
           renderRow={(block) => block}
-          estimatedRowHeight={180}
+          estimatedRowHeight={300}
           header={header}
         />
       )}

@@ -35,7 +35,6 @@ export function ChallengeCard({ summary, today }: Props) {
     finished && formatAverage(t, summary),
   );
   const misdated = isFutureDated(summary, today);
-  const tone = summary.reached ? 'reached' : 'brown';
   const points = formatPoints(t, summary);
   const progress = formatProgress(t, summary);
 
@@ -62,14 +61,8 @@ export function ChallengeCard({ summary, today }: Props) {
       </View>
       <Caption style={styles.line}>{about}</Caption>
       {misdated && <FutureDateFlag />}
-      <View style={[styles.bar, finished && styles.track]}>
-        {finished ? (
-          <View
-            style={[styles.fill, { width: `${summary.progress}%`, backgroundColor: colors[tone] }]}
-          />
-        ) : (
-          <ProgressBar percent={summary.progress} tone={tone} />
-        )}
+      <View style={styles.bar}>
+        <ProgressBar percent={summary.progress} tone={summary.reached ? 'reached' : 'brown'} />
       </View>
       <Caption>{points}</Caption>
       <Caption>{progress}</Caption>
@@ -77,7 +70,7 @@ export function ChallengeCard({ summary, today }: Props) {
   );
 }
 
-// Past mounts many of these, so the card is one wrapping row, and a bar that cannot move is flat.
+// Past mounts many of these, so the card is one wrapping row.
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
@@ -96,6 +89,4 @@ const styles = StyleSheet.create({
   won: { backgroundColor: colors.reached },
   line: { width: '100%' },
   bar: { width: '100%', marginVertical: space.sm },
-  track: { borderRadius: radius.pill, backgroundColor: colors.wash },
-  fill: { height: 10, borderRadius: radius.pill },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { PanGestureHandler } from 'react-native-gesture-handler';
 import { rowField } from '#/application/fieldErrors';
 import { subjectRowsOf } from '#/application/forms/challengeDraft';
 import { moveSubject, removeSubject } from '#/application/forms/draftEdits';
@@ -88,14 +88,15 @@ export function SubjectList() {
     createRowDrag({ scrollArea, onLift: setDrag, onDrop: (id, to) => edit(moveSubject(id, to)) }),
   );
   return (
-    <GestureDetector gesture={gesture} touchAction="manipulation" userSelect="auto">
+    // `GestureDetector` would load all of Reanimated now, for a drag that most parents never make.
+    <PanGestureHandler {...gesture} touchAction="manipulation" userSelect="auto">
       <View collapsable={false} style={styles.list}>
         <View ref={setList} collapsable={false} style={drag && styles.hidden}>
           <SubjectRows isDropClick={isDropClick} />
         </View>
         {drag && <DragOverlay rows={draft.subjects} drag={drag} />}
       </View>
-    </GestureDetector>
+    </PanGestureHandler>
   );
 }
 

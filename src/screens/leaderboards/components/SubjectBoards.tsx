@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Polyline } from 'react-native-svg';
 import { subjectNameIn } from '#/application/rules/subjectNames';
 import { categoryOf, type BoardScope, type Place } from '#/application/selectors/boards';
 import {
@@ -27,7 +26,7 @@ import {
 } from '#/i18n/format';
 import { formatDate } from '#/i18n/formatDates';
 import { colors } from '#/theme/colors';
-import { space } from '#/theme/metrics';
+import { radius, space } from '#/theme/metrics';
 import { BoardSection, PlaceAndAvatar } from './BoardRow';
 
 const LINE = { width: 56, height: 28, dot: 3 };
@@ -81,6 +80,7 @@ function Headlines({ scope }: { scope: BoardScope }) {
   );
 }
 
+/** A few turned views, as loading the SVG library would double the time that the board takes to open. */
 function Sparkline({ values, falling }: { values: number[]; falling: boolean }) {
   const { width, height, dot } = LINE;
   const [low, high] = [Math.min(...values), Math.max(...values)];
@@ -92,19 +92,25 @@ function Sparkline({ values, falling }: { values: number[]; falling: boolean }) 
       ((width - 2 * dot) * (values.length - 1 - index)) / Math.max(values.length - 1, 1),
     y: height / 2 - ((height - 2 * dot) * (value - (low + high) / 2)) / range,
   }));
-  const color = falling ? colors.error : colors.reached;
-  const end = points.at(-1);
+  const backgroundColor = falling ? colors.error : colors.reached;
+  const shapes = points.map(({ x, y }, index) => {
+    const next = points[index + 1];
+    if (!next) return { left: x - dot, top: y - dot, width: 2 * dot, height: 2 * dot };
+    const length = Math.hypot(next.x - x, next.y - y) + 1;
+    return {
+      left: (x + next.x - length) / 2,
+      top: (y + next.y) / 2 - 1,
+      width: length,
+      height: 2,
+      transform: [{ rotate: `${Math.atan2(next.y - y, next.x - x)}rad` }],
+    };
+  });
   return (
-    <Svg width={width} height={height}>
-      <Polyline
-        points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
-        fill="none"
-        stroke={color}
-        strokeWidth={2}
-        strokeLinejoin="round"
-      />
-      {end && <Circle cx={end.x} cy={end.y} r={dot} fill={color} />}
-    </Svg>
+    <View style={{ width, height }}>
+      {shapes.map((shape, index) => (
+        <View key={index} style={[styles.stroke, shape, { backgroundColor }]} />
+      ))}
+    </View>
   );
 }
 
@@ -240,5 +246,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   wholeLine: { flexBasis: '100%' },
+  stroke: { position: 'absolute', borderRadius: radius.pill },
   figure: { textAlign: 'right' },
 });
