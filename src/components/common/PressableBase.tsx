@@ -8,7 +8,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useReducedMotion } from '#/hooks/useReducedMotion';
+import { useReducedMotion } from '#/hooks/useDisplay';
 import { MIN_TOUCH_SIZE, motion } from '#/theme/metrics';
 
 const DOUBLE_TAP_MS = 350;

@@ -33,15 +33,14 @@ export function ProgressBar({ percent, accessibility, onBrown, glides, tone, hei
         'aria-valuetext': accessibility.value,
       } as const)
     : { 'aria-hidden': true };
-  const fill = (
-    <Gradient
-      tone={tone ?? (onBrown ? 'gold' : 'brown')}
-      style={[styles.fill, !glides && { width: `${percent}%` }]}
-    />
-  );
+  const fill = <Gradient tone={tone ?? (onBrown ? 'gold' : 'brown')} style={styles.fill} />;
   return (
     <View {...access} style={[styles.track, onBrown && styles.trackOnBrown, { height }]}>
-      {glides ? <GlidingFill percent={percent}>{fill}</GlidingFill> : fill}
+      {glides ? (
+        <GlidingFill percent={percent}>{fill}</GlidingFill>
+      ) : (
+        <View style={{ flex: 1, width: `${percent}%` }}>{fill}</View>
+      )}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showsAds } from '#/application/rules/plan';
-import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useBreakpoints } from '#/hooks/useDisplay';
 import { useKeyboardOpen } from '#/hooks/useKeyboard';
 import { useT } from '#/hooks/useLanguage';
 import { usePlan } from '#/hooks/usePlan';

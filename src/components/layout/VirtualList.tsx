@@ -6,7 +6,7 @@ import {
   type CellRendererProps,
   type FlatListProps,
 } from 'react-native';
-import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useBreakpoints } from '#/hooks/useDisplay';
 import { CARD_GAP } from '#/theme/metrics';
 import { createRowLayout } from './rowLayout';
 

@@ -4,6 +4,7 @@ import { marksTargets } from '#/application/forms/marksForm';
 import { isRunning } from '#/application/rules/summary';
 import { Column } from '#/components/common/Stacks';
 import { GoBackIfDeleted, SaveFooter, Screen } from '#/components/layout/Screen';
+import { ProgressHero } from '#/components/ProgressHero';
 import { useT } from '#/hooks/useLanguage';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
 import { useChallenge } from '#/hooks/useStore';
@@ -59,7 +60,9 @@ export function EnterMarksScreen({ route: { params } }: ScreenProps<'EnterMarks'
   );
   const preview = (
     <View onLayout={(event) => onPartLayout('preview', event)}>
-      <SavePreview />
+      <ProgressHero>
+        <SavePreview />
+      </ProgressHero>
     </View>
   );
   const outcome = (

@@ -5,7 +5,7 @@ import { Card } from '#/components/common/Card';
 import { pageColumn } from '#/components/common/Stacks';
 import { FitText, longestWord } from '#/components/common/Text';
 import { REWARD_STATE_COLORS, RewardPicture } from '#/components/RewardCard';
-import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useBreakpoints } from '#/hooks/useDisplay';
 import { useT } from '#/hooks/useLanguage';
 import { formatRepeated } from '#/i18n/format';
 import { space } from '#/theme/metrics';

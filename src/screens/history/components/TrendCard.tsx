@@ -13,7 +13,7 @@ import { ListRow } from '#/components/common/ListRow';
 import { SectionHeading } from '#/components/common/SectionHeading';
 import { Row } from '#/components/common/Stacks';
 import { Caption, Text } from '#/components/common/Text';
-import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useBreakpoints } from '#/hooks/useDisplay';
 import { useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { formatChange, formatPercent, joinWithDots } from '#/i18n/format';

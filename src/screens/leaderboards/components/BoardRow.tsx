@@ -10,7 +10,7 @@ import { SectionHeading } from '#/components/common/SectionHeading';
 import { Column, Row } from '#/components/common/Stacks';
 import { FitText, Text } from '#/components/common/Text';
 import { FutureDateFlag } from '#/components/ResultMarks';
-import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useBreakpoints } from '#/hooks/useDisplay';
 import { useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { joinWithCommas } from '#/i18n/format';

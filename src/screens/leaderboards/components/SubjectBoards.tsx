@@ -14,7 +14,7 @@ import { PressableBase } from '#/components/common/PressableBase';
 import { Column, Row } from '#/components/common/Stacks';
 import { Caption, FitText, Text } from '#/components/common/Text';
 import { CHANGE_WIDTH, ChangeMark, FutureDateFlag } from '#/components/ResultMarks';
-import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useBreakpoints } from '#/hooks/useDisplay';
 import { useLanguage, useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import {

@@ -8,7 +8,7 @@ import { isSchool, type SubjectLine } from '#/application/rules/summary';
 import { Card } from '#/components/common/Card';
 import { FieldGroup, NumberInput, type Focusable } from '#/components/common/Field';
 import { Caption, FitText, longestWord, Text } from '#/components/common/Text';
-import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useBreakpoints } from '#/hooks/useDisplay';
 import type { FieldState } from '#/hooks/useForm';
 import { useT } from '#/hooks/useLanguage';
 import { joinWithDots } from '#/i18n/format';

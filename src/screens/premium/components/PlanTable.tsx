@@ -3,7 +3,7 @@ import { FREE_LIMITS } from '#/application/rules/plan';
 import { Card } from '#/components/common/Card';
 import { Row } from '#/components/common/Stacks';
 import { Caption, Text } from '#/components/common/Text';
-import { useBreakpoints } from '#/hooks/useBreakpoints';
+import { useBreakpoints } from '#/hooks/useDisplay';
 import { useT } from '#/hooks/useLanguage';
 
 const LIMITED = ['children', 'challenges', 'subjects', 'rewards'] as const;
