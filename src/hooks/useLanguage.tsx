@@ -15,7 +15,8 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
   const choice = useStore(({ settings }) => settings.language);
   const deviceLanguages = useLocales().map((locale) => locale.languageCode);
   const language = languageFor(choice, deviceLanguages);
-  const { t } = useTranslation(undefined, { i18n: translatorFor(language) });
+  const i18n = translatorFor(language);
+  const { t } = useTranslation(undefined, { i18n });
 
   useEffect(() => {
     // A browser's screen reader must be told the language. A phone's tells it from the script.
@@ -24,7 +25,7 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
 
   return (
     <LanguageContext value={language}>
-      <TranslateContext value={withStringCache(t)}>{children}</TranslateContext>
+      <TranslateContext value={withStringCache(t, i18n)}>{children}</TranslateContext>
     </LanguageContext>
   );
 }

@@ -44,17 +44,19 @@ export function translatorFor(language: Language): i18n {
   return translator;
 }
 
-const MAX_CACHED_STRINGS = 2000;
-
-/** A `t` that remembers its strings. */
-export function withStringCache(t: TFunction): TFunction {
-  const strings = new Map<string, unknown>();
+/** A `t` that looks each string up once, and after that only fills in its values. */
+export function withStringCache(t: TFunction, { services, language }: i18n): TFunction {
+  const templates = new Map<string, string>();
   return new Proxy(t, {
-    apply(target, self, [key, values]: [string, object?]) {
-      const id = values ? key + JSON.stringify(values) : key;
-      if (strings.size > MAX_CACHED_STRINGS) strings.clear();
-      if (!strings.has(id)) strings.set(id, Reflect.apply(target, self, [key, values]));
-      return strings.get(id);
+    apply(target, self, [key, values]: [string, { count?: number }?]) {
+      // In the app's languages, every count from 2 up takes the same form.
+      const count = values?.count && Math.min(values.count, 2);
+      const id = count === undefined ? key : key + count;
+      const template =
+        templates.get(id) ??
+        String(Reflect.apply(target, self, [key, { count, skipInterpolation: true }]));
+      templates.set(id, template);
+      return values ? services.interpolator.interpolate(template, values, language, {}) : template;
     },
   });
 }

@@ -59,7 +59,7 @@ function rowsOf(profile: Profile, { filter, today }: BoardScope): SubjectBoardRo
   const isRecent = recentFor(profile, categoryOf(filter), today);
   return [...resultsBySubject(profile, categoryOf(filter)).values()].map(({ name, results }) => {
     const { best, latest, change, results: dated } = trendOf(profile, results, today);
-    const series = latest && seriesOf(profile, latest.summary);
+    const series = new Set(latest && seriesOf(profile, latest.summary)?.challenges);
     return {
       child: profile.child,
       name,
@@ -67,7 +67,7 @@ function rowsOf(profile: Profile, { filter, today }: BoardScope): SubjectBoardRo
       latest,
       change,
       recent: dated
-        .filter(({ summary }) => seriesOf(profile, summary) === series)
+        .filter(({ summary }) => series.has(summary))
         .slice(-LINE_RESULTS)
         .map(({ value }) => value),
       dropped: latest !== undefined && !isRecent(latest.summary),
