@@ -7,32 +7,26 @@ export const isRow = (value: unknown): value is Row => typeof value === 'object'
 const isCustom = (schema: v.GenericSchema): schema is v.CustomSchema<unknown, undefined> =>
   schema.type === 'custom';
 
-/** How many rows have this field, or NaN unless its schema takes each of their values as it is. */
-function countAccepted(rows: Row[], field: string, schema: v.GenericSchema): number {
-  // A plain check costs less than finding the distinct values, and ids are all distinct.
-  const check = isCustom(schema) ? schema.check : undefined;
-  const distinct = new Set<unknown>();
-  let present = 0;
-  for (let index = 0; index < rows.length; index += 1) {
-    const value = rows[index]?.[field];
-    if (value !== undefined) present += 1;
-    if (!check) distinct.add(value);
-    else if (!check(value)) return NaN;
-  }
-  const values = [...distinct];
-  const parsed = v.safeParse(v.array(schema), values, { abortEarly: true });
-  return parsed.success && parsed.output.every((value, index) => value === values[index])
-    ? present
-    : NaN;
+function acceptsUnchanged(schema: v.GenericSchema, values: unknown[]): boolean {
+  if (isCustom(schema)) return values.every(schema.check);
+  const distinct = [...new Set(values)];
+  const parsed = v.safeParse(v.array(schema), distinct, { abortEarly: true });
+  return parsed.success && parsed.output.every((value, index) => value === distinct[index]);
 }
 
 /** Whether the rows have no other fields, and each field's schema takes its values as they are. */
-const needNoChange = (rows: Row[], fields: v.ObjectEntries) =>
-  rows.reduce((count, row) => count + Object.keys(row).length, 0) ===
-  Object.entries(fields).reduce(
-    (count, [field, schema]) => count + countAccepted(rows, field, schema),
-    0,
-  );
+function needNoChange(rows: Row[], fields: v.ObjectEntries): boolean {
+  let unchecked = rows.reduce((count, row) => count + Object.keys(row).length, 0);
+  for (const [field, schema] of Object.entries(fields)) {
+    const column = rows.map((row) => row[field]);
+    if (!acceptsUnchanged(schema, column)) return false;
+    const present = column.includes(undefined)
+      ? column.filter((value) => value !== undefined)
+      : column;
+    unchecked -= present.length;
+  }
+  return unchecked === 0;
+}
 
 /**
  * The same as `v.array(rowSchema)`, in a fraction of the time for rows as the app writes them: each
