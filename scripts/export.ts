@@ -1,8 +1,16 @@
-// Exports for both phones and the web, as Hermes bytecode wherever this machine can compile it.
-import { execSync } from 'node:child_process';
-import { canCompileBytecode } from './expo';
+// Exports both phones to build/phones and the web to dist, where the tests run them. Wherever this
+// machine can, it also checks that Hermes compiles the phones' bundles.
+import { canCompileBytecode, compileBytecode, exportProject, filesOf } from './expo';
 
-if (!canCompileBytecode) console.warn('Hermes has no compiler for this machine: no bytecode.');
-execSync(`npx expo export --platform all ${canCompileBytecode ? '' : '--no-bytecode'}`, {
-  stdio: 'inherit',
-});
+const phones = exportProject('phones');
+
+if (canCompileBytecode) {
+  // These run while the web is exported. A failure is left unhandled, which fails the script.
+  for (const platform of ['android', 'ios']) {
+    compileBytecode(filesOf(phones, platform).bundle).then((file) =>
+      console.log(`Compiled ${file}`),
+    );
+  }
+} else console.warn('Hermes has no compiler for this machine: no bytecode.');
+
+console.log(`Exported ${phones} and ${exportProject('web', '.', 'dist')}`);
