@@ -5,7 +5,6 @@ import {
   View,
   type GestureResponderEvent,
 } from 'react-native';
-import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import type { ChallengeSummary } from '#/application/rules/summary';
 import type { ResultValue, Trend } from '#/application/rules/trend';
 import { Card } from '#/components/common/Card';
@@ -21,10 +20,15 @@ import { formatDate } from '#/i18n/formatDates';
 import { colors } from '#/theme/colors';
 import { radius, space } from '#/theme/metrics';
 import { layOutChart } from '../chartLayout';
+import { Path, Svg } from '../svg';
 
 const PLOT_HEIGHT = 88;
 const LABEL = { width: 26, height: 19 };
 const DOT_RADIUS = 4.5;
+
+/** A path of points, which round line ends draw as dots. */
+const dotsAt = (points: { x: number; y: number }[]) =>
+  points.map(({ x, y }) => `M${x} ${y}h0.01`).join('');
 
 interface Props {
   /** What the percentages are: "Average" or a subject. */
@@ -73,33 +77,25 @@ function LineChart({ name, trend: { results, best }, picked, onPick }: Props) {
       })}
       onPress={pickNearest}
     >
-      <Svg width={cardWidth} height={bottom + labelHeight / 2}>
-        {scale.map(({ y }) => (
-          <Line key={y} x1={left} x2={cardWidth} y1={y} y2={y} stroke={colors.page} />
-        ))}
-        {marked && (
-          <Line x1={marked.x} x2={marked.x} y1={top} y2={bottom} stroke={colors.fieldBorder} />
-        )}
-        <Polyline
-          points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
-          fill="none"
+      <Svg
+        width={cardWidth}
+        height={bottom + labelHeight / 2}
+        fill="none"
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
+        <Path
+          d={scale.map(({ y }) => `M${left} ${y}H${cardWidth}`).join('')}
+          stroke={colors.page}
+        />
+        {marked && <Path d={`M${marked.x} ${top}V${bottom}`} stroke={colors.fieldBorder} />}
+        <Path
+          d={`M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`}
           stroke={colors.brown}
           strokeWidth={dots.length === points.length ? 2.5 : 1.5}
-          strokeLinejoin="round"
         />
-        {dots.map(({ x, y }) => (
-          <Circle key={x} cx={x} cy={y} r={DOT_RADIUS} fill={colors.brown} />
-        ))}
-        {marked && (
-          <Circle
-            cx={marked.x}
-            cy={marked.y}
-            r={DOT_RADIUS + 1}
-            fill={colors.gold}
-            stroke={colors.brown}
-            strokeWidth={2}
-          />
-        )}
+        <Path d={dotsAt(dots)} stroke={colors.brown} strokeWidth={2 * DOT_RADIUS} />
+        {marked && <Path d={dotsAt([marked])} stroke={colors.star} strokeWidth={3 * DOT_RADIUS} />}
       </Svg>
       {scale.map(({ value, y }) => (
         <Caption
