@@ -1,6 +1,7 @@
 import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 import {
   FlatList,
+  StyleSheet,
   useWindowDimensions,
   View,
   type CellRendererProps,
@@ -19,17 +20,15 @@ interface Props<Item> extends Omit<FlatListProps<Item>, OwnProps> {
   /** A usual row's height, in English at the usual text size. */
   estimatedRowHeight: number;
   header?: ReactNode;
-  /** The space below the header and below each row. */
-  gap?: number;
 }
 
-const CellContext = createContext({ layout: createRowLayout(), spaced: { paddingBottom: 0 } });
+const CellContext = createContext(createRowLayout());
 
 function MeasuredCell({ cellKey, onFocusCapture, children }: CellRendererProps<unknown>) {
-  const { layout, spaced } = use(CellContext);
+  const layout = use(CellContext);
   return (
     <View
-      style={spaced}
+      style={styles.spaced}
       {...{ onFocusCapture }}
       onLayout={({ nativeEvent }) => layout.measureRow(cellKey, nativeEvent.layout.height)}
     >
@@ -49,20 +48,18 @@ export function VirtualList<Item>({
   renderRow,
   estimatedRowHeight,
   header,
-  gap = CARD_GAP,
   ...rest
 }: Props<Item>) {
   const { wordZoom, zoom } = useBreakpoints();
   const textHeight = useWindowDimensions().height / zoom;
   const [layout] = useState(createRowLayout);
   const keys = data.map(keyExtractor);
-  const estimate = estimatedRowHeight * wordZoom + gap;
-  const spaced = { paddingBottom: gap };
+  const estimate = estimatedRowHeight * wordZoom + CARD_GAP;
 
   return (
-    <CellContext value={{ layout, spaced }}>
+    <CellContext value={layout}>
       <FlatList
-        initialNumToRender={Math.ceil(textHeight / (estimatedRowHeight + gap))}
+        initialNumToRender={Math.ceil(textHeight / (estimatedRowHeight + CARD_GAP))}
         windowSize={3}
         {...rest}
         data={data}
@@ -70,7 +67,7 @@ export function VirtualList<Item>({
         getItemLayout={(_, index) => layout.layoutOf(keys, estimate, index)}
         ListHeaderComponent={
           <View
-            style={header ? spaced : undefined}
+            style={header ? styles.spaced : undefined}
             onLayout={({ nativeEvent }) => layout.measureHeader(nativeEvent.layout.height)}
           >
             {header}
@@ -82,3 +79,5 @@ export function VirtualList<Item>({
     </CellContext>
   );
 }
+
+const styles = StyleSheet.create({ spaced: { paddingBottom: CARD_GAP } });

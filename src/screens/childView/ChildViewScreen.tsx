@@ -19,7 +19,7 @@ import { useT } from '#/hooks/useLanguage';
 import { useServices, useStore } from '#/hooks/useStore';
 import { useToday } from '#/hooks/useToday';
 import { colors } from '#/theme/colors';
-import { CARD_GAP, space } from '#/theme/metrics';
+import { space } from '#/theme/metrics';
 import { ChildBanner } from './components/ChildBanner';
 import { Confetti } from './components/Confetti';
 import { GalleryRow, useGalleryRows } from './components/Gallery';
@@ -66,36 +66,31 @@ function ChildView({ profile }: { profile: Profile }) {
     return () => back.remove();
   }, []);
 
-  const header = (
-    <>
-      <ChildBanner profile={profile} />
-      <View style={[pageColumn, styles.cards]}>
-        {win && <WinCard news={win} otherWins={otherWins} today={today} />}
-        {cards.map((news) => (
-          <GoalCard key={news.summary.challenge.id} news={news} today={today} />
-        ))}
-        {!win && profile.running.length === 0 && (
-          <Card>
-            <Text color="quiet">{t('childView.noChallenge')}</Text>
-          </Card>
-        )}
-        <SectionHeading title={t('childView.rewards')} />
-        {rows.length === 0 && <Caption>{t('childView.noRewards')}</Caption>}
-      </View>
-    </>
-  );
+  const blocks = [
+    win && <WinCard key="win" news={win} otherWins={otherWins} today={today} />,
+    ...cards.map((news) => (
+      <GoalCard key={`goal:${news.summary.challenge.id}`} news={news} today={today} />
+    )),
+    !win && profile.running.length === 0 && (
+      <Card key="noChallenge">
+        <Text color="quiet">{t('childView.noChallenge')}</Text>
+      </Card>
+    ),
+    <SectionHeading key="rewards" title={t('childView.rewards')} />,
+    rows.length === 0 && <Caption key="noRewards">{t('childView.noRewards')}</Caption>,
+    ...rows.map((items, index) => <GalleryRow key={index} items={items} columns={columns} />),
+  ].flatMap((block) => block || []);
 
   return (
     // The border keeps the content from sliding under the status bar.
     <View role="main" style={[styles.screen, { borderTopWidth: top }]}>
       <StatusBar style="light" />
       <VirtualList
-        data={rows}
-        keyExtractor={(_, index) => String(index)}
-        renderRow={(items) => <GalleryRow items={items} columns={columns} />}
+        data={blocks}
+        keyExtractor={({ key }) => String(key)}
+        renderRow={(block) => <View style={pageColumn}>{block}</View>}
         estimatedRowHeight={112}
-        header={header}
-        gap={space.sm}
+        header={<ChildBanner profile={profile} />}
         tabIndex={0}
         bounces={false}
         contentContainerStyle={{ paddingBottom: bottom + space.md }}
@@ -121,7 +116,6 @@ export function ChildViewScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page, borderColor: colors.brown },
-  cards: { gap: CARD_GAP, paddingTop: CARD_GAP },
   corner: {
     position: 'absolute',
     top: 12,

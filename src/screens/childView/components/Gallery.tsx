@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { rewardState } from '#/application/rules/settle';
 import type { GalleryItem } from '#/application/selectors/childView';
 import { Card } from '#/components/common/Card';
-import { pageColumn } from '#/components/common/Stacks';
 import { FitText, longestWord } from '#/components/common/Text';
 import { REWARD_STATE_COLORS, RewardPicture } from '#/components/RewardCard';
 import { useBreakpoints } from '#/hooks/useDisplay';
@@ -45,11 +44,11 @@ export function GalleryRow({ items, columns }: { items: GalleryItem[]; columns: 
     );
   }
 
-  return <View style={[pageColumn, styles.row]}>{items.map(renderTile)}</View>;
+  return <View style={styles.row}>{items.map(renderTile)}</View>;
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: space.lg - space.xs },
+  row: { flexDirection: 'row', marginHorizontal: -space.xs },
   cell: { paddingHorizontal: space.xs },
   tile: { flexGrow: 1, alignItems: 'center', gap: 0, paddingHorizontal: 6, paddingVertical: 10 },
   title: { marginBottom: 'auto' },
