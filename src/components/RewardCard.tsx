@@ -8,7 +8,7 @@ import { Card } from './common/Card';
 import { Emoji, Icon, Spinner } from './common/Icon';
 import { PressableBase } from './common/PressableBase';
 import { Column, Row } from './common/Stacks';
-import { FitText } from './common/Text';
+import { FitText, longestWord } from './common/Text';
 
 export const REWARD_STATE_COLORS = {
   locked: 'quiet',
@@ -31,6 +31,9 @@ export const RewardPicture = ({
   </View>
 );
 
+const PICTURE_ROOM = 48;
+const LETTER_WIDTH = 9;
+
 interface Props {
   icon: string;
   title: string;
@@ -43,9 +46,10 @@ interface Props {
 /** A reward as a row, for a parent. The buttons move down when the title needs their room. */
 export function RewardCard({ icon, title, state, detail, children }: Props) {
   const { wordZoom } = useBreakpoints();
+  const titleRoom = PICTURE_ROOM + Math.max(longestWord([title]), 8) * LETTER_WIDTH * wordZoom;
   return (
     <Card gold={state === 'unlocked'} style={styles.card}>
-      <Row style={[styles.reward, { flexBasis: 116 * wordZoom }]}>
+      <Row style={[styles.reward, { flexBasis: titleRoom }]}>
         <RewardPicture icon={icon} size={32} grey={state === 'locked'} />
         <Column gap="none" grow>
           <FitText variant="label">{title}</FitText>

@@ -57,7 +57,7 @@ test.describe('with reduced motion', () => {
   }
 
   test('a reached goal is told in words, and no confetti ever falls', async ({ app, page }) => {
-    await app.open(new Family().child('Nimal').result('Term 1', 100));
+    await app.open(new Family().child('Nimal').challenge('Term 1').marks('Term 1', { Maths: 100 }));
     await page.evaluate(() => {
       window.confettiFell = false;
       new MutationObserver(() => {
@@ -65,7 +65,7 @@ test.describe('with reduced motion', () => {
       }).observe(document.body, { subtree: true, childList: true });
     });
     await app.tap('Open Nimal’s view');
-    await app.sees('You reached your goal: Term 1');
+    await expect(page.getByRole('alert')).toContainText(/You did it!.*Term 1/);
     await expect.poll(async () => (await app.stored()).challenges[0].confettiShown).toBe(true);
     expect(await page.evaluate(() => window.confettiFell)).toBe(false);
   });
@@ -106,7 +106,7 @@ test('the core job works by keyboard alone, with spoken values', async ({ app, p
   await reach(app.button('Save'), ENTER);
   await reach(app.button('Mark as finished'), ENTER);
   await reach(app.button('Finish'), ENTER);
-  await app.sees(/^Finished on/);
+  await app.sees(/· Finished$/);
   expect((await app.stored()).children[0].avatarId).toBe('avatar-03');
 });
 

@@ -106,7 +106,7 @@ it.each([
 });
 
 it.each([
-  "export { usePrice } from '../hooks/usePrice';",
+  "export { useEditor } from '../../editor/hooks/useEditor';",
   "export { usePlan } from '#/hooks/usePlan';",
   "export const icon = require('../../../../assets/icon.png');",
 ])('lint allows a screen: %s', async (code) => {

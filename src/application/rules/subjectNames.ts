@@ -26,7 +26,7 @@ export function subjectKey(name: string): string {
 export const subjectNameIn = (language: Language, name: string) =>
   findKnownSubject(name)?.[language] ?? name;
 
-const PLAIN_TASK_PICTURE = '✅';
+const PLAIN_TASK_PICTURE = '📌';
 const EMOJI = /^[\p{Extended_Pictographic}\p{Regional_Indicator}]/u;
 
 /** A task's picture and words: a usual task has its own, and a parent's may start with an emoji. */

@@ -82,7 +82,7 @@ export function Screen({
         style={styles.body}
         onLayout={onBodyLayout && (({ nativeEvent }) => onBodyLayout(nativeEvent.layout.height))}
       >
-        {pinned && <View style={[pageColumn, styles.content]}>{pinned}</View>}
+        {pinned && <View style={[pageColumn, styles.pinned]}>{pinned}</View>}
         <View style={styles.body}>
           {isList ? children(scroll) : <ScrollArea {...scroll}>{children}</ScrollArea>}
           {floating && (
@@ -91,12 +91,14 @@ export function Screen({
             </View>
           )}
         </View>
-        <Toasts bottom={covered} reserveRoom={reserveToastRoom} />
         {pinnedBottom && (
           <View style={styles.bar}>
             <View style={[pageColumn, { paddingTop: bars.footerGap }]}>{pinnedBottom}</View>
           </View>
         )}
+      </View>
+      <View style={Boolean(pinnedBottom) && styles.bar}>
+        <Toasts bottom={covered} reserveRoom={reserveToastRoom} />
       </View>
       {docked && (
         <View style={[Boolean(footer) && !tab && styles.bar, { paddingBottom: bottom }]}>
@@ -138,6 +140,7 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   bar: { backgroundColor: colors.bar },
   content: { paddingTop: CARD_GAP },
+  pinned: { paddingTop: CARD_GAP, paddingBottom: 2 },
   spaced: { gap: CARD_GAP },
   floating: {
     position: 'absolute',

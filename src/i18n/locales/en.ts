@@ -333,7 +333,6 @@ export const en = {
     marked: 'Given to {{name}}: {{title}}',
     undone: 'It is still to give',
     soFar: '{{given}} of {{total}} given',
-    one: 'One',
     all: 'All',
     markAll: 'Mark all {{total}} of {{title}} as given',
   },

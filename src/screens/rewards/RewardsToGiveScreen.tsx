@@ -49,7 +49,7 @@ function GroupRow({
       <Row wrap gap="xs" style={styles.buttons}>
         <GivenButton
           label={t('giving.mark', { title })}
-          text={t(several ? 'giving.one' : 'rewardState.given')}
+          text={t('rewardState.given')}
           given={allGiven}
           onPress={() => give(1)}
         />

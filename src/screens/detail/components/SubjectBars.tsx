@@ -42,7 +42,7 @@ interface BarProps {
   nameWidth: number;
 }
 
-/** A subject's mark, change and bar. A tap opens Enter Marks at its field. */
+/** A subject's mark, change and bar. Its name gives the figures in words, and a tap opens Enter Marks at its field. */
 function SubjectBar({ subject, mark, points, note, change, changeWidth, nameWidth }: BarProps) {
   const t = useT();
   const navigation = useStackNavigation();
@@ -62,13 +62,13 @@ function SubjectBar({ subject, mark, points, note, change, changeWidth, nameWidt
       <View style={styles.figures}>
         <View style={[styles.name, { flexBasis: nameWidth }]}>
           <FitText variant="label">{name}</FitText>
-          {note !== undefined && <Caption>{note}</Caption>}
+          {note !== undefined && <Caption aria-hidden>{note}</Caption>}
         </View>
         {mark !== undefined && mark !== points && (
-          <Caption>{t('common.points', { count: points })}</Caption>
+          <Caption aria-hidden>{t('common.points', { count: points })}</Caption>
         )}
         {mark !== undefined && (
-          <Text variant="label">
+          <Text aria-hidden variant="label">
             {formatNumber(mark)}
             <Caption style={styles.inline}>{` / ${formatNumber(maxMark)}`}</Caption>
           </Text>

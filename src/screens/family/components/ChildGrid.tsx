@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { hasOpenedChildView } from '#/application/rules/gate';
 import type { Profile } from '#/application/selectors/family';
@@ -40,6 +41,8 @@ function ChildCard({ profile, today, horizontal }: CardProps) {
   const { child, level, running } = profile;
   const { id, name } = child;
   const edit = () => navigation.navigate('ChildForm', { id });
+  // The result describes the History button: by this id in a browser, and as its hint on a phone.
+  const latestId = useId();
   const latest = selectLatestResult(profile, today);
   const latestText = latest
     ? t('boards.latestOf', { value: latest.summary.average })
@@ -71,11 +74,12 @@ function ChildCard({ profile, today, horizontal }: CardProps) {
       <Caption center>{t('family.active', { count: running.length })}</Caption>
       <PressableBase
         label={t('family.history', { name })}
+        aria-describedby={latestId}
         accessibilityHint={joinWithCommas(latestText, formatChangeInWords(t, latest?.change))}
         onPress={() => navigation.navigate('History', { childId: id })}
         style={styles.latest}
       >
-        <FitText variant="tag" center>
+        <FitText aria-hidden id={latestId} variant="tag" center>
           {latestText}
         </FitText>
         {latest?.change !== undefined && <ChangeMark change={latest.change} />}

@@ -99,6 +99,7 @@ function LineChart({ name, trend: { results, best }, picked, onPick }: Props) {
       </Svg>
       {scale.map(({ value, y }) => (
         <Caption
+          aria-hidden
           key={value}
           style={[styles.scale, { top: y - labelHeight / 2, width: labelWidth }]}
         >
@@ -110,7 +111,7 @@ function LineChart({ name, trend: { results, best }, picked, onPick }: Props) {
           key={x}
           style={[styles.marker, { left: x - labelWidth, width: 2 * labelWidth, top: y - top }]}
         >
-          <Text variant="tag" style={styles.value}>
+          <Text aria-hidden variant="tag" style={styles.value}>
             {result.value}
           </Text>
         </View>

@@ -146,7 +146,9 @@ function SubjectRowButton({ row, scope, children }: RowProps) {
     <PressableBase label={label} onPress={open} style={styles.button}>
       <View style={styles.row}>{children}</View>
       {row.dropped && latest && (
-        <Caption>{t('boards.lastMarked', { date: formatDate(t, latest.summary.date) })}</Caption>
+        <Caption aria-hidden>
+          {t('boards.lastMarked', { date: formatDate(t, latest.summary.date) })}
+        </Caption>
       )}
       {row.misdated && <FutureDateFlag />}
     </PressableBase>
@@ -167,10 +169,14 @@ function RankedBoard({ board, scope }: { board: Boards['shared'][number]; scope:
           <PlaceAndAvatar child={row.child} place={row} />
           <View style={styles.words}>
             <FitText variant="label">{row.child.name}</FitText>
-            {row.latest && <Caption>{t('boards.latestOf', { value: row.latest.value })}</Caption>}
+            {row.latest && (
+              <Caption aria-hidden>{t('boards.latestOf', { value: row.latest.value })}</Caption>
+            )}
             <ChangeMark change={row.change} />
           </View>
-          <Text variant="title">{formatPercent(t, row.value)}</Text>
+          <Text aria-hidden variant="title">
+            {formatPercent(t, row.value)}
+          </Text>
         </SubjectRowButton>
       ))}
     </BoardSection>
@@ -204,11 +210,13 @@ function OwnSubjects({
             <FitText variant="label">{subjectNameIn(language, row.name)}</FitText>
             <Sparkline values={row.recent} falling={(row.change ?? 0) < 0} />
           </View>
-          <Text variant="label" style={figure}>
+          <Text aria-hidden variant="label" style={figure}>
             {row.latest && formatPercent(t, row.latest.value)}
           </Text>
           <ChangeMark change={row.change} width={stacked ? undefined : CHANGE_WIDTH * zoom} />
-          <Caption style={figure}>{formatPercent(t, row.value)}</Caption>
+          <Caption aria-hidden style={figure}>
+            {formatPercent(t, row.value)}
+          </Caption>
         </SubjectRowButton>
       ))}
     </BoardSection>

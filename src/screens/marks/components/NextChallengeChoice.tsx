@@ -128,13 +128,13 @@ export function NewPaperQuestion() {
           names && t('marks.question.blank', { names }),
         )}
       </Text>
-      <TitleField />
       <Text color="quiet">
         {joinSentences(
           t('marks.question.replaces'),
           relocks > 0 && t('relock.body', { count: relocks }),
         )}
       </Text>
+      <TitleField />
     </BottomSheet>
   );
 }
