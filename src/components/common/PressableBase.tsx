@@ -3,13 +3,15 @@ import {
   Platform,
   Pressable,
   StyleSheet,
+  View,
   type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useReducedMotion } from '#/hooks/useDisplay';
-import { MIN_TOUCH_SIZE, motion } from '#/theme/metrics';
+import { colors } from '#/theme/colors';
+import { MIN_TOUCH_SIZE, motion, radius } from '#/theme/metrics';
 
 const DOUBLE_TAP_MS = 350;
 const DOUBLE_TAP_DISTANCE = MIN_TOUCH_SIZE / 2;
@@ -34,7 +36,7 @@ export function isDoubleTap(event: GestureResponderEvent | undefined, repeatable
 
 export interface PressableBaseProps extends Pick<
   PressableProps,
-  'onLongPress' | 'disabled' | 'aria-busy' | 'accessibilityHint'
+  'onLongPress' | 'disabled' | 'aria-busy'
 > {
   label: string;
   onPress: () => void;
@@ -43,7 +45,8 @@ export interface PressableBaseProps extends Pick<
   role?: 'button' | 'radio' | 'tab';
   selected?: boolean;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  pressedStyle?: StyleProp<ViewStyle>;
+  children?: ReactNode;
 }
 
 // VoiceOver has no tab role, and would read a tab as plain text.
@@ -62,6 +65,7 @@ export function PressableBase({
   style,
   onPress,
   repeatable,
+  pressedStyle,
   ...rest
 }: PressableBaseProps) {
   const reducedMotion = useReducedMotion();
@@ -76,14 +80,44 @@ export function PressableBase({
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && [styles.pressed, !reducedMotion && styles.shrunk],
+        pressed && [styles.pressed, pressedStyle, !reducedMotion && styles.shrunk],
         rest.disabled && styles.disabled,
       ]}
     />
   );
 }
 
+interface FigureButtonProps extends Pick<
+  PressableBaseProps,
+  'label' | 'onPress' | 'style' | 'children'
+> {
+  /** What a screen reader says of the figures, where the button's name does not. */
+  figures?: string;
+}
+
+/** A button behind figures such as "63 / 100 ▼9", which a screen reader gets in words. */
+export const FigureButton = ({ label, figures, onPress, style, children }: FigureButtonProps) => (
+  <View>
+    <PressableBase
+      label={label}
+      onPress={onPress}
+      style={StyleSheet.absoluteFill}
+      pressedStyle={styles.washed}
+    />
+    <View
+      {...(figures
+        ? { accessible: true, role: 'img', 'aria-label': figures }
+        : { 'aria-hidden': true })}
+      style={[styles.figures, style]}
+    >
+      {children}
+    </View>
+  </View>
+);
+
 const styles = StyleSheet.create({
+  figures: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', pointerEvents: 'none' },
+  washed: { borderRadius: radius.control, backgroundColor: colors.wash },
   target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
   pressed: { opacity: 0.85 },
   shrunk: { transform: [{ scale: motion.pressScale }] },

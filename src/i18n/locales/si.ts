@@ -336,7 +336,7 @@ export const si: Translation = {
     undone: 'එය තවම දෙන්න තියෙනවා',
     soFar: '{{total}}න් {{given}}ක් දුන්නා',
     all: 'සියල්ල',
-    markAll: '{{title}} {{total}}ම දුන්නා කියා සලකුණු කරන්න',
+    markAll: '{{title}}: සියල්ල ({{total}}) දුන්නා කියා සලකුණු කරන්න',
   },
   habit: {
     unreachable: 'මේ ඉලක්කයට යන්න බැහැ: මේ වැඩවලින් ලැබෙන්නේ උපරිම පොයින්ට් {{possible}}යි.',

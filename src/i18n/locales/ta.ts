@@ -339,7 +339,7 @@ export const ta: Translation = {
     undone: 'அது இன்னும் கொடுக்கப்பட வேண்டும்',
     soFar: '{{total}} இல் {{given}} கொடுத்தது',
     all: 'எல்லாம்',
-    markAll: '{{title}}: {{total}} ஐயும் கொடுத்தது எனக் குறி',
+    markAll: '{{title}}: எல்லாம் ({{total}}) கொடுத்தது எனக் குறி',
   },
   habit: {
     unreachable: 'இந்த இலக்கை அடைய முடியாது: இந்தப் பணிகளில் {{possible}} பொயின்ட் வரையே கிடைக்கும்.',

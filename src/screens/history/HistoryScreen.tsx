@@ -5,9 +5,10 @@ import { isFutureDated, isRunning, type ChallengeSummary } from '#/application/r
 import type { ResultValue } from '#/application/rules/trend';
 import { selectProfile } from '#/application/selectors/family';
 import { selectHistory } from '#/application/selectors/history';
-import { CardButton } from '#/components/common/Card';
+import { Card } from '#/components/common/Card';
 import { FilterChips } from '#/components/common/Chip';
 import { EmptyView } from '#/components/common/EmptyView';
+import { FigureButton } from '#/components/common/PressableBase';
 import { Column } from '#/components/common/Stacks';
 import { Caption, FitText, Text } from '#/components/common/Text';
 import { GoBackIfDeleted, Screen } from '#/components/layout/Screen';
@@ -19,7 +20,7 @@ import { useRecords } from '#/hooks/useStore';
 import { useToday } from '#/hooks/useToday';
 import { formatPercent, joinWithCommas, joinWithDots } from '#/i18n/format';
 import { formatDate } from '#/i18n/formatDates';
-import { CARD_GAP } from '#/theme/metrics';
+import { CARD_GAP, space } from '#/theme/metrics';
 import { ReportCard } from './components/ReportCard';
 import { TrendCard } from './components/TrendCard';
 
@@ -43,18 +44,20 @@ function HistoryRow({
   const misdated = isFutureDated(summary, today);
 
   return (
-    <CardButton
-      label={joinWithCommas(challenge.title, figure, about, misdated && t('figures.futureDate'))}
-      onPress={() => navigation.navigate('ChallengeDetail', { id: challenge.id })}
-      style={styles.row}
-    >
-      <Column gap="none" grow>
-        <FitText variant="label">{challenge.title}</FitText>
-        <Caption>{about}</Caption>
-        {misdated && <FutureDateFlag />}
-      </Column>
-      {figure && <Text variant="title">{figure}</Text>}
-    </CardButton>
+    <Card style={styles.card}>
+      <FigureButton
+        label={joinWithCommas(challenge.title, figure, about, misdated && t('figures.futureDate'))}
+        onPress={() => navigation.navigate('ChallengeDetail', { id: challenge.id })}
+        style={styles.row}
+      >
+        <Column gap="none" grow>
+          <FitText variant="label">{challenge.title}</FitText>
+          <Caption>{about}</Caption>
+          {misdated && <FutureDateFlag />}
+        </Column>
+        {figure && <Text variant="title">{figure}</Text>}
+      </FigureButton>
+    </Card>
   );
 }
 
@@ -135,5 +138,12 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
 
 const styles = StyleSheet.create({
   header: { gap: CARD_GAP },
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12 },
+  card: { padding: 0 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: 12,
+    paddingHorizontal: space.md,
+  },
 });

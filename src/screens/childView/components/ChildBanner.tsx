@@ -25,16 +25,16 @@ function ringOf({ number }: Level) {
 /** The child's picture, name, level and XP. */
 export function ChildBanner({ profile: { child, level, xp } }: { profile: Profile }) {
   const t = useT();
-  const { short } = useBreakpoints();
+  const { short, width } = useBreakpoints();
   const toNext = t('childView.toNext', { xp: level.toNext, level: level.number + 1 });
   return (
     <View style={styles.banner}>
       <Column style={pageColumn}>
-        <Row style={styles.child}>
+        <Row wrap style={styles.child}>
           <View testID="level-ring" style={[styles.ring, ringOf(level)]}>
             <Avatar avatarId={child.avatarId} size={short ? 52 : 76} />
           </View>
-          <View style={styles.name}>
+          <View style={[styles.name, width === 'small' && styles.below]}>
             <FitText
               variant={short || child.name.length > 12 ? 'title' : 'figure'}
               color="onBrown"
@@ -74,5 +74,6 @@ const styles = StyleSheet.create({
   // Exit lies over the banner's corner.
   child: { gap: 12, paddingRight: MIN_TOUCH_SIZE + space.xs },
   ring: { padding: 2, borderRadius: radius.pill },
+  below: { flexBasis: '100%' },
   name: { flex: 1, alignItems: 'flex-start' },
 });

@@ -12,7 +12,7 @@ import { selectOtherHabits, type ChallengeWithChild } from '#/application/select
 import { Card } from '#/components/common/Card';
 import { Icon } from '#/components/common/Icon';
 import { ListRow } from '#/components/common/ListRow';
-import { PressableBase } from '#/components/common/PressableBase';
+import { FigureButton } from '#/components/common/PressableBase';
 import { ProgressBar } from '#/components/common/ProgressBar';
 import { Caption, FitText, Text } from '#/components/common/Text';
 import { CHANGE_WIDTH, ChangeMark } from '#/components/ResultMarks';
@@ -42,7 +42,7 @@ interface BarProps {
   nameWidth: number;
 }
 
-/** A subject's mark, change and bar. Its name gives the figures in words, and a tap opens Enter Marks at its field. */
+/** A subject's mark, change and bar. A tap opens Enter Marks at its field. */
 function SubjectBar({ subject, mark, points, note, change, changeWidth, nameWidth }: BarProps) {
   const t = useT();
   const navigation = useStackNavigation();
@@ -54,7 +54,7 @@ function SubjectBar({ subject, mark, points, note, change, changeWidth, nameWidt
     formatChangeInWords(t, change),
   );
   return (
-    <PressableBase
+    <FigureButton
       label={label}
       onPress={() => navigation.navigate('EnterMarks', { id: challengeId, focusId: id })}
       style={styles.line}
@@ -62,13 +62,13 @@ function SubjectBar({ subject, mark, points, note, change, changeWidth, nameWidt
       <View style={styles.figures}>
         <View style={[styles.name, { flexBasis: nameWidth }]}>
           <FitText variant="label">{name}</FitText>
-          {note !== undefined && <Caption aria-hidden>{note}</Caption>}
+          {note !== undefined && <Caption>{note}</Caption>}
         </View>
         {mark !== undefined && mark !== points && (
-          <Caption aria-hidden>{t('common.points', { count: points })}</Caption>
+          <Caption>{t('common.points', { count: points })}</Caption>
         )}
         {mark !== undefined && (
-          <Text aria-hidden variant="label">
+          <Text variant="label">
             {formatNumber(mark)}
             <Caption style={styles.inline}>{` / ${formatNumber(maxMark)}`}</Caption>
           </Text>
@@ -76,7 +76,7 @@ function SubjectBar({ subject, mark, points, note, change, changeWidth, nameWidt
         {changeWidth !== undefined && <ChangeMark change={change} width={changeWidth} />}
       </View>
       <ProgressBar percent={points} height={6} />
-    </PressableBase>
+    </FigureButton>
   );
 }
 
@@ -144,7 +144,7 @@ export function OtherHabits({
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 6 },
-  line: { justifyContent: 'center', gap: space.xs, paddingVertical: 7 },
+  line: { gap: space.xs, paddingVertical: 7 },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

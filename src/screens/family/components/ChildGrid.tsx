@@ -1,4 +1,3 @@
-import { useId } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { hasOpenedChildView } from '#/application/rules/gate';
 import type { Profile } from '#/application/selectors/family';
@@ -6,7 +5,7 @@ import { selectLatestResult } from '#/application/selectors/history';
 import { Avatar } from '#/components/Avatar';
 import { Icon } from '#/components/common/Icon';
 import { IconButton } from '#/components/common/IconButton';
-import { PressableBase } from '#/components/common/PressableBase';
+import { FigureButton, PressableBase } from '#/components/common/PressableBase';
 import { SectionHeading } from '#/components/common/SectionHeading';
 import { Column } from '#/components/common/Stacks';
 import { Caption, FitText, longestWord } from '#/components/common/Text';
@@ -41,8 +40,6 @@ function ChildCard({ profile, today, horizontal }: CardProps) {
   const { child, level, running } = profile;
   const { id, name } = child;
   const edit = () => navigation.navigate('ChildForm', { id });
-  // The result describes the History button: by this id in a browser, and as its hint on a phone.
-  const latestId = useId();
   const latest = selectLatestResult(profile, today);
   const latestText = latest
     ? t('boards.latestOf', { value: latest.summary.average })
@@ -72,19 +69,20 @@ function ChildCard({ profile, today, horizontal }: CardProps) {
       </View>
       <LevelBadge level={level} />
       <Caption center>{t('family.active', { count: running.length })}</Caption>
-      <PressableBase
-        label={t('family.history', { name })}
-        aria-describedby={latestId}
-        accessibilityHint={joinWithCommas(latestText, formatChangeInWords(t, latest?.change))}
-        onPress={() => navigation.navigate('History', { childId: id })}
-        style={styles.latest}
-      >
-        <FitText aria-hidden id={latestId} variant="tag" center>
-          {latestText}
-        </FitText>
-        {latest?.change !== undefined && <ChangeMark change={latest.change} />}
-        <Icon name="chevron-forward" size={14} />
-      </PressableBase>
+      <View style={styles.history}>
+        <FigureButton
+          label={t('family.history', { name })}
+          figures={joinWithCommas(latestText, formatChangeInWords(t, latest?.change))}
+          onPress={() => navigation.navigate('History', { childId: id })}
+          style={styles.latest}
+        >
+          <FitText variant="tag" center>
+            {latestText}
+          </FitText>
+          {latest?.change !== undefined && <ChangeMark change={latest.change} />}
+          <Icon name="chevron-forward" size={14} />
+        </FigureButton>
+      </View>
     </Pressable>
   );
 }
@@ -131,15 +129,16 @@ const styles = StyleSheet.create({
   child: { alignSelf: 'stretch', alignItems: 'center', gap: space.xs },
   beside: { flexDirection: 'row', gap: space.sm, paddingRight: MIN_TOUCH_SIZE - space.sm },
   edit: { position: 'absolute', top: 0, right: 0 },
-  latest: {
+  history: {
     alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
     marginTop: 'auto',
-    paddingHorizontal: space.xs,
     borderRadius: radius.control,
     backgroundColor: colors.bar,
+  },
+  latest: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
   },
 });

@@ -67,56 +67,61 @@ function LineChart({ name, trend: { results, best }, picked, onPick }: Props) {
   }
 
   return (
-    <Pressable
-      role="button"
-      aria-label={t('history.chart', {
-        name,
-        first: results[0]?.value ?? 0,
-        last: results.at(-1)?.value ?? 0,
-        best,
-      })}
-      onPress={pickNearest}
-    >
-      <Svg
-        width={cardWidth}
-        height={bottom + labelHeight / 2}
-        fill="none"
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      >
-        <Path
-          d={scale.map(({ y }) => `M${left} ${y}H${cardWidth}`).join('')}
-          stroke={colors.page}
-        />
-        {marked && <Path d={`M${marked.x} ${top}V${bottom}`} stroke={colors.fieldBorder} />}
-        <Path
-          d={`M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`}
-          stroke={colors.brown}
-          strokeWidth={dots.length === points.length ? 2.5 : 1.5}
-        />
-        <Path d={dotsAt(dots)} stroke={colors.brown} strokeWidth={2 * DOT_RADIUS} />
-        {marked && <Path d={dotsAt([marked])} stroke={colors.star} strokeWidth={3 * DOT_RADIUS} />}
-      </Svg>
-      {scale.map(({ value, y }) => (
-        <Caption
-          aria-hidden
-          key={value}
-          style={[styles.scale, { top: y - labelHeight / 2, width: labelWidth }]}
+    <View>
+      <View aria-hidden>
+        <Svg
+          width={cardWidth}
+          height={bottom + labelHeight / 2}
+          fill="none"
+          strokeLinecap="round"
+          strokeLinejoin="round"
         >
-          {value}
-        </Caption>
-      ))}
-      {dots.map(({ result, x, y }) => (
-        <View
-          key={x}
-          style={[styles.marker, { left: x - labelWidth, width: 2 * labelWidth, top: y - top }]}
-        >
-          <Text aria-hidden variant="tag" style={styles.value}>
-            {result.value}
-          </Text>
-        </View>
-      ))}
-    </Pressable>
+          <Path
+            d={scale.map(({ y }) => `M${left} ${y}H${cardWidth}`).join('')}
+            stroke={colors.page}
+          />
+          {marked && <Path d={`M${marked.x} ${top}V${bottom}`} stroke={colors.fieldBorder} />}
+          <Path
+            d={`M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`}
+            stroke={colors.brown}
+            strokeWidth={dots.length === points.length ? 2.5 : 1.5}
+          />
+          <Path d={dotsAt(dots)} stroke={colors.brown} strokeWidth={2 * DOT_RADIUS} />
+          {marked && (
+            <Path d={dotsAt([marked])} stroke={colors.star} strokeWidth={3 * DOT_RADIUS} />
+          )}
+        </Svg>
+        {scale.map(({ value, y }) => (
+          <Caption
+            key={value}
+            style={[styles.scale, { top: y - labelHeight / 2, width: labelWidth }]}
+          >
+            {value}
+          </Caption>
+        ))}
+        {dots.map(({ result, x, y }) => (
+          <View
+            key={x}
+            style={[styles.marker, { left: x - labelWidth, width: 2 * labelWidth, top: y - top }]}
+          >
+            <Text variant="tag" style={styles.value}>
+              {result.value}
+            </Text>
+          </View>
+        ))}
+      </View>{' '}
+      <Pressable
+        role="button"
+        aria-label={t('history.chart', {
+          name,
+          first: results[0]?.value ?? 0,
+          last: results.at(-1)?.value ?? 0,
+          best,
+        })}
+        onPress={pickNearest}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 

@@ -10,7 +10,7 @@ import {
 } from '#/application/selectors/subjectBoards';
 import { Avatar } from '#/components/Avatar';
 import { HeroCard } from '#/components/common/Card';
-import { PressableBase } from '#/components/common/PressableBase';
+import { FigureButton } from '#/components/common/PressableBase';
 import { Column, Row } from '#/components/common/Stacks';
 import { Caption, FitText, Text } from '#/components/common/Text';
 import { CHANGE_WIDTH, ChangeMark, FutureDateFlag } from '#/components/ResultMarks';
@@ -34,6 +34,8 @@ const LINE = { width: 56, height: 28, dot: 3 };
 const MIN_LINE_RANGE = 30;
 /** Fits "100%". */
 const FIGURE_WIDTH = 44;
+/** With less room than this for a child's name, their best moves below it. */
+const NAME_WIDTH = 84;
 
 /** Each child's biggest fall and biggest rise, in words that the child may read too. */
 function Headlines({ scope }: { scope: BoardScope }) {
@@ -143,15 +145,13 @@ function SubjectRowButton({ row, scope, children }: RowProps) {
       category: categoryOf(scope.filter),
     });
   return (
-    <PressableBase label={label} onPress={open} style={styles.button}>
+    <FigureButton label={label} onPress={open} style={styles.button}>
       <View style={styles.row}>{children}</View>
       {row.dropped && latest && (
-        <Caption aria-hidden>
-          {t('boards.lastMarked', { date: formatDate(t, latest.summary.date) })}
-        </Caption>
+        <Caption>{t('boards.lastMarked', { date: formatDate(t, latest.summary.date) })}</Caption>
       )}
       {row.misdated && <FutureDateFlag />}
-    </PressableBase>
+    </FigureButton>
   );
 }
 
@@ -159,6 +159,7 @@ type Boards = ReturnType<typeof selectSubjectBoards>;
 
 function RankedBoard({ board, scope }: { board: Boards['shared'][number]; scope: BoardScope }) {
   const t = useT();
+  const { wordZoom } = useBreakpoints();
   return (
     <BoardSection
       title={subjectNameIn(useLanguage(), board.name)}
@@ -167,14 +168,12 @@ function RankedBoard({ board, scope }: { board: Boards['shared'][number]; scope:
       {board.rows.map((row) => (
         <SubjectRowButton key={row.child.id} row={row} scope={scope}>
           <PlaceAndAvatar child={row.child} place={row} />
-          <View style={styles.words}>
+          <View style={[styles.words, { minWidth: NAME_WIDTH * wordZoom }]}>
             <FitText variant="label">{row.child.name}</FitText>
-            {row.latest && (
-              <Caption aria-hidden>{t('boards.latestOf', { value: row.latest.value })}</Caption>
-            )}
+            {row.latest && <Caption>{t('boards.latestOf', { value: row.latest.value })}</Caption>}
             <ChangeMark change={row.change} />
           </View>
-          <Text aria-hidden variant="title">
+          <Text variant="title" style={styles.best}>
             {formatPercent(t, row.value)}
           </Text>
         </SubjectRowButton>
@@ -210,13 +209,11 @@ function OwnSubjects({
             <FitText variant="label">{subjectNameIn(language, row.name)}</FitText>
             <Sparkline values={row.recent} falling={(row.change ?? 0) < 0} />
           </View>
-          <Text aria-hidden variant="label" style={figure}>
+          <Text variant="label" style={figure}>
             {row.latest && formatPercent(t, row.latest.value)}
           </Text>
           <ChangeMark change={row.change} width={stacked ? undefined : CHANGE_WIDTH * zoom} />
-          <Caption aria-hidden style={figure}>
-            {formatPercent(t, row.value)}
-          </Caption>
+          <Caption style={figure}>{formatPercent(t, row.value)}</Caption>
         </SubjectRowButton>
       ))}
     </BoardSection>
@@ -236,7 +233,7 @@ export function subjectBlocks(scope: BoardScope): ReactElement[] {
 
 const styles = StyleSheet.create({
   hero: { padding: 14, gap: 12 },
-  button: { justifyContent: 'center', paddingVertical: space.xs },
+  button: { paddingVertical: space.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   words: {
     flex: 1,
@@ -255,5 +252,6 @@ const styles = StyleSheet.create({
   },
   wholeLine: { flexBasis: '100%' },
   stroke: { position: 'absolute', borderRadius: radius.pill },
+  best: { marginLeft: 'auto' },
   figure: { textAlign: 'right' },
 });

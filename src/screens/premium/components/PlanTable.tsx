@@ -8,9 +8,12 @@ import { useT } from '#/hooks/useLanguage';
 
 const LIMITED = ['children', 'challenges', 'subjects', 'rewards'] as const;
 
+const THREE_COLUMNS_WIDTH = 220;
+
 export function PlanTable() {
   const t = useT();
-  const { width } = useBreakpoints();
+  const { cardWidth, wordZoom } = useBreakpoints();
+  const stacked = cardWidth / wordZoom < THREE_COLUMNS_WIDTH;
   const rows = [
     ...LIMITED.map((limit) => ({
       feature: t(`premium.feature.${limit}`),
@@ -23,8 +26,8 @@ export function PlanTable() {
   ];
 
   const line = ({ feature, free, premium }: Record<'feature' | 'free' | 'premium', string>) => (
-    <Row wrap={width === 'small'} gap="xs">
-      <Text variant="tag" style={width === 'small' ? styles.wholeLine : styles.feature}>
+    <Row wrap={stacked} gap="xs">
+      <Text variant="tag" style={stacked ? styles.wholeLine : styles.feature}>
         {feature}
       </Text>
       <Caption style={styles.free}>{free}</Caption>
