@@ -25,6 +25,9 @@ export const BAR_SIZES = {
 /** Wider screens centre a column of this width. */
 export const MAX_CONTENT_WIDTH = 560;
 
+/** The least room inside a card for three columns of English words at their usual size. */
+export const THREE_COLUMNS_WIDTH = 220;
+
 export const motion = { pressScale: 0.96, slideMs: 200, fillMs: 350 } as const;
 
 export const shadow = {

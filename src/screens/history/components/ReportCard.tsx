@@ -108,13 +108,14 @@ export function ReportCard({ profile, last, today, onPick }: Props) {
   const t = useT();
   const navigation = useStackNavigation();
   const locked = !hasPremiumViews(usePlan());
-  const { width, zoom, wordZoom, cardWidth } = useBreakpoints();
+  const { zoom, wordZoom, cardWidth } = useBreakpoints();
 
-  const stacked =
-    width === 'small' ||
-    longestWord(last.subjects.map(({ name }) => name)) * wordZoom > MAX_WORD_BESIDE_CELLS;
   const changeWidth = CHANGE_WIDTH * zoom;
-  const room = cardWidth - changeWidth - (stacked ? 0 : WIDTH.name * wordZoom);
+  const besideName = cardWidth - changeWidth - WIDTH.name * wordZoom;
+  const stacked =
+    besideName < 2 * WIDTH.cell * wordZoom ||
+    longestWord(last.subjects.map(({ name }) => name)) * wordZoom > MAX_WORD_BESIDE_CELLS;
+  const room = stacked ? cardWidth - changeWidth : besideName;
   const columns = Math.min(Math.max(Math.floor(room / (WIDTH.cell * wordZoom)), 1), MAX_COLUMNS);
   const layout = { stacked, changeWidth, cellWidth: Math.min(WIDTH.cell * wordZoom, room) };
   const { results, rows, averages, previous, next } = selectReportCard(

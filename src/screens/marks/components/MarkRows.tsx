@@ -12,7 +12,7 @@ import { useBreakpoints } from '#/hooks/useDisplay';
 import type { FieldState } from '#/hooks/useForm';
 import { useT } from '#/hooks/useLanguage';
 import { joinWithDots } from '#/i18n/format';
-import { space } from '#/theme/metrics';
+import { space, THREE_COLUMNS_WIDTH } from '#/theme/metrics';
 import { useMarksForm, type MarksForm } from '../hooks/useMarksForm';
 import { CountRow, markBox } from './CountRow';
 import { ChallengeName } from './SavePreview';
@@ -119,8 +119,10 @@ function SubjectRows({ onRowLayout }: Props) {
   const { before, lastTime, preview, draft, focusId, field, edit } = useMarksForm();
   const { lines, subjects } = before;
   const inputs = useRef<(Focusable | null)[]>([]);
-  const { width } = useBreakpoints();
-  const stacked = longestWord(subjects.map((subject) => subject.name)) > MAX_WORD_BESIDE_BOX[width];
+  const { width, cardWidth, wordZoom } = useBreakpoints();
+  const stacked =
+    cardWidth / wordZoom < THREE_COLUMNS_WIDTH ||
+    longestWord(subjects.map((subject) => subject.name)) > MAX_WORD_BESIDE_BOX[width];
   const isNext = draft.target === 'next';
   const texts = lines.map((line) => markText(line, draft.edits[line.subject.id]));
   const firstToType =

@@ -5,10 +5,9 @@ import { Row } from '#/components/common/Stacks';
 import { Caption, Text } from '#/components/common/Text';
 import { useBreakpoints } from '#/hooks/useDisplay';
 import { useT } from '#/hooks/useLanguage';
+import { THREE_COLUMNS_WIDTH } from '#/theme/metrics';
 
 const LIMITED = ['children', 'challenges', 'subjects', 'rewards'] as const;
-
-const THREE_COLUMNS_WIDTH = 220;
 
 export function PlanTable() {
   const t = useT();
