@@ -1,7 +1,7 @@
 import { isHabit, type Category } from '../catalogue';
 import type { Records } from '../records';
 import { goalAtPercent } from '../rules/goal';
-import { allSeries, seriesName } from '../rules/series';
+import { allSeries } from '../rules/series';
 import { findKnownSubject, subjectKey } from '../rules/subjectNames';
 import type { ChallengeSummary } from '../rules/summary';
 import { isSameName } from '../rules/text';
@@ -63,6 +63,9 @@ export function startDraft(
   return { ...draftOf(form), marked: form.subjects.filter((row) => markedIds.has(row.id)) };
 }
 
+/** How far back in a series a title is looked for: a term of weekly papers. */
+const RECENT_TITLES = 20;
+
 /** A repeat's next title. Otherwise the category's usual one, counted on from the child's last of that name. */
 export function proposeTitle(
   usualTitle: string,
@@ -71,7 +74,10 @@ export function proposeTitle(
 ): string {
   const name = withoutCounter(usualTitle);
   const last =
-    repeated ?? allSeries(profile).find((series) => isSameName(seriesName(series), name))?.newest;
+    repeated ??
+    allSeries(profile)
+      .flatMap(({ challenges }) => challenges.slice(-RECENT_TITLES).reverse())
+      .find(({ challenge }) => isSameName(withoutCounter(challenge.title), name));
   return last ? nextTitleFor(profile, last) : usualTitle;
 }
 

@@ -8,10 +8,11 @@ import { effectsOf } from '../rules/effects';
 import { isOutOfReach } from '../rules/need';
 import { readMark } from '../rules/numbers';
 import { pointsFor } from '../rules/points';
-import { earlierResults, seriesOf } from '../rules/series';
+import { earlierResults, resultsOf, seriesOf } from '../rules/series';
 import { settle } from '../rules/settle';
 import {
   entriesInOrder,
+  isFutureDated,
   isRunning,
   isStillCounting,
   isWhole,
@@ -146,11 +147,16 @@ export function marksBase(
   leftOut: string[],
   today: number,
 ) {
-  if (target !== 'next')
-    return { xp: profile.xp, before: summary, earlier: earlierResults(profile, summary) };
+  const series = seriesOf(profile, summary);
+  if (target !== 'next') {
+    // Its last mark will date it today, after every other result.
+    const isUndated = summary.partial && !summary.challenge.finishedAt;
+    const earlier = isUndated ? resultsOf(series, today) : earlierResults(profile, summary);
+    return { xp: profile.xp, before: summary, earlier };
+  }
   // Saving finishes this challenge, so it is a whole result even with an absence.
-  const earlier = seriesOf(profile, summary)?.challenges.filter(
-    (other) => other === summary || isWhole(other),
+  const earlier = series?.challenges.filter(
+    (other) => other === summary || (isWhole(other) && !isFutureDated(other, today)),
   );
   return {
     xp: profile.xp,

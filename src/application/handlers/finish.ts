@@ -4,7 +4,7 @@ import { blankCopyOf, readNextTitle, withNewIds, type NextChallenge } from '../f
 import type { State } from '../records';
 import { fail } from '../result';
 import { withLastCountsOnly } from '../rules/counts';
-import { startOfDay } from '../rules/dates';
+import { notAfter, startOfDay } from '../rules/dates';
 import { proposedResultDay, readResultDay } from '../rules/resultDate';
 import { isStillCounting, summarize, type ChallengeSummary } from '../rules/summary';
 import { commitChallenges, commitWithinPlan, whileRunning } from './commit';
@@ -18,7 +18,14 @@ export function finish(state: State, summary: ChallengeSummary, now: Date, day?:
   );
   if (!read.ok) return fail({ kind: 'invalid', fieldErrors: read.error });
   const group = isStillCounting(summary) ? withLastCountsOnly(summary) : summary;
-  const challenge = { ...group.challenge, status: 'finished', finishedAt: read.value } as const;
+  // With the clock set back, the next challenge must not pass for the older of the two.
+  const createdAt = notAfter(group.challenge.createdAt, now);
+  const challenge = {
+    ...group.challenge,
+    createdAt,
+    status: 'finished',
+    finishedAt: read.value,
+  } as const;
   return commitChallenges(state, [{ ...group, challenge }], now);
 }
 

@@ -1,11 +1,8 @@
 import type { Handler } from '../actions';
 import { groupByChallenge } from '../challengeRecords';
 import { ok } from '../result';
+import { notAfter } from '../rules/dates';
 import { commitChallenges, commitSettings } from './commit';
-
-/** Another clock may run ahead of this phone's, and a time in the future is not trusted. */
-const notAfter = (time: string | Date, now: Date) =>
-  (new Date(time) < now ? new Date(time) : now).toISOString();
 
 export const recordPlan: Handler<'plan/record'> = (state, { active, checkedAt }, { now }) =>
   active || state.settings.isPremium

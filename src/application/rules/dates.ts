@@ -11,6 +11,10 @@ export const endOfDay = (time: number) => new Date(time).setHours(23, 59, 59, 99
 export const daysBetween = (from: number | string, to: number) =>
   Math.round((startOfDay(to) - startOfDay(from)) / DAY_MS);
 
+/** Another clock may run ahead of this phone's, and a time in the future is not trusted. */
+export const notAfter = (time: string | Date, now: Date) =>
+  (new Date(time) < now ? new Date(time) : now).toISOString();
+
 export const MONTH_DAYS = 30;
 
 export const isOverAMonthOld = (time: number, today: number) =>

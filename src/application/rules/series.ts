@@ -1,6 +1,12 @@
 import type { Category } from '../catalogue';
 import { subjectKey } from './subjectNames';
-import { isFutureDated, isWhole, type ChallengeSummary, type SubjectLine } from './summary';
+import {
+  isFutureDated,
+  isRunning,
+  isWhole,
+  type ChallengeSummary,
+  type SubjectLine,
+} from './summary';
 import { withoutCounter } from './titles';
 
 // The one rule for "last time". Every screen compares a result with others through this file.
@@ -92,8 +98,14 @@ export const lastTimeOf = (child: OwnChallenges, summary: ChallengeSummary) =>
   earlierResults(child, summary).at(-1);
 
 /** Whether the challenge that follows this one has been started already. */
-export const hasSuccessor = (child: OwnChallenges, summary: ChallengeSummary) =>
-  seriesOf(child, summary)?.newest !== summary;
+export function hasSuccessor(child: OwnChallenges, summary: ChallengeSummary) {
+  const series = seriesOf(child, summary);
+  // One that was set up in advance is dated before this one's last mark.
+  const isWaiting = ({ challenge }: ChallengeSummary) =>
+    isRunning(challenge) &&
+    Date.parse(challenge.createdAt) > Date.parse(summary.challenge.createdAt);
+  return series?.newest !== summary || series.challenges.some(isWaiting);
+}
 
 /** A subject's line in another challenge, under any of its names. */
 export const lineIn = (summary: ChallengeSummary | undefined, name: string) =>

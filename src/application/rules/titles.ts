@@ -7,12 +7,13 @@ const YEAR = /\b(?:19|20)\d\d(?:[/–-](?:20)?\d\d)?\b/g;
 
 /** Numbers that never count challenges. */
 const NOT_COUNTERS = [
-  // A date, a time or a decimal.
-  /\d+(?:[.:-]\d+)+|\d+\/\d+\/\d+/g,
+  // A date, a time, a decimal or a percentage.
+  /\d+(?:[.:-]\d+)+|\d+\/\d+\/\d+|\d+%/g,
   YEAR,
   // A school grade, in any of the three languages.
-  /(?:\b(?:grade|gr|g|year|yr)\.?|தரம்)\s*\d+/gi,
+  /(?:\b(?:grade|gr|g|year|yr)|தரம்)[\s.:–-]*\d+/gi,
   /\d+\s*(?:(?:st|nd|rd|th) grade|(?:වන|ஆம்)?\s*(?:ශ්\u200d?රේණි|වසර|தரம்))/gi,
+  /ශ්\u200d?රේණිය[\s:–-]*\d+/g,
   // The 4 of "1 of 4" or "1/4".
   /(?<=\d)\s*(?:\/|of)\s*\d+/gi,
 ];
@@ -27,7 +28,7 @@ const OTHER = anyOf(
   'week|paper|practice|mock|quiz|round|unit|lesson',
   'සති|පත්\u200d?ර|පුහුණු|පෙරහුරු|வார|வினாத்தா|பயிற்சி|மாதிரி',
 );
-const ORDINAL = '(?:(?:st|nd|rd|th)\\b|\\s*(?:වන|වෙනි|ஆம்|ஆவது)(?!\\S))?';
+const ORDINAL = '(?:(?:st|nd|rd|th)\\b|\\s*(?:වන|වෙනි|ஆ?ம்|ஆ?வது)(?!\\S))?';
 
 /** Tests whether a number stands right after, or right before, this word. */
 function besideWord(word: string) {
@@ -93,7 +94,9 @@ function countOn(counter: Counter): Counter {
   return {
     before: moveOn(before),
     digits: String(next).padStart(digits.startsWith('0') ? digits.length : 0, '0'),
-    after: moveOn(after).replace(/^(?:st|nd|rd|th)\b/, ordinalSuffix(next)),
+    after: moveOn(after)
+      .replace(/^(?:st|nd|rd|th)\b/, ordinalSuffix(next))
+      .replace(/^(?:ST|ND|RD|TH)\b/, ordinalSuffix(next).toUpperCase()),
   };
 }
 
