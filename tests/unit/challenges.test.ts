@@ -1,10 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { formOf, relocksOnSave } from '#/application/forms/challengeForm';
-import { repeatFormOf } from '#/application/forms/repeatForm';
+import { formOf } from '#/application/forms/challengeForm';
 import { rewardRowsOf } from '#/application/forms/rewardsForm';
 import { EMPTY_STATE } from '#/application/records';
+import { rewardState } from '#/application/rules/settle';
 import { DAY, Family } from '../support/family';
-import { countingIds } from '../support/memoryStorage';
+import { errorCodes, repeatForm } from '../support/forms';
 
 let family;
 const term = () => family.summary('Term');
@@ -16,8 +16,6 @@ const edited = (change) => {
   return form;
 };
 const edit = (change) => family.try({ type: 'challenge/save', form: edited(change) });
-const fieldErrors = (outcome) =>
-  Object.fromEntries([...outcome.error.fieldErrors].map(([field, { code }]) => [field, code]));
 
 beforeEach(() => {
   family = new Family().child('Nimal').challenge('Term', {
@@ -54,7 +52,7 @@ describe('marks', () => {
       id: 'Term',
       edits: family.edits('Term', { Maths: 51, English: 70 }),
     });
-    expect(fieldErrors(outcome)).toEqual({ 'mark:Term/Maths': 'aboveMax' });
+    expect(errorCodes(outcome)).toEqual({ 'mark:Term/Maths': 'aboveMax' });
     expect(entries()).toEqual([]);
   });
 });
@@ -65,7 +63,7 @@ describe('editing', () => {
   );
 
   it('recomputes points for a new max, and refuses one below the mark', () => {
-    expect(fieldErrors(edit((form) => (form.subjects[0].maxMark = '39')))).toEqual({
+    expect(errorCodes(edit((form) => (form.subjects[0].maxMark = '39')))).toEqual({
       'maxMark:Term/Maths': 'belowMark',
     });
     edit((form) => (form.subjects[0].maxMark = '40'));
@@ -87,7 +85,7 @@ describe('editing', () => {
 
   it('fixes the child once there are marks', () => {
     family.child('Sanduni');
-    expect(fieldErrors(edit((form) => (form.childId = 'Sanduni')))).toEqual({
+    expect(errorCodes(edit((form) => (form.childId = 'Sanduni')))).toEqual({
       child: 'childFixed',
     });
     family.marks('Term', { Maths: '', English: '' });
@@ -100,7 +98,7 @@ describe('editing', () => {
       form.subjects[1].name = ' maths ';
       form.rewards[0].title = 'x'.repeat(41);
     });
-    expect(fieldErrors(outcome)).toEqual({
+    expect(errorCodes(outcome)).toEqual({
       title: 'required',
       goalPoint: 'outOfRange',
       'name:Term/English': 'duplicateSubject',
@@ -109,18 +107,31 @@ describe('editing', () => {
   });
 
   it('needs a subject, but no reward and no reachable goal', () => {
-    expect(fieldErrors(edit((form) => (form.subjects = [])))).toEqual({ subjects: 'noSubjects' });
+    expect(errorCodes(edit((form) => (form.subjects = [])))).toEqual({ subjects: 'noSubjects' });
     expect(edit((form) => Object.assign(form, { rewards: [], goalPoint: '900' })).ok).toBe(true);
   });
 
-  it('tells beforehand how many rewards it would lock again', () => {
-    const relocks = (goalPoint) =>
-      relocksOnSave(
-        edited((form) => (form.goalPoint = goalPoint)),
-        term(),
-        new Date(),
-      );
-    expect([relocks('155'), relocks('156')]).toEqual([0, 2]);
+  it('changes only the title of a renamed challenge, so its confetti does not play again', () => {
+    family.do({ type: 'childView/celebrate', challengeIds: ['Term'] }).later(1);
+    const { challenge } = term();
+    edit((form) => (form.title = 'Mock'));
+    expect(term().challenge).toEqual({ ...challenge, title: 'Mock', confettiShown: true });
+  });
+
+  it('keeps an optional field that the form does not know, on every row', () => {
+    const records = structuredClone(family.state.records);
+    for (const row of Object.values(records).flat()) row.note = row.id;
+    family.state = { ...family.state, records };
+    edit((form) => {
+      form.title = 'Mock';
+      form.subjects.reverse()[1].name = 'Algebra';
+      form.rewards[0].title = 'Kite';
+    });
+    expect(term()).toMatchObject({
+      challenge: { title: 'Mock', note: 'Term' },
+      subjects: [{ note: 'Term/English' }, { name: 'Algebra', note: 'Term/Maths' }],
+      rewards: [{ title: 'Kite', note: 'Term/Bike' }, { note: 'Term/Cake' }],
+    });
   });
 });
 
@@ -154,19 +165,24 @@ describe('status', () => {
     expect(unlocks()[2]).toBe(new Date(family.now).toISOString());
   });
 
-  it('keeps a finished challenge’s unlocks, and makes it read-only', () => {
+  it('keeps Given through a re-lock and a second unlock, until it is unticked', () => {
+    const states = () => term().rewards.map(rewardState);
+    family.give('Term/Bike').marks('Term', { English: 0 }).give('Term/Cake');
+    expect(states()).toEqual(['given', 'locked']);
+    family.marks('Term', { English: 75 }).finish('Term');
+    expect(states()).toEqual(['given', 'unlocked']);
+    family.give('Term/Bike', false).give('Term/Cake');
+    expect(states()).toEqual(['unlocked', 'given']);
+  });
+
+  it('keeps a finished challenge’s unlocks, and takes no edit of it or its rewards', () => {
     const before = unlocks();
     family.finish('Term');
     const refusals = [
-      family.try({ type: 'marks/save', id: 'Term', edits: family.edits('Term', { Maths: 1 }) }),
       family.try({ type: 'rewards/save', id: 'Term', rewards: [] }),
       edit((form) => (form.title = 'Other')),
     ];
-    expect(refusals.map((outcome) => outcome.error.kind)).toEqual([
-      'readOnly',
-      'readOnly',
-      'readOnly',
-    ]);
+    expect(refusals.map((outcome) => outcome.error.kind)).toEqual(['readOnly', 'readOnly']);
     expect(unlocks()).toEqual(before);
   });
 
@@ -179,7 +195,7 @@ describe('status', () => {
 
   it('repeats for a sibling without marks or unlocks', () => {
     family.finish('Term').child('Sanduni');
-    const form = { ...repeatFormOf(family.select('Term'), countingIds), childId: 'Sanduni' };
+    const form = repeatForm(family, 'Term', 'Sanduni');
     family.do({ type: 'challenge/save', form });
     expect(family.summary(form.id)).toMatchObject({
       marked: 0,

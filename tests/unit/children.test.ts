@@ -40,6 +40,13 @@ it('edits one child, who keeps their place and their challenges', () => {
   expect(titlesByChild(family)[0]).toEqual(['Nimal Perera', 'Year-end test']);
 });
 
+it('keeps an optional field of the child that the form does not know', () => {
+  const family = new Family().child('Nimal');
+  family.state.records.children[0].school = 'Royal';
+  family.do({ type: 'child/save', id: 'Nimal', name: 'Nimal Perera', avatarId: 'avatar-24' });
+  expect(family.state.records.children).toMatchObject([{ name: 'Nimal Perera', school: 'Royal' }]);
+});
+
 it('deletes only the chosen challenge or child', () => {
   expect(titlesByChild(showcase().do({ type: 'challenge/delete', id: 'Home jobs' }))).toEqual([
     ['Nimal', 'Year-end test'],

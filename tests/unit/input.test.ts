@@ -1,9 +1,13 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { readDocument, writeDocument } from '#/application/formats/document';
 import { GOAL_POINT_RANGE, MAX_MARK_RANGE } from '#/application/ranges';
 import { readMark, readWhole } from '#/application/rules/numbers';
 import { readText } from '#/application/rules/text';
+import { isolateDirection, joinWithDots } from '#/i18n/format';
 import { en } from '#/i18n/locales/en';
+import { translatorFor, withStringCache } from '#/i18n/translator';
+import { Family } from '../support/family';
 
 const outcome = (read) => (read.ok ? read.value : read.error.code);
 
@@ -93,6 +97,39 @@ describe('a name', () => {
     ['x'.repeat(31), 'tooLong'],
     ['👨‍👩‍👧‍👦'.repeat(31), 'tooLong'],
   ])('"%s" is %s', (name, code) => expect(outcome(readText(name, 30))).toBe(code));
+});
+
+describe('a name never turns the figures beside it around', () => {
+  it.each(['202e', '202b', '200f', '061c', '2067', '2069'])(
+    'as a pasted U+%s is dropped',
+    (hex) => {
+      const control = String.fromCharCode(parseInt(hex, 16));
+      expect(outcome(readText(`${control} Ni${control}mal ${control}`, 30))).toBe('Nimal');
+      expect(outcome(readText(`${control}\u200b\u3164\u2800${control}`, 30))).toBe('required');
+    },
+  );
+
+  it.each([
+    ['is cleaned', 'Nimal\u202e', 'Nimal'],
+    ['costs no record if nothing else is in it', '\u202e', '?'],
+  ])('as a stored one with U+202E %s', (_, stored, name) => {
+    const { state } = new Family().child('Nimal');
+    state.records.children[0].name = stored;
+    expect(readDocument(writeDocument(state)).value.records.children).toMatchObject([{ name }]);
+  });
+
+  it.each(['فاطمة', 'שרה'])('as %s is fenced in, on a line that starts left to right', (name) => {
+    const fenced = `\u200e\u2068${name}\u2069`;
+    const english = translatorFor('en');
+    expect(joinWithDots(name, '63%')).toBe(`${fenced} · 63%`);
+    for (const t of [english.t, withStringCache(english.t, english)])
+      expect(t('detail.lastTime', { title: name, value: 63 })).toBe(`${fenced} 63%`);
+  });
+
+  it('and one in the app’s own scripts needs no fence', () => {
+    const names = ['Nimal', 'ප්‍රියංකා', 'கவிதா', '🍦'];
+    expect(names.map(isolateDirection)).toEqual(names);
+  });
 });
 
 it('any text gives a legal number or a refusal that has a message', () => {

@@ -1,11 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { repeatFormOf } from '#/application/forms/repeatForm';
 import { challengesToFinish } from '#/application/rules/plan';
 import { formatUsage } from '#/i18n/format';
 import { translatorFor } from '#/i18n/translator';
 import { formatOffer } from '#/screens/premium/formatOffer';
 import { Family, subjectsNamed } from '../support/family';
-import { countingIds } from '../support/memoryStorage';
+import { repeatForm } from '../support/forms';
 
 const { t } = translatorFor('en');
 
@@ -17,11 +16,10 @@ const lapsedWith = (titles, options) =>
     )
     .premium(false);
 
-const repeat = (family) =>
-  family.try({ type: 'challenge/save', form: repeatFormOf(family.select('A'), countingIds) });
+const repeat = (family) => family.try({ type: 'challenge/save', form: repeatForm(family, 'A') });
 
-const offerFor = (family, { error }, startsNext) =>
-  formatOffer(t, { ...error, reason: error.limit, startsNext }, family.state.records);
+const offerFor = (family, { error }, afterFinish) =>
+  formatOffer(t, { ...error, reason: error.limit, afterFinish }, family.state.records);
 
 it.each([
   ['children', 2, '2 of 2'],
@@ -69,7 +67,11 @@ describe('the Premium screen', () => {
 
   it('speaks of nothing typed for Finish and start next, which changes nothing', () => {
     const family = lapsedWith(['A'], { subjects: subjectsNamed(9) });
-    const refused = family.try({ type: 'challenge/finish', id: 'A', nextId: 'B' });
+    const refused = family.try({
+      type: 'challenge/finish',
+      id: 'A',
+      next: { id: 'B', title: 'B' },
+    });
     expect(offerFor(family, refused, true)).toEqual({
       title: 'Keep all 9 subjects',
       body: 'The free plan allows 8 subjects in each challenge. The next one would have to leave out 1 subject. Nothing has changed yet. To choose what goes, finish this one and then tap Repeat.',

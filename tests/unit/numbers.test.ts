@@ -1,11 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import {
-  levelOf,
-  pointsFor,
-  progressOf,
-  averageOf,
-  smallestMarkFor,
-} from '#/application/rules/points';
+import { markNeededInEach } from '#/application/rules/need';
+import { levelOf, pointsFor, progressOf, averageOf } from '#/application/rules/points';
+import { averageInTenths } from '#/application/rules/summary';
 import { formatAverage, formatPoints } from '#/i18n/format';
 import { translatorFor } from '#/i18n/translator';
 import { Family, subjectsNamed } from '../support/family';
@@ -35,17 +31,22 @@ describe('points', () => {
     [19.9, 20, 100],
     [40, 50, 80],
   ])('%d of %d is %d points', (mark, max, points) => expect(pointsFor(mark, max)).toBe(points));
+});
 
-  it('have a smallest mark for every max, of which a tenth less falls short', () => {
+describe('the mark that is still needed is the first whole one that is enough', () => {
+  it.each([
+    [1, Array.from({ length: 1000 }, (_, index) => index + 1)],
+    ...[2, 3, 9].map((papers) => [papers, [1, 3, 7, 10, 25, 40, 50, 60, 100, 150, 200, 1000]]),
+  ])('over %i papers', (papers, maxMarks) => {
     const wrong = [];
-    for (let max = 1; max <= 1000; max += 1) {
-      for (let points = 1; points <= 100; points += 1) {
-        const mark = smallestMarkFor(points, max);
-        if (mark > max || pointsFor(mark, max) < points || pointsFor(mark - 0.1, max) >= points)
-          wrong.push([points, max]);
+    for (const max of maxMarks) {
+      const totals = Array.from({ length: max + 1 }, (_, mark) => papers * pointsFor(mark, max));
+      for (let points = 1; points <= papers * 100; points += 1) {
+        const { mark } = markNeededInEach(points, Array(papers).fill(max));
+        if (mark !== totals.findIndex((total) => total >= points)) wrong.push([points, max]);
       }
     }
-    expect(wrong).toEqual([]);
+    expect(wrong.slice(0, 10)).toEqual([]);
   });
 });
 
@@ -91,6 +92,19 @@ describe('progress and average', () => {
     expect(words()).toBe(running);
     family.finish('Term');
     expect(words()).toBe(finished);
+  });
+
+  it.each([
+    [[100, 99], 200, 'Average 99.5%', 1],
+    [[75, 75, 75, 75, 75, 75, 75, 75, 71], 675, 'Average 74.6%', 4],
+    [[75, 75, 75, 72], 300, 'Average 74.3%', 3],
+    [[60, 68, ''], 150, 'Average 64.0% so far, 2 of 3', 22],
+  ])('on Detail, %j towards %i reads "%s" beside %i short', (marks, goal, words, toGo) => {
+    const family = new Family().premium().child('Nimal');
+    family.challenge('Term', { goal, subjects: subjectsNamed(marks.length) });
+    marks.forEach((mark, index) => family.marks('Term', { [`Paper ${index + 1}`]: mark }));
+    const term = family.summary('Term');
+    expect([formatAverage(t, term, averageInTenths(term)), term.toGo]).toEqual([words, toGo]);
   });
 
   it('groups large numbers, and words a passed goal as passed', () => {

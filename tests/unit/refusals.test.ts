@@ -1,13 +1,13 @@
 import { expect, it } from 'vitest';
-import { formOf, relocksOnSave } from '#/application/forms/challengeForm';
+import { formOf } from '#/application/forms/challengeForm';
 import { term } from '../support/family';
 
 it.each([
   { type: 'challenge/reopen' },
   { type: 'challenge/finish' },
   { type: 'challenge/setDate', day: 0 },
-  { type: 'marks/save', edits: new Map() },
-  { type: 'marks/saveAsNext', edits: new Map(), nextId: 'next' },
+  { type: 'marks/save', edits: {} },
+  { type: 'marks/saveAsNext', edits: {}, next: { id: 'next', title: 'Next' } },
   { type: 'rewards/save', rewards: [] },
 ])('refuses $type for a challenge that was deleted meanwhile', (action) => {
   const family = term().do({ type: 'challenge/delete', id: 'Term 1' });
@@ -29,7 +29,7 @@ it('celebrates the goals that are left when one was deleted meanwhile', () => {
 
 it.each([
   { type: 'challenge/reopen' },
-  { type: 'marks/save', edits: new Map([['Term 1/Maths', '40']]) },
+  { type: 'marks/save', edits: { 'Term 1/Maths': { text: '40' } }, correction: true },
 ])('leaves nothing to write when $type finds its work done', (action) => {
   const family = term().marks('Term 1', { Maths: 40 });
   const { state } = family;
@@ -65,17 +65,6 @@ it('tells a limit from a mistake in the form, and how many rows must go', () => 
     category: 'chores',
     excess: { subjects: 0, rewards: 1 },
   });
-});
-
-it('warns of no re-lock for a form that would be refused, or for a new challenge', () => {
-  const family = term().marks('Term 1', { Maths: 50, English: 50 });
-  const [won, now] = [family.summary('Term 1'), new Date(family.now)];
-  const raised = { ...formOf(won), goalPoint: '151' };
-  expect([
-    relocksOnSave(raised, won, now),
-    relocksOnSave({ ...raised, title: '' }, won, now),
-    relocksOnSave(family.form('New'), undefined, now),
-  ]).toEqual([1, 0, 0]);
 });
 
 it.each(['-169', '16.9'])('takes %s at the gate for no number, and so no attempt', (answer) => {

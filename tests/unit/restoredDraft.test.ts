@@ -1,9 +1,8 @@
 import { expect, it } from 'vitest';
 import { readBackup, writeBackup } from '#/application/formats/backup';
-import { personalBestOf } from '#/application/rules/personalBest';
 import { rewardState } from '#/application/rules/settle';
-import { hasBoardResults } from '#/application/selectors/boards';
-import { selectListed } from '#/application/selectors/family';
+import { hasResult } from '#/application/rules/summary';
+import { selectChallengeRows } from '#/application/selectors/challengeList';
 import { term } from '../support/family';
 
 /** Restores a backup in which Term 1, with marks that reach its goal, is a draft. */
@@ -16,18 +15,20 @@ async function restoreAsDraft(lists = {}) {
   return family.do({ type: 'records/replace', records: backup.value.records });
 }
 
-it('unlocks nothing and is on no board, whatever its marks', async () => {
+it('unlocks nothing and is no result, whatever its marks, and takes no more', async () => {
   const family = await restoreAsDraft();
   const { challenge, rewards } = family.summary('Term 1');
   expect([challenge.status, ...rewards.map(rewardState)]).toEqual(['draft', 'locked']);
-  expect(hasBoardResults([family.profile('Nimal')])).toBe(false);
-  expect(personalBestOf(family.profile('Nimal').challenges)).toBeUndefined();
+  expect(hasResult(family.summary('Term 1'))).toBe(false);
+  expect(() => family.marks('Term 1', { Maths: 40 })).toThrow('readOnly');
 });
 
 it('needs no subject, and is listed under Active', async () => {
   const family = await restoreAsDraft({ subjects: [], markEntries: [] });
   family.result('Done', 70).challenge('Running');
   const titles = (list) =>
-    selectListed(family.profile('Nimal'), list).map(({ challenge }) => challenge.title);
+    selectChallengeRows([family.profile('Nimal')], list, []).flatMap(
+      (row) => row.challenge?.title ?? [],
+    );
   expect([titles('active'), titles('past')]).toEqual([['Running', 'Term 1'], ['Done']]);
 });

@@ -2,13 +2,13 @@ import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { readDocument, writeDocument } from '#/application/formats/document';
 import { formOf } from '#/application/forms/challengeForm';
-import { previewMarks } from '#/application/forms/marksForm';
-import { repeatFormOf } from '#/application/forms/repeatForm';
+import { marksBase, marksTargets, previewMarks } from '#/application/forms/marksForm';
 import { rewardRowsOf } from '#/application/forms/rewardsForm';
 import { needOf } from '#/application/rules/need';
 import { planAt } from '#/application/rules/plan';
 import { selectFamily } from '#/application/selectors/family';
 import { DAY, Family, subjectsNamed } from '../support/family';
+import { repeatForm } from '../support/forms';
 import { countingIds } from '../support/memoryStorage';
 
 const KINDS = [
@@ -49,6 +49,7 @@ function actionFor(family, [kind, a, b]) {
     const count = b % 3 === 0 ? 7 + (a % 3) : 1 + (a % 3);
     const options = {
       child,
+      category: b % 4 === 0 ? 'chores' : 'term_test',
       goal: 1 + (b % (count * 80)),
       subjects: subjectsNamed(count, 1 + (a % 200)),
       rewards: ['A', 'B', 'C', 'D'].slice(0, b % 5),
@@ -61,7 +62,13 @@ function actionFor(family, [kind, a, b]) {
   const form = formOf(summary);
   const markFor = ({ maxMark }, index) =>
     (a + index) % 7 === 0 ? '' : String(((a * (index + 3)) % (maxMark * 10 + 1)) / 10);
-  const edits = [
+  const edits = Object.fromEntries(
+    summary.subjects.map((subject, index) => [subject.id, { text: markFor(subject, index) }]),
+  );
+  const targets = marksTargets(summary);
+  const target = targets[a % targets.length];
+  const next = { id: countingIds(), title: family.nextTitle(id) };
+  const changes = [
     { goalPoint: String(1 + (a % 300)) },
     { subjects: form.subjects.slice(1) },
     {
@@ -76,14 +83,11 @@ function actionFor(family, [kind, a, b]) {
   ];
   return (
     {
-      marks: {
-        type: 'marks/save',
-        id,
-        edits: new Map(
-          summary.subjects.map((subject, index) => [subject.id, markFor(subject, index)]),
-        ),
-      },
-      edit: { type: 'challenge/save', form: { ...form, ...edits[a % edits.length] } },
+      marks:
+        target === 'next'
+          ? { type: 'marks/saveAsNext', id, edits, next }
+          : { type: 'marks/save', id, edits, target, correction: true },
+      edit: { type: 'challenge/save', form: { ...form, ...changes[a % changes.length] } },
       rewards: {
         type: 'rewards/save',
         id,
@@ -92,12 +96,9 @@ function actionFor(family, [kind, a, b]) {
           { id: countingIds(), title: 'Kite', icon: '🎁' },
         ],
       },
-      repeat: {
-        type: 'challenge/save',
-        form: { ...repeatFormOf(family.select(id), countingIds), childId: child },
-      },
+      repeat: { type: 'challenge/save', form: repeatForm(family, id, child) },
       finish: { type: 'challenge/finish', id },
-      next: { type: 'challenge/finish', id, nextId: countingIds() },
+      next: { type: 'challenge/finish', id, next },
       give: {
         type: 'rewards/setGiven',
         ids: summary.rewards.map((reward) => reward.id),
@@ -139,6 +140,9 @@ function totalOf({ subjects, markEntries }, challengeId) {
   return latest.reduce((sum, entry) => sum + (entry?.points ?? 0), 0);
 }
 
+const previewOf = (family, id, edits, target = 'current') =>
+  previewMarks(marksBase(family.select(id), target, [], family.today), target, edits, family.today);
+
 it('a refused action changes nothing', () =>
   afterEachAction(
     ({ family, beforeText }) => expect(JSON.stringify(family.state)).toBe(beforeText),
@@ -147,10 +151,10 @@ it('a refused action changes nothing', () =>
 
 it('the preview equals what Save stores', () =>
   afterEachAction(({ family, before, action }) => {
-    if (action.type !== 'marks/save') return false;
-    const was = before.summary(action.id);
-    const { childId } = was.challenge;
-    const { after, effects } = previewMarks(before.select(action.id), action.edits, family.today);
+    const { id, edits, next, target = 'next' } = action;
+    if (!edits) return false;
+    const { after, effects } = previewOf(before, id, edits, target);
+    const stored = family.summary(next?.id ?? id);
     const shown = ({ total, progress, challenge, lines, rewards }) => [
       total,
       progress,
@@ -160,10 +164,10 @@ it('the preview equals what Save stores', () =>
     ];
     const unlocked = ({ rewards }) =>
       rewards.filter((reward) => reward.unlockedAt && !reward.givenAt).length;
-    expect(shown(after)).toEqual(shown(family.summary(action.id)));
-    expect(effects.level).toBe(family.profile(childId).level.number);
+    expect(shown(after)).toEqual(shown(stored));
+    expect(effects.level).toBe(family.profile(stored.challenge.childId).level.number);
     expect(effects.unlocks - effects.relocks).toBe(
-      unlocked(family.summary(action.id)) - unlocked(was),
+      unlocked(stored) - (next ? 0 : unlocked(before.summary(id))),
     );
   }));
 
@@ -195,7 +199,7 @@ it('whatever is stored passes the schema, has no orphan and reads back the same'
     expect(readDocument(writeDocument(family.state))).toEqual({ ok: true, value: family.state });
   }));
 
-it('the smallest mark reaches the goal, and a tenth less does not', () =>
+it('the smallest mark reaches the goal, and one less does not', () =>
   afterEachAction(({ family }) => {
     const close = selectFamily(family.state.records)
       .flatMap((profile) => profile.running)
@@ -203,12 +207,9 @@ it('the smallest mark reaches the goal, and a tenth less does not', () =>
     for (const summary of close) {
       const { subject, mark } = needOf(summary);
       const reaches = (typed) =>
-        previewMarks(
-          family.select(summary.challenge.id),
-          new Map([[subject.id, typed.toFixed(1)]]),
-          family.today,
-        ).after.reached;
-      expect([reaches(mark), reaches(mark - 0.1)]).toEqual([true, false]);
+        previewOf(family, summary.challenge.id, { [subject.id]: { text: String(typed) } }).after
+          .reached;
+      expect([reaches(mark), reaches(mark - 1)]).toEqual([true, false]);
     }
     return close.length > 0;
   }));
