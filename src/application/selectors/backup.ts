@@ -1,7 +1,7 @@
 import type { Records, Settings } from '../records';
 import { daysBetween, isOverAMonthOld, MONTH_DAYS } from '../rules/dates';
 import { rewardState } from '../rules/settle';
-import { lastEntryTime, latestEntries } from '../rules/summary';
+import { latestEntries } from '../rules/summary';
 import type { Profile } from './family';
 
 /** The backup is asked for at this many results that are in none. */
@@ -30,10 +30,15 @@ export function countResultsToBackUp(
 ): number {
   if (backupPutOffAt && Math.abs(daysBetween(backupPutOffAt, today)) < MONTH_DAYS) return 0;
   const backedUp = lastBackupAt ? Date.parse(lastBackupAt) : 0;
-  const times = family
-    .flatMap(({ challenges }) => challenges.map(lastEntryTime))
-    .filter((time) => time > backedUp);
+  // Each result's first mark since the backup, as a later count or correction makes it no safer.
+  const entries = family
+    .flatMap(({ challenges }) => challenges)
+    .flatMap(
+      ({ markEntries }) =>
+        markEntries.find(({ enteredAt }) => Date.parse(enteredAt) > backedUp) ?? [],
+    );
   const due =
-    times.length >= UNSAVED_RESULTS_LIMIT || times.some((time) => isOverAMonthOld(time, today));
-  return due ? times.length : 0;
+    entries.length >= UNSAVED_RESULTS_LIMIT ||
+    entries.some(({ enteredAt }) => isOverAMonthOld(Date.parse(enteredAt), today));
+  return due ? entries.length : 0;
 }

@@ -120,17 +120,20 @@ function standingOf(profile: Profile, { filter, today }: BoardScope) {
   const all = resultsIn(profile, categoryOf(filter));
   const own = preferSchool(all, filter);
   const isDated = (summary: ChallengeSummary) => !isFutureDated(summary, today);
-  const newestWhole = own.find((summary) => isWhole(summary) && isDated(summary));
+  const whole = own.filter((summary) => isWhole(summary) && isDated(summary));
+  const improvement = improvementOf(profile, all.filter(isDated), filter);
+  const isNewer = (summary: ChallengeSummary) =>
+    !improvement || all.indexOf(summary) < all.indexOf(improvement.summary);
   // A partly marked challenge is used only when there is no whole result.
   const best = bestOf(own.filter(isWhole)) ?? bestOf(own);
   return {
     child: profile.child,
     best,
     active: bestOf(own.filter(({ challenge }) => isRunning(challenge))),
-    latest: newestWhole ?? own.find(isDated),
-    improvement: improvementOf(profile, all.filter(isDated), filter),
-    /** The newest result, while Most improved leaves it out for not being finished. */
-    uncounted: newestWhole && isRunning(newestWhole.challenge) ? newestWhole : undefined,
+    latest: whole[0] ?? own.find(isDated),
+    improvement,
+    /** A newer result, which Most improved leaves out for not being finished. */
+    uncounted: whole.find((summary) => isRunning(summary.challenge) && isNewer(summary)),
     /** A result that would go unseen, as its date keeps it out of the improvement. */
     misdated: all.find((result) => result !== best && !isDated(result)),
   };

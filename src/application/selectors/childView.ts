@@ -1,6 +1,6 @@
 import { groupBy, uniqueBy } from '../lists';
 import type { Reward, State } from '../records';
-import { DAY_MS, MONTH_DAYS } from '../rules/dates';
+import { DAY_MS, isOverAMonthOld, MONTH_DAYS } from '../rules/dates';
 import { isOutOfReach } from '../rules/need';
 import { levelOf } from '../rules/points';
 import { earlierResults, isBestYet, seriesOf } from '../rules/series';
@@ -9,6 +9,7 @@ import {
   awaitsCelebration,
   entriesInOrder,
   hasResult,
+  isFutureDated,
   isRunning,
   isSchool,
   isStillCounting,
@@ -99,8 +100,8 @@ function placeOf(news: ChallengeNews): number {
   const { summary, missed } = news;
   // Last week's words would push this week's stars out of a small child's view.
   const isLastWeek = !isSchool(summary) && !isRunning(summary.challenge);
-  if (summary.reached || hasGoodNews(news)) return isLastWeek ? 1 : 0;
-  return missed || isOutOfReach(summary) ? 2 : 1;
+  if (summary.reached || hasGoodNews(news)) return (isLastWeek ? 2 : 0) + (missed ? 1 : 0);
+  return missed || isOutOfReach(summary) ? 4 : 2;
 }
 
 /**
@@ -108,9 +109,9 @@ function placeOf(news: ChallengeNews): number {
  * celebrated leads. Every running challenge has a card, and a finished one only while it is news.
  */
 export function selectNews(profile: Profile, celebratedIds: string[], today: number) {
-  const since = today - MONTH_DAYS * DAY_MS;
   const recent = profile.challenges.filter(
-    (summary) => summary.date >= since && summary.date <= today && hasResult(summary),
+    (summary) =>
+      !isOverAMonthOld(summary.date, today) && !isFutureDated(summary, today) && hasResult(summary),
   );
   const levelUpId = findLevelUp(profile, today);
 

@@ -101,6 +101,7 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
       />
       {shown && (
         <TrendCard
+          key={seriesId}
           name={subject ? subjectNameIn(language, subject) : t('figures.average')}
           trend={trend}
           picked={picked}

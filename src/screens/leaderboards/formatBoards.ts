@@ -2,7 +2,13 @@ import type { TFunction } from 'i18next';
 import { isOverAMonthOld } from '#/application/rules/dates';
 import { isRunning, type ChallengeSummary } from '#/application/rules/summary';
 import { categoryOf, type BoardFilter, type Improvement } from '#/application/selectors/boards';
-import { formatSoFar, isolateDirection, joinWithCommas, joinWithDots } from '#/i18n/format';
+import {
+  formatChange,
+  formatSoFar,
+  isolateDirection,
+  joinWithCommas,
+  joinWithDots,
+} from '#/i18n/format';
 import { formatDate } from '#/i18n/formatDates';
 
 export const formatFilter = (t: TFunction, filter: BoardFilter) =>
@@ -18,11 +24,12 @@ export function formatSource(t: TFunction, summary: ChallengeSummary, today: num
   );
 }
 
-/** What an improvement compares, and the newer result that it leaves out, a line each. */
+/** What an improvement compares, its long view, and the newer result that it leaves out, a line each. */
 export function formatImprovement(
   t: TFunction,
   improvement: Improvement | undefined,
   uncounted: ChallengeSummary | undefined,
+  sinceFirst?: number,
 ) {
   const note = uncounted
     ? [t('boards.uncounted', { title: uncounted.challenge.title, average: uncounted.average })]
@@ -31,7 +38,11 @@ export function formatImprovement(
   const { value, summary, from } = improvement;
   const direction = value === 0 ? 'same' : value > 0 ? 'up' : 'down';
   const against = t(`boards.${direction}`, { average: from.average, title: from.challenge.title });
-  return [joinWithCommas(isolateDirection(summary.challenge.title), against), ...note];
+  const longView =
+    sinceFirst === undefined
+      ? []
+      : [t('boards.sinceFirst', { change: formatChange(t, sinceFirst) })];
+  return [joinWithCommas(isolateDirection(summary.challenge.title), against), ...longView, ...note];
 }
 
 export function formatNoMarks(t: TFunction, filter: BoardFilter) {

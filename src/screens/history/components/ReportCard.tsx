@@ -161,7 +161,7 @@ export function ReportCard({ profile, last, today, onPick }: Props) {
               color="quiet"
               style={[styles.heading, { width: layout.cellWidth }]}
             >
-              {formatDate(t, date, date)}
+              {formatDate(t, date, today)}
             </FitText>
           ))}
           <View role="cell" style={{ width: changeWidth }} />

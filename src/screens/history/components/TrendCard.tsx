@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -109,7 +110,7 @@ function LineChart({ name, trend: { results, best }, picked, onPick }: Props) {
             </Text>
           </View>
         ))}
-      </View>{' '}
+      </View>
       <Pressable
         role="button"
         aria-label={t('history.chart', {
@@ -141,6 +142,8 @@ export function TrendCard(props: Props) {
     picked,
     trend: { results, best, latest, change },
   } = props;
+  // The report card's arrows pick a result too, and a row that came with that would move them.
+  const [tapped, setTapped] = useState(false);
   const ends = [...new Set([results[0], latest])].flatMap((result) => result?.summary ?? []);
   return (
     <Card style={styles.card}>
@@ -152,13 +155,21 @@ export function TrendCard(props: Props) {
           <Figure label={t('history.change')} value={formatChange(t, change)} />
         )}
       </Row>
-      <LineChart {...props} />
-      <Row spread style={ends.length === 1 && styles.centred}>
-        {ends.map(({ challenge, date }) => (
-          <Caption key={challenge.id}>{formatDate(t, date)}</Caption>
+      <LineChart
+        {...props}
+        onPick={(summary) => {
+          setTapped(true);
+          props.onPick(summary);
+        }}
+      />
+      <Row style={ends.length === 1 ? styles.centred : styles.ends}>
+        {ends.map(({ challenge, date }, index) => (
+          <Caption key={challenge.id} style={index > 0 && styles.lastDate}>
+            {formatDate(t, date)}
+          </Caption>
         ))}
       </Row>
-      {picked && (
+      {tapped && picked && (
         <ListRow
           title={picked.summary.challenge.title}
           detail={joinWithDots(formatDate(t, picked.summary.date), formatPercent(t, picked.value))}
@@ -175,6 +186,8 @@ const styles = StyleSheet.create({
   card: { gap: space.xs, paddingVertical: 12 },
   figure: { maxWidth: '100%', alignItems: 'baseline' },
   centred: { justifyContent: 'center' },
+  ends: { alignItems: 'flex-start', justifyContent: 'space-between' },
+  lastDate: { textAlign: 'right' },
   scale: { position: 'absolute', textAlign: 'right' },
   marker: { position: 'absolute', alignItems: 'center' },
   value: { backgroundColor: colors.card, borderRadius: radius.pill },

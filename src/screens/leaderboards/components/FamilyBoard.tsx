@@ -56,12 +56,7 @@ export function FamilyBoard({ scope }: { scope: BoardScope }) {
             {...rowOf(row.child)}
             place={row}
             figure={formatChange(t, row.value)}
-            details={[
-              ...formatImprovement(t, row, row.uncounted),
-              ...(row.sinceFirst === undefined
-                ? []
-                : [t('boards.sinceFirst', { change: formatChange(t, row.sinceFirst) })]),
-            ]}
+            details={formatImprovement(t, row, row.uncounted, row.sinceFirst)}
             summary={row.summary}
           />
         ))}
@@ -70,7 +65,10 @@ export function FamilyBoard({ scope }: { scope: BoardScope }) {
             key={child.id}
             {...rowOf(child)}
             figure={improvement && formatChange(t, improvement.value)}
-            details={formatImprovement(t, improvement, uncounted)}
+            details={[
+              ...(improvement ? [t('boards.unranked')] : []),
+              ...formatImprovement(t, improvement, uncounted),
+            ]}
             summary={improvement?.summary ?? uncounted}
           />
         ))}

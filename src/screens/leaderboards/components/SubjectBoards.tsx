@@ -38,11 +38,10 @@ const FIGURE_WIDTH = 44;
 const NAME_WIDTH = 84;
 
 /** Each child's biggest fall and biggest rise, in words that the child may read too. */
-function Headlines({ scope }: { scope: BoardScope }) {
+function Headlines({ headlines }: { headlines: ReturnType<typeof selectSubjectHeadlines> }) {
   const t = useT();
   const language = useLanguage();
   const { width } = useBreakpoints();
-  const headlines = selectSubjectHeadlines(scope);
   const formatRuns = (runs: SubjectRun[]) => ({
     subjects: joinWithCommas(
       ...runs.map(
@@ -205,7 +204,13 @@ function OwnSubjects({
     >
       {rows.map((row) => (
         <SubjectRowButton key={row.name} row={row} scope={scope}>
-          <View style={[styles.nameAndLine, stacked && styles.wholeLine]}>
+          <View
+            style={
+              width === 'medium'
+                ? styles.nameOverLine
+                : [styles.nameAndLine, stacked && styles.wholeLine]
+            }
+          >
             <FitText variant="label">{subjectNameIn(language, row.name)}</FitText>
             <Sparkline values={row.recent} falling={(row.change ?? 0) < 0} />
           </View>
@@ -222,8 +227,14 @@ function OwnSubjects({
 
 export function subjectBlocks(scope: BoardScope): ReactElement[] {
   const { shared, own } = selectSubjectBoards(scope);
+  const headlines = selectSubjectHeadlines(scope);
+  const hasChanges = [...shared, ...own].some(({ rows }) =>
+    rows.some(({ change }) => change !== undefined),
+  );
   return [
-    <Headlines key="headlines" scope={scope} />,
+    ...(headlines.length > 0 || !hasChanges
+      ? [<Headlines key="headlines" headlines={headlines} />]
+      : []),
     ...shared.map((board) => (
       <RankedBoard key={`subject:${board.name}`} board={board} scope={scope} />
     )),
@@ -250,6 +261,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  nameOverLine: { flex: 1 },
   wholeLine: { flexBasis: '100%' },
   stroke: { position: 'absolute', borderRadius: radius.pill },
   best: { marginLeft: 'auto' },
