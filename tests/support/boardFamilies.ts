@@ -1,4 +1,17 @@
+import { selectBoardFilters } from '#/application/selectors/boards';
+import { selectFamily } from '#/application/selectors/family';
 import { Family, subjectsNamed } from './family';
+
+export const CHORES = { category: 'chores' };
+
+export const profiles = (family) => selectFamily(family.state.records);
+
+/** What the boards are drawn from, under this chip or the one that they open on. */
+export const scopeOf = (family, chosen) => ({
+  family: profiles(family),
+  filter: selectBoardFilters(profiles(family), chosen).selected,
+  today: family.today,
+});
 
 export const member = (name = 'Nimal') => new Family().premium().child(name);
 
@@ -49,4 +62,51 @@ export function slippingMaths() {
   finishedPaper(family, 'Term 1', { Mathematics: 55, Science: 60, English: 70 });
   finishedPaper(family, 'Term 2', { ගණිතය: 80, Science: 61, English: 75 });
   return finishedPaper(family, 'Term 3', { maths: 62, Science: 73, English: 72 });
+}
+
+/** The same mark in each of a term's three subjects. */
+export const allAt = (mark) => ({ Maths: mark, English: mark, Science: mark });
+
+/** Finished terms from "Term 1" on, given as each subject's marks. A null is a subject not taken. */
+export function terms(marksBySubject, family = member(), options) {
+  const subjects = Object.entries(marksBySubject);
+  subjects[0][1].forEach((_, term) => {
+    const taken = subjects.flatMap(([name, marks]) =>
+      marks[term] === null ? [] : [[name, marks[term]]],
+    );
+    finishedPaper(family, `Term ${term + 1}`, Object.fromEntries(taken), options);
+  });
+  return family;
+}
+
+/** The class paper has the terms' category, so only its subject list sets it apart. */
+export function classPaperBetweenTerms(first = 60, between = 95, second = 72) {
+  const family = finishedPaper(member(), 'Term 1 test', allAt(first));
+  finishedPaper(family, 'Class paper 1', { Maths: between });
+  return finishedPaper(family, 'Term 2 test', allAt(second));
+}
+
+/** Weekly results typed under New paper, so that the last is not finished. */
+export function weeklyPapers([first, ...others], options) {
+  const family = paper(member(), 'Practice 1', { Maths: first }, options);
+  others.forEach((Maths, week) => family.later(7).newPaper(`Practice ${week + 1}`, { Maths }));
+  return family;
+}
+
+/** Sweep 5 of 10 finished, and 9 of 10 running. */
+export const sweeping = () =>
+  member()
+    .challenge('Week 1', { ...CHORES, subjects: { Sweep: 10 } })
+    .marks('Week 1', { Sweep: 5 })
+    .later(7)
+    .newPaper('Week 1', { Sweep: 9 });
+
+/** Term 1 is missed on 250 XP. Term 2 is won, and passes 500 XP, before its last paper is back. */
+export function wonBeforeLastPaper() {
+  const options = { goal: 260, subjects: subjectsNamed(4), rewards: ['New bicycle'] };
+  return member()
+    .challenge('Term 1', options)
+    .marks('Term 1', { ...subjectsNamed(3, 60), 'Paper 4': 70 })
+    .later(20)
+    .newPaper('Term 1', subjectsNamed(3, 90));
 }

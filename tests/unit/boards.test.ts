@@ -1,44 +1,48 @@
 import { describe, expect, it } from 'vitest';
-import { startOfDay } from '#/application/rules/dates';
 import {
   hasBoardResults,
   selectBoardFilters,
   selectFamilyBoard,
-  selectPersonalBests,
+  selectStandings,
 } from '#/application/selectors/boards';
-import { selectFamily } from '#/application/selectors/family';
 import { selectHistory } from '#/application/selectors/history';
 import {
+  allAt,
+  CHORES,
   choresBetweenTests,
+  classPaperBetweenTerms,
   day,
   finishedPaper,
   member,
   misdated,
   on,
   paper,
+  profiles,
+  scopeOf,
+  sweeping,
+  terms,
   threeOfNine,
+  weeklyPapers,
 } from '../support/boardFamilies';
 
-const profiles = (family) => selectFamily(family.state.records);
 const chips = (family, chosen) => selectBoardFilters(profiles(family), chosen);
-const scopeOf = (family, chosen) => ({
-  family: profiles(family),
-  filter: chips(family, chosen).selected,
-  today: startOfDay(family.now),
-});
-const personal = (family, chosen) => selectPersonalBests(scopeOf(family, chosen))[0];
+const personal = (family, chosen) => selectStandings(scopeOf(family, chosen))[0];
 const familyBoard = (family, chosen) => selectFamilyBoard(scopeOf(family, chosen));
-const history = (family, filter) =>
-  selectHistory(profiles(family)[0], { filter, today: startOfDay(family.now) });
+const history = (family) => selectHistory(profiles(family)[0], {}, family.today);
 const table = (rows) =>
   rows.map(({ child, value, rank, crowned }) => [child.name, value, rank, crowned]);
 
 /** The change on the child's own card, on the Family board and in History. */
-const changes = (family, chosen) => [
-  personal(family, chosen).improvement.value,
-  familyBoard(family, chosen).mostImproved[0].value,
-  history(family, chosen).trend.sinceLast.value,
+const changes = (family) => [
+  personal(family).improvement.value,
+  familyBoard(family).mostImproved[0].value,
+  history(family).trend.change,
 ];
+
+function improvement(family, chosen) {
+  const { from, summary, value } = personal(family, chosen).improvement;
+  return [from.challenge.title, summary.challenge.title, value];
+}
 
 describe('the average', () => {
   it('is 85 while 88, 82 and 85 of nine papers are back', () => {
@@ -80,7 +84,7 @@ describe('the change since last time', () => {
     const family = member().result('Old', 90);
     finishedPaper(family, 'Early', { A: 100, B: 81, C: 0 });
     finishedPaper(family, 'Late', { A: 100, B: 82, C: 0 }).challenge('Blank').finish('Blank');
-    expect(changes(paper(family, 'Running', { Maths: 5 }))).toEqual([1, 1, 1]);
+    expect(changes(paper(family, 'Running', { A: 5, B: 5, C: '' }))).toEqual([1, 1, 1]);
   });
 
   it('has a long view, back to the first result under the chosen chip', () => {
@@ -91,32 +95,111 @@ describe('the change since last time', () => {
   });
 });
 
-describe('the chips', () => {
-  it('open on School for a test, chores and a test: +11, and −18 under All', () => {
-    const family = choresBetweenTests();
-    const offered = { options: ['all', 'school', 'term_test', 'chores'], selected: 'school' };
-    expect([chips(family), history(family).filters]).toEqual([offered, offered]);
-    expect([changes(family), changes(family, 'all')]).toEqual([
-      [11, 11, 11],
-      [-18, -18, -18],
-    ]);
-    expect(offered.options.map((chosen) => personal(family, chosen).best.average)).toEqual([
-      89, 71, 71, 89,
-    ]);
+describe('Most improved', () => {
+  it('is +12 for terms of 60 and 72 around a class paper of 95, and −23 under All', () => {
+    const family = classPaperBetweenTerms();
+    expect(changes(family)).toEqual([12, 12, 12]);
+    expect(improvement(family, 'term_test')).toEqual(['Term 1 test', 'Term 2 test', 12]);
+    expect(improvement(family, 'all')).toEqual(['Class paper 1', 'Term 2 test', -23]);
   });
 
-  it('offer School only for two marked school challenges beside a marked habit', () => {
-    const oneTest = member()
-      .result('Test', 60)
-      .challenge('Blank')
-      .result('Books', 9, { category: 'reading' });
-    const noHabit = member()
-      .result('A', 60)
-      .result('B', 70)
-      .challenge('Jobs', { category: 'chores' });
-    expect(chips(oneTest)).toEqual({ options: ['all', 'term_test', 'reading'], selected: 'all' });
-    expect(chips(noHabit, 'chores')).toEqual({ options: ['all', 'term_test'], selected: 'all' });
+  it('is +11 for a test, chores and a test, and −18 under All', () => {
+    expect(changes(choresBetweenTests())).toEqual([11, 11, 11]);
+    expect(improvement(choresBetweenTests(), 'all')).toEqual(['Jobs', 'Test 2', -18]);
   });
+
+  it.each(['term_test', 'scholarship', 'chores'])(
+    'is +15 for a test of 60 and a %s challenge of 75 that share no subject',
+    (category) => {
+      const family = finishedPaper(member().result('One', 60), 'Two', { Art: 75 }, { category });
+      for (const chosen of [undefined, 'all'])
+        expect(improvement(family, chosen)).toEqual(['One', 'Two', 15]);
+    },
+  );
+
+  it('passes over a newer result that has no last time, and over newer chores', () => {
+    const family = finishedPaper(terms({ Maths: [60, 75] }), 'Quiz', { Art: 20 });
+    finishedPaper(family, 'Week 1', { Sweep: 10 }, CHORES);
+    finishedPaper(family, 'Week 2', { Sweep: 90 }, CHORES);
+    expect(improvement(family)).toEqual(['Term 1', 'Term 2', 15]);
+  });
+
+  it('looks at chores while fewer than two results are school', () => {
+    const family = finishedPaper(member(), 'Week 1', { Sweep: 40 }, CHORES);
+    finishedPaper(family, 'Week 2', { Sweep: 45 }, CHORES).result('Test', 90);
+    expect(improvement(family)).toEqual(['Week 1', 'Week 2', 5]);
+  });
+
+  it('keeps to finished results after 70, 94 and 79, and names the one that it leaves out', () => {
+    const family = weeklyPapers([70, 94, 79]);
+    const uncounted = { challenge: { title: 'Practice 3' }, average: 79 };
+    expect(personal(family)).toMatchObject({ improvement: { value: 24 }, uncounted });
+    expect(familyBoard(family).mostImproved).toMatchObject([{ value: 24, uncounted }]);
+    expect(personal(family.finish('Practice 3'))).toMatchObject({
+      improvement: { value: -15 },
+      uncounted: undefined,
+    });
+  });
+
+  it('still names an unfinished term after a later class paper is finished', () => {
+    const family = finishedPaper(member(), 'Term 1', allAt(60));
+    paper(finishedPaper(family, 'Term 2', allAt(75)), 'Term 3', allAt(40));
+    expect(personal(finishedPaper(family, 'Class paper', { Maths: 80 }))).toMatchObject({
+      improvement: { value: 15 },
+      uncounted: { challenge: { title: 'Term 3' } },
+    });
+  });
+
+  it('neither counts nor names an older result that was never finished', () => {
+    const family = paper(member().result('Term 1', 50), 'Term 2', { Maths: 90 });
+    finishedPaper(family, 'Term 3', { Maths: 70 });
+    expect(improvement(family, 'all')).toEqual(['Term 1', 'Term 3', 20]);
+    finishedPaper(family, 'Jobs', { Sweep: 10 }, CHORES);
+    expect(improvement(family, 'like')).toEqual(['Term 1', 'Term 3', 20]);
+    expect(personal(family).uncounted).toBeUndefined();
+  });
+});
+
+describe('the chips', () => {
+  it('open on Like with like when a child has two series', () => {
+    expect(chips(classPaperBetweenTerms())).toEqual({
+      options: ['like', 'all', 'term_test'],
+      selected: 'like',
+    });
+  });
+
+  it('open on Like with like when one child has school and another has habits', () => {
+    const family = member().result('Test', 60).child('Kavi').result('Jobs', 9, CHORES);
+    expect(chips(family)).toEqual({
+      options: ['like', 'all', 'term_test', 'chores'],
+      selected: 'like',
+    });
+  });
+
+  it('open on All when each child has one school series', () => {
+    const family = member().result('Test', 60).child('Kavi').result('Mock', 9, { category: 'ol' });
+    expect(chips(family)).toEqual({ options: ['all', 'term_test', 'ol'], selected: 'all' });
+  });
+
+  it('are a single choice while only one series has marks', () => {
+    const family = member().result('A', 60).result('B', 70).challenge('Jobs', CHORES);
+    expect(chips(family, 'chores')).toEqual({ options: ['all'], selected: 'all' });
+  });
+
+  it('narrow the personal best', () => {
+    const best = (chosen) => personal(choresBetweenTests(), chosen).best.average;
+    expect(['like', 'all', 'term_test', 'chores'].map(best)).toEqual([71, 89, 71, 89]);
+  });
+});
+
+it.each([[[71, 69]], [[69, 71]]])('211 of 300 is a better best than 209, in order %j', (Maths) => {
+  const family = terms({ Maths, English: [70, 70], Science: [70, 70] });
+  expect(personal(family).best).toMatchObject({ total: 211, average: 70 });
+});
+
+it('a fully marked paper can be the personal best, and a running habit cannot', () => {
+  expect(personal(weeklyPapers([70, 94])).best.average).toBe(94);
+  expect(personal(sweeping()).best.average).toBe(50);
 });
 
 it('one early paper is the personal best only while the child has no other', () => {
@@ -145,7 +228,7 @@ describe('the Family board', () => {
       ['Nimal', 40, 3, false],
     ]);
     expect(headline).toMatchObject({
-      kind: 'topScorer',
+      kind: 'leading',
       entry: { child: { name: 'Sanduni' } },
       tiedWith: [{ name: 'Kavi' }],
     });
@@ -160,15 +243,15 @@ describe('the Family board', () => {
       ['Nimal', 15, 1, false],
     ]);
     expect(board.headline).toMatchObject({ kind: 'latest', entry: { value: 80 } });
-    expect(board.withoutHistory).toMatchObject([{ child: { name: 'Kavi' } }]);
+    expect(board.unrankedImprovers).toMatchObject([{ child: { name: 'Kavi' } }]);
   });
 
   it('shows a finished 94 unranked, and leads with the newest result', () => {
     const family = paper(member('Kavi'), 'Running', { Maths: 50 }).child('Nimal').result('Old', 99);
     const board = familyBoard(family.later(1).result('Done', 94).later(1).challenge('Blank'));
     expect(table(board.topScorers)).toEqual([['Kavi', 50, 1, false]]);
-    expect(board.withoutActive).toMatchObject([
-      { child: { name: 'Nimal' }, latest: { value: 94 } },
+    expect(board.unrankedScorers).toMatchObject([
+      { child: { name: 'Nimal' }, latest: { average: 94 } },
     ]);
     expect(board.headline).toMatchObject({ kind: 'latest', entry: { value: 94 }, tiedWith: [] });
   });
@@ -190,6 +273,36 @@ describe('the Family board', () => {
     ]);
     expect(board.headline.kind).toBe(kind);
   });
+
+  it('calls a lead "now" for 30 days', () => {
+    const family = paper(paper(member(), 'A', { Maths: 50 }).child('Kavi'), 'B', { Maths: 80 });
+    expect(familyBoard(family.later(30)).headline.kind).toBe('leading');
+    expect(familyBoard(family.later(1)).headline.kind).toBe('topScorer');
+  });
+
+  describe('with a child who has only chores', () => {
+    function withKavi(family) {
+      paper(family.child('Kavi'), 'Jobs 1', { Sweep: 60 }, CHORES);
+      return family.newPaper('Jobs 1', { Sweep: 90 }).newPaper('Jobs 2', { Sweep: 95 });
+    }
+
+    it('shows their results unranked beside school ones', () => {
+      const board = familyBoard(withKavi(weeklyPapers([50, 55, 70])));
+      expect(table([...board.topScorers, ...board.mostImproved])).toEqual([
+        ['Nimal', 70, 1, false],
+        ['Nimal', 5, 1, false],
+      ]);
+      const kavi = { best: { average: 90 }, latest: { average: 90 }, improvement: { value: 30 } };
+      expect([board.unrankedScorers, board.unrankedImprovers]).toMatchObject([[kavi], [kavi]]);
+    });
+
+    it('ranks them under All, and in a family with no school result', () => {
+      const leader = (family, chosen) => table(familyBoard(withKavi(family), chosen).topScorers)[0];
+      const habitsOnly = sweeping().result('Books', 5, { category: 'reading' });
+      expect(leader(weeklyPapers([50, 55, 70]), 'all')).toEqual(['Kavi', 95, 1, true]);
+      expect(leader(habitsOnly, 'like')).toEqual(['Kavi', 95, 1, true]);
+    });
+  });
 });
 
 describe('a result dated 2099', () => {
@@ -199,7 +312,7 @@ describe('a result dated 2099', () => {
   it('is never the latest, and is listed so that it can be corrected', () => {
     const family = withWrongDate(20);
     expect(changes(family)).toEqual([15, 15, 15]);
-    expect(familyBoard(family).withoutActive[0].latest.value).toBe(75);
+    expect(familyBoard(family).unrankedScorers[0].latest.average).toBe(75);
     expect(history(family).trend.results.map(({ value }) => value)).toEqual([60, 75]);
     expect(history(family).entries.map(({ value }) => value)).toEqual([20, 75, 60]);
     expect(personal(family).misdated.challenge.title).toBe('Wrong');

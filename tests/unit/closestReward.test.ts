@@ -1,7 +1,6 @@
 import { expect, it } from 'vitest';
-import { selectFamily } from '#/application/selectors/family';
-import { selectNextReward } from '#/application/selectors/nextReward';
-import { member } from '../support/boardFamilies';
+import { selectClosestReward } from '#/application/selectors/todos';
+import { member, profiles } from '../support/boardFamilies';
 
 /** From the first to be highlighted to the last: title, goal, the first of two marks, rewards. */
 const IN_ORDER = [
@@ -18,7 +17,7 @@ function highlighted(rows) {
   for (const [title, goal, A, rewards] of rows) {
     family.challenge(title, { goal, rewards, subjects: { A: 100, B: 100 } }).marks(title, { A });
   }
-  return selectNextReward(selectFamily(family.state.records))?.summary.challenge.title;
+  return selectClosestReward(profiles(family))?.summary.challenge.title;
 }
 
 it.each(IN_ORDER.map(([title], index) => [title, IN_ORDER.slice(index)]))(
@@ -29,4 +28,13 @@ it.each(IN_ORDER.map(([title], index) => [title, IN_ORDER.slice(index)]))(
 
 it('highlights nothing without a running challenge', () => {
   expect(highlighted([])).toBeUndefined();
+});
+
+it('never highlights an empty bar', () => {
+  const empty = [
+    ['No mark yet', 100, '', ['Kite']],
+    ['A mark of 0', 100, 0, ['Kite']],
+  ];
+  expect(highlighted(empty)).toBeUndefined();
+  expect(highlighted([...empty, ['No reward', 100, 1, []]])).toBe('No reward');
 });
