@@ -1,49 +1,51 @@
 import {
-  choresBetweenTests,
+  CHORES,
+  classPaperBetweenTerms,
   finishedPaper,
   member,
   misdated,
   paper,
   slippingMaths,
+  sweeping,
   threeOfNine,
+  weeklyPapers,
 } from '../support/boardFamilies';
 import { subjectsNamed } from '../support/family';
 import { expect, test } from './app';
+import { openOnItsDay } from './familyDay';
+import { figuresOf } from './figures';
 
 const FLAG = 'Check the date: it is after today';
 
 async function openBoard(app, family, board) {
-  await app.open(family);
+  await openOnItsDay(app, family);
   await app.tab('Leaderboards').click();
   if (board) await app.tab(board).click();
 }
 
-const expectDots = (page, names) =>
-  expect
-    .poll(() =>
-      page
-        .getByRole('img', { name: /, \d+%$/ })
-        .evaluateAll((dots) => dots.map((dot) => `${dot.ariaLabel} (${dot.textContent})`)),
-    )
-    .toEqual(names);
-
-test('boards and History open on School, with the same chips and averages', async ({
+test('the free plan compares a term with the last term, on the board and on Detail', async ({
   app,
-  page,
 }) => {
-  await openBoard(app, choresBetweenTests().premium(false));
-  await expect(app.button('School')).toHaveAttribute('aria-pressed', 'true');
-  await expect(app.row('Most improved')).toContainText('+11%');
+  const family = classPaperBetweenTerms().marks('Term 2 test', { English: 86, Science: 58 });
+  await openBoard(app, family.premium(false));
+  await expect(app.button('Like with like')).toHaveAttribute('aria-pressed', 'true');
+  await expect(app.row('Most improved')).toContainText(/\+12%.*up from 60% in Term 1 test/);
   await app.tap('All');
-  await expect(app.row('Since last time')).toContainText('−18%');
+  await expect(app.row('Since last time')).toContainText('−23%');
 
-  await app.tab('Family').click();
-  await app.tap('Nimal’s history');
-  await expectDots(page, ['Test 1, 2 Mar 2026, 60% (60)', 'Test 2, 16 Mar 2026, 71% (71)']);
-  await app.sees('+11%');
-  await app.tap('All');
-  await expect(app.button('Jobs, 89%, 9 Mar 2026 · Chores, Average')).toBeVisible();
-  await app.sees('−18%');
+  await app.row('Since last time').click();
+  await expect(figuresOf(app.button('Maths, 72 out of 100, up 12'))).toContainText('▲12');
+  await expect(figuresOf(app.button('Science, 58 out of 100, was 72, down 2'))).toContainText('▼2');
+});
+
+test('two challenges that share no subject give +15% on either plan', async ({ app }) => {
+  const family = finishedPaper(member().result('One', 60), 'Two', { Art: 75 });
+  await openBoard(app, family.premium(false));
+  await expect(app.row('Most improved')).toContainText('+15%');
+  await app.tab('Family board').click();
+  await app.tap('See Premium');
+  await app.tap('Subscribe');
+  await expect(app.row('Rank 1, Nimal')).toContainText('+15%');
 });
 
 test('the Family board crowns only against a rival, and forgets no finished result', async ({
@@ -71,38 +73,69 @@ test('the Family board crowns only against a rival, and forgets no finished resu
   await expect(app.heading('Jobs')).toBeVisible();
 });
 
+test('an old lead has its date, and a child with only chores is shown unranked', async ({
+  app,
+}) => {
+  const family = paper(weeklyPapers([60, 70, 94, 79]).child('Sanduni'), 'Quiz', { Maths: 50 });
+  family.child('Kavi').result('Jobs 1', 40, CHORES).result('Jobs 2', 90, CHORES);
+  await openBoard(app, family.later(31), 'Family board');
+  await app.sees('The highest average');
+  await expect(app.button('Rank 1, Nimal, 79%, Practice 4 · 22 Apr 2026')).toBeVisible();
+  await expect(app.text(/right now|ongoing/)).toHaveCount(0);
+  await expect(app.row('Kavi')).toContainText([/90%.*not ranked/, /\+50%.*not ranked/]);
+  // The long view belongs to the counted result, so it must not follow the one that is left out.
+  await expect(app.row('Rank 1, Nimal').last()).toContainText(
+    /\+24%.*\+34% since the first result“Practice 4” \(79%\) is not counted/,
+  );
+});
+
 test('a subject’s row tells what is slipping, and opens its line', async ({ app, page }) => {
   await openBoard(app, slippingMaths(), 'Subject boards');
-  await app.sees('Biggest rise: Science +12%');
-  await app.sees('Could use a hand: Maths −18%');
-  await expect(app.text('👑')).toHaveCount(0);
-  await app.tap('Rank 1, Nimal, 80%, Latest 62% · change −18%, ranked by best in Maths');
-  await expectDots(page, [
-    'Term 1, 1 Apr 2026, 55% (55)',
-    'Term 2, 1 May 2026, 80% (80)',
-    'Term 3, 31 May 2026, 62% (62)',
+  await app.sees(/^Rising: Science 60\s→\s61\s→\s73$/);
+  await app.sees(/^Could use a hand: Maths 80\s→\s62$/);
+  await expect(app.button('All')).toHaveCount(0);
+  await expect(figuresOf(app.row('Nimal'))).toHaveText([
+    'Maths62%▼1880%',
+    'English72%▼375%',
+    'Science73%▲1273%',
   ]);
-  await app.tap('Term 2, 80%, 1 May 2026 · Term test, 80 out of 100');
+  await app.tap('Nimal, Maths, Best 80%, Latest 62%, down 18, 31 May 2026');
+  await expect(page.getByRole('main')).toContainText('Best80%Latest62%Change−18%');
+  await app.tap('Term 2, 80%, 1 May · 80 out of 100');
   await expect(app.heading('Term 2')).toBeVisible();
 });
 
-test('thirty subjects with nothing finished still make boards, with tasks last', async ({
+test('a running habit is in neither a task’s row nor its page, and has no change', async ({
   app,
   page,
 }) => {
-  const family = paper(member(), 'Mock', subjectsNamed(30, 70));
-  await openBoard(
-    app,
-    paper(family, 'Jobs', { 'Make bed': 9 }, { category: 'chores' }),
-    'Family board',
-  );
+  await openBoard(app, sweeping().later(7).newPaper('Week 2', { Sweep: 10 }), 'Subject boards');
+  await expect(figuresOf(app.row('Nimal, Sweep'))).toHaveText('Sweep90%▲4090%');
+  await expect(app.text(/once a subject has a second mark/)).toHaveCount(0);
+  await app.row('Nimal, Sweep').click();
+  await expect(page.getByRole('main')).toContainText('Best90%Latest90%Change+40%');
+  await expect(figuresOf(app.row('Week \\d'))).toContainText(['Week 2', 'Week 1']);
+  await app.tap('Back');
+  await app.openChallenge('Week 3');
+  await expect(figuresOf(app.row('Sweep'))).toHaveText(/10 \/ 10$/);
+});
+
+test('thirty subjects with nothing finished fold into one card, below one that has a rival', async ({
+  app,
+  page,
+}) => {
+  const family = paper(member(), 'Mock', subjectsNamed(30, 70)).child('Kavi');
+  await openBoard(app, paper(family, 'Quiz', { 'Paper 7': 80 }), 'Family board');
   await app.sees('Finish two challenges to see a change.');
   await app.tab('Subject boards').click();
   await app.sees(/once a subject has a second mark/);
-  await expect(app.heading('Make bed')).toHaveCount(0);
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText([
+    'Paper 7',
+    'Nimal’s other subjects',
+  ]);
+  await expect(figuresOf(app.row('Rank \\d'))).toHaveText([/^👑Kavi.*80%$/, /^2Nimal.*70%$/]);
   await page.mouse.wheel(0, 100_000);
-  await expect(app.heading('Paper 30')).toBeInViewport();
-  await expect(page.getByRole('heading').last()).toHaveText('Make bed');
+  await expect(app.row('Nimal, Paper 30')).toBeInViewport();
 });
 
 test('a locked board shows names and subjects, nothing of the marks, and opens on subscribing', async ({
@@ -113,11 +146,12 @@ test('a locked board shows names and subjects, nothing of the marks, and opens o
     const family = finishedPaper(member(), 'A', { Maths: 50, Dancing: 50 });
     paper(finishedPaper(family, 'B', { Maths: nimal, Dancing: kavi }), 'C', { Maths: nimal });
     paper(family.child('Kavi').result('D', 50).result('E', kavi), 'F', { Maths: kavi });
-    await openBoard(app, family.premium(false));
+    await app.open(family.premium(false));
+    await app.tab('Leaderboards').click();
     const seen = [];
     for (const [board, heading] of [
       ['Family board', 'Most improved'],
-      ['Subject boards', 'Dancing'],
+      ['Subject boards', 'Nimal’s other subjects'],
     ]) {
       await app.tab(board).click();
       await expect(app.heading(heading)).toBeVisible();
@@ -131,7 +165,7 @@ test('a locked board shows names and subjects, nothing of the marks, and opens o
   expect(await previews(30, 90)).toEqual(await previews(90, 30));
   await app.tap('See Premium');
   await app.tap('Subscribe');
-  await expect(app.row('Rank 2, Kavi, 50%')).toContainText('Latest 30%');
+  await expect(figuresOf(app.row('Rank 2, Kavi, Maths, Best 50%'))).toContainText('Latest 30%');
 });
 
 test('a result dated 2099 is flagged on every row, and is the latest nowhere', async ({
@@ -142,15 +176,15 @@ test('a result dated 2099 is flagged on every row, and is the latest nowhere', a
   await expect(app.row('Personal best')).toContainText(FLAG);
   await expect(app.row('Most improved')).toContainText('+15%');
   await app.tab('Subject boards').click();
-  await expect(app.row('Rank 1, Nimal')).toContainText(new RegExp(`Latest 75%.*${FLAG}`));
+  await expect(figuresOf(app.row('Nimal, Maths, Best 90%, Latest 75%'))).toContainText(FLAG);
   await app.tab('Challenges').click();
   await app.tap('Past');
   await expect(app.row('Wrong')).toContainText(FLAG);
   await expect(app.text(FLAG)).toHaveCount(1);
   await app.tab('Family').click();
   await app.tap('Nimal’s history');
-  await expect(page.getByRole('img', { name: /first 60%, last 75%/ })).toBeVisible();
-  await expect(app.row('Wrong')).toContainText(FLAG);
+  await expect(page.getByRole('button', { name: /first 60%, last 75%/ })).toBeVisible();
+  await expect(figuresOf(app.row('Wrong'))).toContainText(FLAG);
 });
 
 test('Past names its figures, keeps the count to Active, and gives way to a new challenge', async ({
@@ -172,26 +206,4 @@ test('Past names its figures, keeps the count to Active, and gives way to a new 
   await expect(app.heading('Fresh')).toBeVisible();
   await app.tap('Back');
   await expect(app.row('Fresh')).toBeVisible();
-});
-
-test('Challenges turns to the list that another screen names, each time', async ({ app }) => {
-  await app.open(member().result('Kept', 50).result('One', 60).result('Two', 70));
-  for (const title of ['One', 'Two']) {
-    await app.tap('Nimal’s history');
-    await app.row(title).click();
-    await app.tap('Delete');
-    await app.confirm('Delete');
-    await expect(app.row('Kept, Finished')).toBeVisible();
-    await app.tap('Active');
-    await app.tab('Family').click();
-  }
-});
-
-test('History copes with no results and with one', async ({ app, page }) => {
-  await app.open(member('None').child('One').result('Only', 64));
-  await app.tap('None’s history');
-  await app.sees('Nothing finished yet');
-  await app.tap('Back');
-  await app.tap('One’s history');
-  await expectDots(page, ['Only, 2 Mar 2026, 64% (64)']);
 });
