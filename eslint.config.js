@@ -87,6 +87,13 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones: [...layerZones, adFreeZone] }],
       'layers/no-relative-import': 'error',
       'no-restricted-properties': ['error', ...HERMES_LACKS],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXElement > JSXExpressionContainer > Literal',
+          message: 'A phone refuses bare text, even a space.',
+        },
+      ],
       'react/jsx-no-literals': 'error',
     },
   },

@@ -100,6 +100,7 @@ it.each([
     "export const a = import('../../../theme/colors');",
     "export const a = require('../../../theme/colors');",
   ].map((code) => [SCREEN_PART, code, 'layers/no-relative-import']),
+  [SCREEN_PART, "export const A = () => <View><View />{' '}</View>;", 'no-restricted-syntax'],
   ['App.tsx', "import './src/theme/colors';", 'layers/no-relative-import'],
 ])('lint refuses in %s: %s', async (filePath, code, ruleId) => {
   expect(await brokenRules(filePath, code)).toContain(ruleId);

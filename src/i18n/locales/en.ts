@@ -452,7 +452,7 @@ export const en = {
     offerTitle: 'Room for the whole family',
     offerBody: 'No limits, no ads, the report card, and boards for the family and each subject.',
     memberTitle: 'You have Premium',
-    memberBody: 'No limits, no ads, and every leaderboard.',
+    memberBody: 'No limits, no ads, every leaderboard and the report card.',
     kept: 'What you typed is kept.',
     reason: {
       children: 'Add another child',

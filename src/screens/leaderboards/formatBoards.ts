@@ -2,13 +2,7 @@ import type { TFunction } from 'i18next';
 import { isOverAMonthOld } from '#/application/rules/dates';
 import { isRunning, type ChallengeSummary } from '#/application/rules/summary';
 import { categoryOf, type BoardFilter, type Improvement } from '#/application/selectors/boards';
-import {
-  formatChange,
-  formatSoFar,
-  isolateDirection,
-  joinWithCommas,
-  joinWithDots,
-} from '#/i18n/format';
+import { formatChange, formatSoFar, joinWithCommas, joinWithDots } from '#/i18n/format';
 import { formatDate } from '#/i18n/formatDates';
 
 export const formatFilter = (t: TFunction, filter: BoardFilter) =>
@@ -29,6 +23,7 @@ export function formatImprovement(
   t: TFunction,
   improvement: Improvement | undefined,
   uncounted: ChallengeSummary | undefined,
+  today: number,
   sinceFirst?: number,
 ) {
   const note = uncounted
@@ -42,7 +37,12 @@ export function formatImprovement(
     sinceFirst === undefined
       ? []
       : [t('boards.sinceFirst', { change: formatChange(t, sinceFirst) })];
-  return [joinWithCommas(isolateDirection(summary.challenge.title), against), ...longView, ...note];
+  const date = isOverAMonthOld(summary.date, today) && formatDate(t, summary.date);
+  return [
+    joinWithCommas(joinWithDots(summary.challenge.title, date), against),
+    ...longView,
+    ...note,
+  ];
 }
 
 export function formatNoMarks(t: TFunction, filter: BoardFilter) {

@@ -124,6 +124,7 @@ export function ReportCard({ profile, last, today, onPick }: Props) {
     columns,
     today,
   );
+  const title = t(isSchool(last) ? 'history.reportCard' : 'history.taskCard');
   const dates = results.map(({ date }) => formatDate(t, date));
 
   const step = (icon: IconName, label: string, to: ChallengeSummary | undefined) => (
@@ -141,7 +142,7 @@ export function ReportCard({ profile, last, today, onPick }: Props) {
     <Card style={styles.card}>
       <Row gap="none">
         <Text variant="section" color="quiet" heading={2} grow>
-          {t(isSchool(last) ? 'history.reportCard' : 'history.taskCard')}
+          {title}
         </Text>
         {!locked && (previous ?? next) && (
           <>
@@ -150,7 +151,7 @@ export function ReportCard({ profile, last, today, onPick }: Props) {
           </>
         )}
       </Row>
-      <View role="table" aria-label={t('history.reportCard')} collapsable={false}>
+      <View role="table" aria-label={title} collapsable={false}>
         <View role="row" style={styles.row}>
           <View role="cell" style={!stacked && styles.name} />
           {results.map(({ challenge, date }) => (

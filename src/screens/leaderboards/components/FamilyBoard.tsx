@@ -56,7 +56,7 @@ export function FamilyBoard({ scope }: { scope: BoardScope }) {
             {...rowOf(row.child)}
             place={row}
             figure={formatChange(t, row.value)}
-            details={formatImprovement(t, row, row.uncounted, row.sinceFirst)}
+            details={formatImprovement(t, row, row.uncounted, today, row.sinceFirst)}
             summary={row.summary}
           />
         ))}
@@ -67,7 +67,7 @@ export function FamilyBoard({ scope }: { scope: BoardScope }) {
             figure={improvement && formatChange(t, improvement.value)}
             details={[
               ...(improvement ? [t('boards.unranked')] : []),
-              ...formatImprovement(t, improvement, uncounted),
+              ...formatImprovement(t, improvement, uncounted, today),
             ]}
             summary={improvement?.summary ?? uncounted}
           />

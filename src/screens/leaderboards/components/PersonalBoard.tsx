@@ -31,7 +31,7 @@ export function PersonalBoard({ scope }: { scope: BoardScope }) {
               improvement && improvement.value <= 0 ? 'boards.sinceLast' : 'boards.mostImproved',
             )}
             figure={improvement && formatChange(t, improvement.value)}
-            details={formatImprovement(t, improvement, uncounted)}
+            details={formatImprovement(t, improvement, uncounted, today)}
             summary={improvement?.summary ?? uncounted}
             today={today}
           />

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isOverAMonthOld } from '#/application/rules/dates';
 import { subjectNameIn } from '#/application/rules/subjectNames';
 import { categoryOf, type BoardScope, type Place } from '#/application/selectors/boards';
 import {
@@ -115,14 +116,23 @@ function Sparkline({ values, falling }: { values: number[]; falling: boolean }) 
   );
 }
 
+/** The date of marks that are over a month old. */
+function OldDate({ date, today }: { date: number | undefined; today: number }) {
+  const t = useT();
+  if (!date || !isOverAMonthOld(date, today)) return null;
+  return <Caption>{t('boards.lastMarked', { date: formatDate(t, date) })}</Caption>;
+}
+
 interface RowProps {
   row: SubjectBoardRow & Partial<Place>;
   scope: BoardScope;
+  /** The date that the card gives once, for all the rows that share it. */
+  cardDate?: number;
   children: ReactNode;
 }
 
 /** Opens the child's line in the subject. Its name says all that the row shows. */
-function SubjectRowButton({ row, scope, children }: RowProps) {
+function SubjectRowButton({ row, scope, cardDate, children }: RowProps) {
   const t = useT();
   const navigation = useStackNavigation();
   const { child, latest } = row;
@@ -146,8 +156,8 @@ function SubjectRowButton({ row, scope, children }: RowProps) {
   return (
     <FigureButton label={label} onPress={open} style={styles.button}>
       <View style={styles.row}>{children}</View>
-      {row.dropped && latest && (
-        <Caption>{t('boards.lastMarked', { date: formatDate(t, latest.summary.date) })}</Caption>
+      {latest?.summary.date !== cardDate && (
+        <OldDate date={latest?.summary.date} today={scope.today} />
       )}
       {row.misdated && <FutureDateFlag />}
     </FigureButton>
@@ -193,6 +203,7 @@ function OwnSubjects({
   const language = useLanguage();
   const { width, zoom } = useBreakpoints();
   const stacked = width === 'small';
+  const newest = Math.max(...rows.map(({ latest }) => latest?.summary.date ?? 0));
   const figure = [styles.figure, { minWidth: stacked ? 0 : FIGURE_WIDTH * zoom }];
   const measure = (
     <Caption>{joinWithDots(t('boards.latest'), t('history.change'), t('boards.best'))}</Caption>
@@ -202,8 +213,9 @@ function OwnSubjects({
       title={t(sharesAny ? 'boards.otherSubjects' : 'boards.ownSubjects', { name: child.name })}
       measure={measure}
     >
+      <OldDate date={newest} today={scope.today} />
       {rows.map((row) => (
-        <SubjectRowButton key={row.name} row={row} scope={scope}>
+        <SubjectRowButton key={row.name} row={row} scope={scope} cardDate={newest}>
           <View
             style={
               width === 'medium'
