@@ -78,7 +78,9 @@ export function useForm<Values>({ setValues, changed, fieldErrors, eager }: Opti
   });
 
   function edit(change: (values: Values) => Values) {
-    if (phase.current === 'editing') setValues(change);
+    if (phase.current !== 'editing') return;
+    setValues(change);
+    setFailure(undefined);
   }
 
   function onFailure(failed: SaveFailure) {

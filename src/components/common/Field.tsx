@@ -102,6 +102,14 @@ function Input({ label, error, focusSignal, autoFocus, ref, style, onChangeText,
   useEffect(() => {
     if (focused && error) scrollArea?.reveal();
   }, [focused, error, scrollArea]);
+  // React DOM reports no change for a 9 pasted over a 9, which may be the next paper's mark.
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const box = input.current as unknown as HTMLInputElement;
+    const reportSame = () => box.value === value && onChangeText(value);
+    box.addEventListener('input', reportSame);
+    return () => box.removeEventListener('input', reportSame);
+  }, [value, onChangeText]);
 
   return (
     <TextInput

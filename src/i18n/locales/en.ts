@@ -198,7 +198,7 @@ export const en = {
     remove: 'Delete',
     more: 'More',
     nextTitle: 'Next title',
-    lastTime: '{{title}} {{value}}%',
+    lastTime: '{{title}}: {{value}}%',
     was: 'was {{mark}}',
   },
   editor: {

@@ -200,7 +200,7 @@ export const si: Translation = {
     remove: 'මකන්න',
     more: 'තවත්',
     nextTitle: 'ඊළඟ එකේ නම',
-    lastTime: '{{title}} {{value}}%',
+    lastTime: '{{title}}: {{value}}%',
     was: 'කලින් {{mark}}',
   },
   editor: {

@@ -198,10 +198,10 @@ export const ta: Translation = {
     enterMarks: 'புள்ளி பதிக',
     correctMarks: 'புள்ளிகளைத் திருத்து',
     edit: 'சவாலை மாற்று',
-    remove: 'நீக்கு',
+    remove: 'அழி',
     more: 'மேலும்',
     nextTitle: 'அடுத்த தலைப்பு',
-    lastTime: '{{title}} {{value}}%',
+    lastTime: '{{title}}: {{value}}%',
     was: 'முன்பு {{mark}}',
   },
   editor: {

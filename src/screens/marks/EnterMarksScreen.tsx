@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { marksTargets } from '#/application/forms/marksForm';
 import { isRunning } from '#/application/rules/summary';
 import { Column } from '#/components/common/Stacks';
@@ -37,7 +37,7 @@ function GrowOnlyView({ children }: { children: ReactNode }) {
   const [minHeight, setMinHeight] = useState(0);
   return (
     <View
-      style={{ minHeight, gap: CARD_GAP, paddingBottom: ROOM_FOR_AN_ERROR }}
+      style={[styles.fields, { minHeight }]}
       onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))}
     >
       {children}
@@ -48,7 +48,7 @@ function GrowOnlyView({ children }: { children: ReactNode }) {
 export function EnterMarksScreen({ route: { params } }: ScreenProps<'EnterMarks'>) {
   const t = useT();
   const selection = useChallenge(params.id);
-  const { previewPinned, allPinned, onBodyLayout, onPartLayout } = usePinning();
+  const { previewPinned, switchPinned, outcomePinned, onBodyLayout, onPartLayout } = usePinning();
   if (!selection) return <GoBackIfDeleted />;
 
   const { challenge } = selection.summary;
@@ -80,24 +80,33 @@ export function EnterMarksScreen({ route: { params } }: ScreenProps<'EnterMarks'
         pinned={
           previewPinned && (
             <Column>
-              {allPinned && targetSwitch}
+              {switchPinned && targetSwitch}
               {preview}
             </Column>
           )
         }
-        pinnedBottom={allPinned && outcome}
+        pinnedBottom={outcomePinned && outcome}
         footer={<Footer />}
         onBodyLayout={onBodyLayout}
       >
-        {!allPinned && targetSwitch}
+        {!switchPinned && targetSwitch}
         {!previewPinned && preview}
         <GrowOnlyView>
           <NextChallengeFields />
           <MarkRows onRowLayout={(event) => onPartLayout('row', event)} />
-          {!allPinned && outcome}
+          {!outcomePinned && outcome}
           <GoalActions />
         </GrowOnlyView>
       </Screen>
     </MarksFormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: {
+    gap: CARD_GAP,
+    paddingBottom: ROOM_FOR_AN_ERROR,
+    // As a part is unpinned, a browser would scroll too, and take the focused field out of view.
+    overflowAnchor: 'none',
+  } as ViewStyle,
+});

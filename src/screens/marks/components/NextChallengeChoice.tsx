@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import type { MarksTarget } from '#/application/forms/marksForm';
 import { toggled } from '#/application/lists';
 import { excessRows, FREE_LIMITS, LIMITED_LISTS } from '#/application/rules/plan';
@@ -7,6 +8,7 @@ import { Button } from '#/components/common/Button';
 import { Card } from '#/components/common/Card';
 import { Chip } from '#/components/common/Chip';
 import { TextField } from '#/components/common/Field';
+import { useScrollArea } from '#/components/common/ScrollArea';
 import { SegmentedTabs } from '#/components/common/SegmentedTabs';
 import { Row } from '#/components/common/Stacks';
 import { Caption, Text } from '#/components/common/Text';
@@ -52,12 +54,17 @@ function TitleField({ autoFocus }: { autoFocus?: boolean }) {
 /** After a lapse, lets the parent pick the rows that the next challenge does without. */
 function LeaveOutChips({ list }: { list: (typeof LIMITED_LISTS)[number] }) {
   const t = useT();
-  const { summary, draft, edit } = useMarksForm();
+  const { summary, draft, edit, saving } = useMarksForm();
   const rows =
     list === 'subjects'
       ? summary.subjects
       : summary.rewards.map(({ id, title }) => ({ id, name: title }));
   const count = excessRows(usePlan(), list, [], rows);
+  // Typing the marks scrolls the chips away, so Save, which may need them, brings them back.
+  const scrollArea = useScrollArea();
+  useEffect(() => {
+    if (saving && count > 0) scrollArea.scrollTo(0);
+  }, [saving, count, scrollArea]);
   if (count === 0) return null;
 
   const word = list === 'subjects' && !isSchool(summary) ? 'tasks' : list;
@@ -122,16 +129,17 @@ export function NewPaperQuestion() {
       footer={buttons}
       onClose={() => answer(undefined)}
     >
-      <Text color="quiet">
-        {joinSentences(
-          t('marks.question.keeps', { title: summary.challenge.title, average: summary.average }),
-          names && t('marks.question.blank', { names }),
-        )}
-      </Text>
+      {/* What can be lost comes first, as a small screen cuts off the end. */}
       <Text color="quiet">
         {joinSentences(
           t('marks.question.replaces'),
           relocks > 0 && t('relock.body', { count: relocks }),
+        )}
+      </Text>
+      <Text color="quiet">
+        {joinSentences(
+          t('marks.question.keeps', { title: summary.challenge.title, average: summary.average }),
+          names && t('marks.question.blank', { names }),
         )}
       </Text>
       <TitleField />
