@@ -10,7 +10,7 @@ for (const by of ['touch', 'mouse']) {
       await page.setViewportSize({ width: 390, height: 1600 });
       await app.open(term({ rewards: ['Bicycle', 'Kite', 'Book'] }));
       await app.openChallenge('Term 1');
-      await app.tap('Edit challenge');
+      await app.more('Edit challenge');
       await app.doubleTap(app.button('Add ICT'), by);
       await app.doubleTap(app.button('Remove Maths'), by);
       await app.doubleTap(app.button('Remove reward 1'), by);

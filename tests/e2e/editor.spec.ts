@@ -1,13 +1,7 @@
 import { translatorFor } from '#/i18n/translator';
 import { Family, term } from '../support/family';
 import { expect, test } from './app';
-import { openEditor, storedOrder } from './editor';
-
-async function openBlankEditor(app, family = new Family().child('Nimal')) {
-  await app.open(family);
-  await app.tab('Challenges').click();
-  await app.button('New challenge').first().click();
-}
+import { openBlankEditor, openEditor, storedOrder } from './editor';
 
 test('a nine-subject O/L challenge with a goal and a reward takes at most 15 taps', async ({
   app,
@@ -20,7 +14,7 @@ test('a nine-subject O/L challenge with a goal and a reward takes at most 15 tap
   await app.radio('Sanduni').click();
   await app.radio('O/L').click();
   await app.row('Add the O/L subjects').click();
-  await app.tap('75% of the possible points');
+  await app.tap('A, 75% of the possible points');
   await app.tap('Add New bicycle');
   await app.tap('Save');
   await expect(app.heading('O/L practice 1')).toBeVisible();
@@ -39,7 +33,7 @@ test('a set past the free limit says so first, and adds what fits', async ({ app
   await app.sees('The free plan allows 8 subjects');
   await app.sees('There is no room for ICT.');
   await app.confirm('Add the 8 that fit');
-  await app.tap('65% of the possible points');
+  await app.tap('B, 65% of the possible points');
   await expect(app.field('Goal Point')).toHaveValue('520');
 
   await app.radio('O/L').click();
@@ -75,7 +69,7 @@ test('the form follows its category, and a refusal and a low goal explain themse
   await app.tap('Add task');
   await page.keyboard.type('Spelling\n');
   await expect(app.field('Task 1 name')).toHaveValue('Spelling');
-  await expect(app.field('Target for Spelling')).toHaveValue('10');
+  await expect(app.field('Target for Spelling')).toHaveValue('7');
   await app.radio('Term test').click();
   await expect(app.field('Max mark for Spelling')).toHaveValue('100');
 
@@ -92,7 +86,7 @@ test('the form follows its category, and a refusal and a low goal explain themse
 test('a challenge repeated from Past is shown, with Active behind it', async ({ app }) => {
   await app.open(term().finish('Term 1'));
   await app.openChallenge('Term 1', 'Past');
-  await app.tap('Repeat');
+  await app.more('Repeat');
   await app.tap('Save');
   await expect(app.heading('Term 2')).toBeVisible();
   await app.tap('Back');
@@ -115,7 +109,7 @@ test('a removed subject comes back with its mark by its chip, its name or a set'
   await page.keyboard.type('science');
   await app.tap('Category, Term test');
   await app.radio('Term test').click();
-  await app.row('Add the usual subjects').click();
+  await app.row('The same as “Term 1”').click();
   await app.tap('Save');
   await app.sees('Challenge saved');
   expect((await app.stored()).markEntries).toEqual(family.state.records.markEntries);
@@ -135,7 +129,8 @@ for (const [language, ict] of [
     await app.open(family);
     await app.tab(t('tabs.Challenges')).click();
     await app.row('Term 1').click();
-    await app.tap(t('editor.editTitle'));
+    await app.tap(t('detail.more'));
+    await app.confirm(t('detail.edit'));
     for (const [index, name] of names.entries()) {
       const field = app.field(t('subjectList.name', { number: index + 1 }));
       await expect(field).toHaveValue(name);
