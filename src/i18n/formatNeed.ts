@@ -1,12 +1,13 @@
 import type { TFunction } from 'i18next';
 import { needOf } from '#/application/rules/need';
-import type { ChallengeSummary } from '#/application/rules/summary';
+import { isRunning, type ChallengeSummary } from '#/application/rules/summary';
 import { formatPercent, wordingFor } from './format';
 
 /** What it still takes to reach the goal, as a sentence. */
 export function formatNeed(t: TFunction, summary: ChallengeSummary): string {
   const need = needOf(summary);
   const count = summary.toGo;
+  if (!summary.reached && !isRunning(summary.challenge)) return t('need.short', { count });
   switch (need.kind) {
     case 'reached':
       return t('need.reached');

@@ -130,7 +130,7 @@ for (const [language, ict] of [
     await app.tab(t('tabs.Challenges')).click();
     await app.row('Term 1').click();
     await app.tap(t('detail.more'));
-    await app.confirm(t('detail.edit'));
+    await app.confirm(t('editor.editTitle'));
     for (const [index, name] of names.entries()) {
       const field = app.field(t('subjectList.name', { number: index + 1 }));
       await expect(field).toHaveValue(name);

@@ -126,8 +126,8 @@ export async function tour(app, language, names, look) {
   await tab('tabs.Challenges');
   await stop('challenges', button('challenges.new'));
   await openRow('Home jobs');
-  await stop('habit-detail', button('detail.enterMarks'));
-  await fromDetail('detail.remove');
+  await stop('habit-detail', button('marks.enter'));
+  await fromDetail('common.delete');
   await sheet('delete-challenge', 'common.delete', 'common.delete');
   await stop('undo', button('challenges.new'));
   await tap('challenges.past');
@@ -164,7 +164,7 @@ export async function tour(app, language, names, look) {
   await stop('premium-limit', button('premium.subscribe'));
   await back();
   await back();
-  await fromDetail('detail.edit');
+  await fromDetail('editor.editTitle');
   await stop('editor', button('common.save'));
   await tap('editor.move', { name: 'English' });
   await sheet('move', 'editor.moveUp');

@@ -17,6 +17,19 @@ import { ResultDateSheet } from './components/ResultDateSheet';
 import { RewardRows } from './components/RewardRows';
 import { OtherHabits, SubjectBars } from './components/SubjectBars';
 
+const STEP_LABELS = {
+  enterMarks: 'marks.enter',
+  correctMarks: 'detail.correctMarks',
+  showToChild: 'detail.showToChild',
+  finish: 'detail.finish',
+  changeGoal: 'detail.changeGoal',
+  changeDate: 'detail.changeDate',
+  edit: 'editor.editTitle',
+  repeat: 'detail.repeat',
+  reopen: 'detail.reopen',
+  remove: 'common.delete',
+} as const;
+
 /** Long enough for the screen to slide in before anything on it moves. */
 const SLIDE_IN_MS = 400;
 
@@ -64,7 +77,7 @@ function Detail({
       dispatch({ type: 'challenge/reopen', id }, { toast: t('detail.reopened', { title }) }),
     remove: () => deleteChallenge(selection),
   };
-  const choiceFor = (step: Step) => ({ label: t(`detail.${step}`), onPress: actions[step] });
+  const choiceFor = (step: Step) => ({ label: t(STEP_LABELS[step]), onPress: actions[step] });
   const showMore = () => prompt({ title: t('detail.more'), choices: more.map(choiceFor) });
 
   return (

@@ -63,9 +63,7 @@ export function DetailHero({
         </FitText>
       )}
       {!summary.reached && (summary.marked > 0 || !finished) && (
-        <Caption color="onBrown">
-          {finished ? t('need.short', { count: summary.toGo }) : formatNeed(t, summary)}
-        </Caption>
+        <Caption color="onBrown">{formatNeed(t, summary)}</Caption>
       )}
       {isFutureDated(summary, today) && (
         <Text variant="tag" color="gold">

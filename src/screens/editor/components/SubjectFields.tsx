@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { editSubject, type DraftEdit } from '#/application/forms/draftEdits';
 import { ErrorText, FieldGroup, NumberInput, WrappingInput } from '#/components/common/Field';
@@ -7,11 +6,11 @@ import { IconButton } from '#/components/common/IconButton';
 import { PressableBase } from '#/components/common/PressableBase';
 import { Caption } from '#/components/common/Text';
 import type { FocusSignal } from '#/hooks/useForm';
+import { useT } from '#/hooks/useLanguage';
 import { listWordingFor } from '#/i18n/format';
 import { space } from '#/theme/metrics';
 
 interface Props {
-  t: TFunction;
   words: ReturnType<typeof listWordingFor>;
   id: string;
   index: number;
@@ -33,7 +32,6 @@ interface Props {
 
 /** One subject's row. Its props are plain values, so that typing in another row does not redraw it. */
 export function SubjectFields({
-  t,
   words,
   id,
   index,
@@ -50,6 +48,7 @@ export function SubjectFields({
   onMove,
   onRemove,
 }: Props) {
+  const t = useT();
   const number = index + 1;
   const spokenName = name.trim() || t(`${words}.unnamed`, { number });
   const hasNotes = Boolean(nameError ?? maxError) || returnedMark !== undefined;

@@ -58,7 +58,6 @@ function SubjectRows({ isDropClick }: { isDropClick: () => boolean }) {
     return (
       <SubjectFields
         key={draftId}
-        t={t}
         words={words}
         id={draftId}
         index={index}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { countDay } from '#/application/forms/marksForm';
 import { dayNumber } from '#/application/rules/counts';
-import { isRunning, isStillCounting } from '#/application/rules/summary';
+import { isStillCounting } from '#/application/rules/summary';
 import { Avatar } from '#/components/Avatar';
 import { Button } from '#/components/common/Button';
 import { IconButton } from '#/components/common/IconButton';
@@ -91,7 +91,7 @@ function formatOutcome(t: TFunction, { summary, draft, preview, child: { name } 
   const { reachesGoal, unlocks, relocks, removesMarks, level, levelChange, bestYet } = effects;
   return {
     hint: joinSentences(
-      !reachesGoal && isRunning(after.challenge) && formatNeed(t, after),
+      !reachesGoal && formatNeed(t, after),
       draft.target === 'next' &&
         t('marks.keeps', { title: summary.challenge.title, average: summary.average }),
     ),
