@@ -129,8 +129,11 @@ export function createSubscription(billing: Billing, store: Store) {
   async function restore() {
     const turn = ++lastTurn;
     if ((await billing.restore()) === 'active') return record(true, ok('restored'));
-    const ends = turn > newestAnswer && settings().isPremium;
-    return ends ? record(false, MEMBERSHIP_NOTICES.none) : fail('nothingToRestore');
+    const { isPremium } = settings();
+    const notice = isPremium ? MEMBERSHIP_NOTICES.none : fail('nothingToRestore');
+    if (turn > newestAnswer) return record(false, notice);
+    // A newer answer, such as a purchase, has overtaken this one.
+    return isPremium ? MEMBERSHIP_NOTICES[membershipNow()] : notice;
   }
 
   async function cancel() {

@@ -32,8 +32,6 @@ export function withFileCopy(
   files: PrivateFiles,
   isWhole: (text: string) => boolean,
 ): KeyValueStore {
-  const notYetOnDisk = new Set<string>();
-
   const namedFiles = async () => (await files.list()).filter((name) => name !== TEMP_FILE);
 
   /** Newest first. */
@@ -56,9 +54,7 @@ export function withFileCopy(
     const name = `${key}_${serialOf(newest) + 1}`;
     await files.write(TEMP_FILE, value);
     await files.rename(TEMP_FILE, name);
-    notYetOnDisk.add(name);
     const onDisk = async () => {
-      notYetOnDisk.delete(name);
       if ((await filesOf(key)).includes(name)) await removeOlderThan(name);
     };
     setTimeout(() => onDisk().catch(ignore), ON_DISK_AFTER_MS);
@@ -106,9 +102,9 @@ export function withFileCopy(
         if ((await inline.get(key).catch(ignore)) !== entry) await files.remove(name);
         throw error;
       }
-      // The database has a small value safe already. A large one needs a file to fall back on.
-      const kept = large ? [older[0], older.find((other) => !notYetOnDisk.has(other))] : [];
-      await removeFiles(older.filter((other) => !kept.includes(other))).catch(ignore);
+      // The database has a small value safe already. A large one falls back on the oldest file,
+      // which is on the disk, until the next oldest is there too and takes its place.
+      await removeFiles(large ? older.slice(0, -2) : older).catch(ignore);
     },
 
     async remove(key) {
