@@ -3,7 +3,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { oldDataFileName, readBackup, writeBackup } from '#/application/formats/backup';
 import { SCHEMA_VERSION } from '#/application/formats/migrate';
 import { MAX_FILE_BYTES } from '#/application/ranges';
-import { countMarksNotIn } from '#/application/selectors/backup';
+import { countLostByRestore } from '#/application/selectors/backup';
 import { selectFamily } from '#/application/selectors/family';
 import { formatLoadError } from '#/i18n/format';
 import { en } from '#/i18n/locales/en';
@@ -12,6 +12,7 @@ import { Family, showcase } from '../support/family';
 
 const original = showcase().marks('Year-end test', { Maths: 41 });
 const { text } = writeBackup(original.state.records, new Date(original.now));
+const exportedAt = new Date(original.now).toISOString();
 
 const read = (content) => readBackup({ size: 0, bytes: async () => Buffer.from(content) });
 const changed = (change) => {
@@ -20,7 +21,7 @@ const changed = (change) => {
   return JSON.stringify(json);
 };
 const restore = async (content, phone = new Family()) =>
-  phone.do({ type: 'records/replace', records: (await read(content)).value.records });
+  phone.do({ type: 'records/replace', ...(await read(content)).value });
 const shown = (family) =>
   selectFamily(family.state.records).map(({ child, challenges }) => [
     child,
@@ -66,6 +67,7 @@ describe('restores the same', () => {
       changed((json) => (json.rewards[0].note = 'x')),
     ],
     ['with spaces around a name', changed((json) => (json.children[0].name = ' Nimal '))],
+    ['with U+202E in a name', changed((json) => (json.children[0].name = 'Ni\u202emal'))],
     ['with wrong points', changed((json) => json.markEntries.forEach((row) => (row.points = 3)))],
     ['with a wrong status', changed((json) => (json.challenges[3].status = 'goal_reached'))],
     ['with a wrong unlock', changed((json) => (json.rewards[3].unlockedAt = json.exportedAt))],
@@ -90,11 +92,10 @@ it.each([true, false])(
   'keeps the phone’s own settings (Premium: %s), whatever a file says',
   async (premium) => {
     const phone = new Family()
+      .later(365)
       .premium(premium)
-      .do({ type: 'language/choose', language: 'si' })
-      .do({ type: 'backup/record' });
+      .do({ type: 'language/choose', language: 'si' });
     const before = structuredClone(phone.state.settings);
-    expect(before.lastBackupAt).toBe(new Date(phone.now).toISOString());
     const settings = {
       isPremium: !premium,
       premiumCheckedAt: '2026-03-02T09:00:00Z',
@@ -104,24 +105,44 @@ it.each([true, false])(
     };
     const file = changed((json) => Object.assign(json, settings, { settings }));
     expect(await read(file)).toEqual(await read(text));
-    expect((await restore(file, phone)).state.settings).toEqual(before);
+    expect((await restore(file, phone)).state.settings).toEqual({
+      ...before,
+      lastBackupAt: exportedAt,
+    });
   },
 );
 
-describe('marks on the phone that are not in the backup', () => {
-  const lost = (change) =>
-    countMarksNotIn(showcase().state.records, change(showcase()).state.records);
-  const mark = (family, marks) => family.marks('Year-end test', marks);
+it('counts a restored file as a backup of its date, or of now if that is in the future', async () => {
+  const dateOn = async (phone) => (await restore(text, phone)).state.settings.lastBackupAt;
+  const later = new Family().later(365).do({ type: 'backup/record' });
+  expect(later.state.settings.lastBackupAt).toBe(new Date(later.now).toISOString());
+  expect(await dateOn(later)).toBe(exportedAt);
+  const earlier = new Family();
+  expect(await dateOn(earlier)).toBe(new Date(earlier.now).toISOString());
+});
 
-  it('are those entered or corrected since, each subject once', () => {
-    expect(lost((family) => family)).toBe(0);
-    expect(lost((family) => mark(mark(family, { History: 30, Maths: 45 }), { Maths: 46 }))).toBe(2);
-    expect(countMarksNotIn(new Family().state.records, showcase().state.records)).toBe(22);
+describe('a restore would lose', () => {
+  const lost = (phone, backup = showcase()) =>
+    countLostByRestore(backup.state.records, phone.state.records);
+  const marked = (...saves) =>
+    saves.reduce((family, marks) => family.marks('Year-end test', marks), showcase());
+  const given = () => showcase().give('Scholarship mock/Paint set');
+  const NOTHING = { marks: 0, ticks: 0 };
+
+  it('the marks entered or corrected since, each subject once', () => {
+    expect(lost(showcase())).toEqual(NOTHING);
+    expect(lost(marked({ History: 30, Maths: 45 }, { Maths: 46 }))).toEqual({ marks: 2, ticks: 0 });
+    expect(lost(showcase(), new Family()).marks).toBe(22);
   });
 
-  it('leave out a mark that was changed back, and one that a newer backup has corrected', () => {
-    expect(lost((family) => mark(mark(family, { Maths: 45 }), { Maths: 40 }))).toBe(0);
-    expect(countMarksNotIn(original.state.records, showcase().state.records)).toBe(0);
+  it('no mark that was changed back, and none that a newer backup has corrected', () => {
+    expect(lost(marked({ Maths: 45 }, { Maths: 40 }))).toEqual(NOTHING);
+    expect(lost(showcase(), original)).toEqual(NOTHING);
+  });
+
+  it('the Given ticks that only the phone has', () => {
+    expect(lost(given().give('Term 1 test/Story book'), given())).toEqual({ marks: 0, ticks: 1 });
+    expect(lost(showcase(), given())).toEqual(NOTHING);
   });
 });
 
@@ -141,13 +162,13 @@ describe('refuses', () => {
   it.each([
     ['an empty file', '', 'notJson'],
     ['a file cut short', text.slice(0, -20), 'notJson'],
-    ['a picture', Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0xff), 'unreadable'],
+    ['a picture', Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0xff), 'notUtf8'],
     ['other JSON', '{"name":"x"}', 'notOurs'],
     ['null', 'null', 'notOurs'],
     ['version 0', changed((json) => (json.schemaVersion = 0)), 'notOurs'],
     ['a newer version', changed((json) => (json.schemaVersion = SCHEMA_VERSION + 1)), 'newer'],
     ['a missing list', changed((json) => delete json.rewards), 'badValue'],
-    ['a missing date', changed((json) => delete json.exportedAt), 'badDate'],
+    ['a date that is none', changed((json) => (json.exportedAt = 'Monday')), 'badDate'],
     ['a repeated id', changed((json) => json.children.push(json.children[0])), 'duplicateId'],
     ['a repeated subject', changed((json) => json.subjects.push(json.subjects[0])), 'duplicateId'],
     ['a missing child', changed((json) => json.children.pop()), 'orphan'],
@@ -162,7 +183,7 @@ describe('refuses', () => {
   it.each([
     ['children', 'id', ['', 7], 'badValue'],
     ['children', 'name', ['x'.repeat(31), ' ', 7], 'badName'],
-    ['children', 'createdAt', ['Monday', '2026-02-30T09:00:00.000Z', null], 'badDate'],
+    ['children', 'createdAt', ['Monday', '2026-13-02T09:00:00.000Z', null], 'badDate'],
     ['challenges', 'title', ['x'.repeat(41)], 'badName'],
     ['challenges', 'goalPoint', [0, 100_001, 1.5], 'badValue'],
     ['challenges', 'finishedAt', ['', 0], 'badDate'],
@@ -197,6 +218,18 @@ describe('refuses', () => {
     expect(formatLoadError(translatorFor('en').t, error)).toBe(
       'A mark in it is missing or not allowed.',
     );
+  });
+
+  it.each([
+    ['little-endian', Buffer.from(`\ufeff${text}`, 'utf16le')],
+    ['big-endian', Buffer.from(`\ufeff${text}`, 'utf16le').swap16()],
+  ])('%s UTF-16, and names the encoding', async (_, bytes) =>
+    expect(formatLoadError(translatorFor('en').t, (await read(bytes)).error)).toContain('UTF-16'),
+  );
+
+  it('a file that cannot be read, without blaming its encoding', async () => {
+    const bytes = () => Promise.reject(new Error('no permission'));
+    expect((await readBackup({ size: 9, bytes })).error.cause).toBe('unreadable');
   });
 
   it('a file past the size limit without reading it', async () => {

@@ -1,30 +1,40 @@
 import { readFileSync } from 'node:fs';
-import { describe, expect, it } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { readBackup } from '#/application/formats/backup';
 import { readDocument, writeDocument } from '#/application/formats/document';
 import { SCHEMA_VERSION } from '#/application/formats/migrate';
 import { EMPTY_STATE } from '#/application/records';
-import { selectFamily } from '#/application/selectors/family';
+import { toIsoDay } from '#/application/rules/dates';
+import { selectChallenge, selectFamily } from '#/application/selectors/family';
 import { Family } from '../support/family';
 
 const fixture = (name) =>
   readFileSync(new URL(`../fixtures/${name}.json`, import.meta.url), 'utf8');
 const asBackup = (text) => readBackup({ size: 0, bytes: async () => Buffer.from(text) });
 
-/** A frozen document with a change, which also passes for a backup. */
+/** A frozen document with a change. It can be restored as a file too. */
 function changed(version, change) {
-  const json = {
-    exportedAt: '2026-10-14T09:00:00Z',
-    ...JSON.parse(fixture(`document-v${version}`)),
-  };
+  const json = JSON.parse(fixture(`document-v${version}`));
   change(json);
   return JSON.stringify(json);
 }
+
+const moveTo = (zone) => vi.stubEnv('TZ', zone);
+beforeEach(() => void moveTo('Asia/Colombo'));
+afterEach(() => vi.unstubAllEnvs());
+
+/** The three results that versions 1 and 2 dated at 09:00 UTC, as the same instants in Colombo. */
+const IN_COLOMBO = [
+  '2026-03-02T14:30:04.000+05:30',
+  '2026-05-16T14:30:07.000+05:30',
+  '2026-07-30T14:30:10.000+05:30',
+];
 
 describe.each(Array.from({ length: SCHEMA_VERSION }, (_, index) => index + 1))(
   'version %d, frozen',
   (version) => {
     const { schemaVersion, settings, ...records } = JSON.parse(fixture(`document-v${version}`));
+    if (version < 3) IN_COLOMBO.forEach((time, row) => (records.challenges[row].finishedAt = time));
 
     it('opens whole as a document, and is written in the current version', () => {
       const state = readDocument(fixture(`document-v${version}`)).value;
@@ -36,9 +46,9 @@ describe.each(Array.from({ length: SCHEMA_VERSION }, (_, index) => index + 1))(
       });
     });
 
-    it('opens whole as a backup', async () => {
-      const backup = (await asBackup(fixture(`backup-v${version}`))).value;
-      const { state } = new Family().do({ type: 'records/replace', records: backup.records });
+    it.each(['backup', 'document'])('restores whole from a file of its %s', async (kind) => {
+      const backup = (await asBackup(fixture(`${kind}-v${version}`))).value;
+      const { state } = new Family().do({ type: 'records/replace', ...backup });
       expect(state.records).toEqual(records);
       expect(selectFamily(state.records).map(({ child, xp }) => [child.name, xp])).toEqual([
         ['Nimal', 1241],
@@ -68,12 +78,13 @@ describe.each([
   };
 
   it.each([
-    ['drops', 'a subject got its first mark later', 1, 'active', 15, [history]],
-    ['drops', 'it has reached its goal since', 1, 'goal_reached', 11, []],
+    ['drops', 'it had no mark when it was finished', 1, 'active', 11, [history]],
+    ['drops', 'it had none then, and has reached its goal since', 1, 'goal_reached', 11, []],
+    ['keeps', 'a late paper was added', 1, 'active', 15, [history]],
     ['keeps', 'a mark was only corrected', 1, 'active', 15, []],
-    ['keeps', 'it was finished at the time of the mark', 1, 'active', 30, [history]],
-    ['keeps', 'it is finished again', 1, 'finished', 15, [history]],
-    ['keeps', 'a parent chose it in version 2', 2, 'active', 15, [history]],
+    ['keeps', 'it was finished at the time of its marks', 1, 'active', 12, []],
+    ['keeps', 'it is finished again', 1, 'finished', 11, [history]],
+    ['keeps', 'a parent chose it in version 2', 2, 'active', 11, [history]],
   ])('%s a reopened challenge’s date if %s', async (verb, _, version, status, second, marks) => {
     const text = changed(version, (json) => {
       Object.assign(json.challenges[3], { status, finishedAt: at(second) });
@@ -82,7 +93,51 @@ describe.each([
     });
     const { challenges } = JSON.parse(text);
     if (verb === 'drops') delete challenges[3].finishedAt;
-    expect((await read(text)).value.records.challenges).toEqual(challenges);
+    const asInstant = (row) => ({ ...row, finishedAt: Date.parse(row.finishedAt) });
+    expect((await read(text)).value.records.challenges.map(asInstant)).toEqual(
+      challenges.map(asInstant),
+    );
+  });
+
+  it.each([1, 2])('drops version %d’s date of one reopened with no marks', async (version) => {
+    const text = changed(version, (json) => {
+      json.challenges[3].finishedAt = at(15);
+      json.markEntries = json.markEntries.filter((row) => row.challengeId !== 'Year-end test');
+    });
+    expect((await read(text)).value.records.challenges[3].finishedAt).toBeUndefined();
+  });
+
+  it.each([1, 2])('keeps version %d’s 1 December after a move to Toronto', async (version) => {
+    // Half past one at night in Colombo, and still 30 November in UTC and in Toronto.
+    const text = changed(
+      version,
+      (json) => (json.challenges[0].finishedAt = '2026-11-30T20:00:00Z'),
+    );
+    const { records } = (await read(text)).value;
+    expect(records.challenges[0].finishedAt).toBe('2026-12-01T01:30:00.000+05:30');
+
+    moveTo('America/Toronto');
+    expect(toIsoDay(Date.parse(records.challenges[0].finishedAt))).toBe('2026-11-30');
+    const moved = (await read(writeDocument({ ...EMPTY_STATE, records }))).value.records;
+    expect(moved).toEqual(records);
+    expect(toIsoDay(selectChallenge(moved, 'Term 3 test').summary.date)).toBe('2026-12-01');
+  });
+
+  it('takes the offset that the phone’s zone had on the result’s day', async () => {
+    moveTo('America/Toronto');
+    const [march, may] = (await read(fixture('document-v2'))).value.records.challenges;
+    expect([march.finishedAt, may.finishedAt]).toEqual([
+      '2026-03-02T04:00:04.000-05:00',
+      '2026-05-16T05:00:07.000-04:00',
+    ]);
+  });
+
+  it.each([
+    ['30 February', '2026-02-30T09:00:00Z', '2026-03-02T14:30:00.000+05:30'],
+    ['the calendar’s last hour', '9999-12-31T23:00:00Z', '9999-12-31T23:00:00Z'],
+  ])('opens a result dated %s', async (_, before, after) => {
+    const text = changed(1, (json) => (json.challenges[0].finishedAt = before));
+    expect((await read(text)).value.records.challenges[0].finishedAt).toBe(after);
   });
 
   it.each([
@@ -99,18 +154,20 @@ describe.each([
   });
 });
 
-describe('what version 1 accepted', () => {
+describe('what an earlier version accepted', () => {
   const accented = 'a'.padEnd(100_001, '\u0301');
   const tagged = `a${'\u{e0100}'.repeat(600)}`;
 
   it.each([
-    ['100,000 accents', 'name', accented, accented.slice(0, 1000), 'badName'],
-    ['accents of two units', 'name', tagged, tagged.slice(0, 999), 'badName'],
-    ['a long invisible start', 'name', 'Nimal'.padStart(1001, '\u200d'), 'Nimal', 'badName'],
-    ['30 February', 'createdAt', '2026-02-30T09:00:00Z', '2026-03-02T09:00:00.000Z', 'badDate'],
-  ])('opens from storage, but not from a file: %s', async (_, field, value, repaired, cause) => {
+    ['100,000 accents', 'name', accented, accented.slice(0, 1000)],
+    ['accents of two units', 'name', tagged, tagged.slice(0, 999)],
+    ['a long invisible start', 'name', 'Nimal'.padStart(1001, '\u200d'), 'Nimal'],
+    ['a name of only direction controls', 'name', '\u202e\u2066', '?'],
+    ['30 February', 'createdAt', '2026-02-30T09:00:00Z', '2026-03-02T09:00:00.000Z'],
+  ])('is repaired alike in storage and in a file: %s', async (_, field, value, repaired) => {
     const withValue = (text) =>
       changed(1, (json) => {
+        json.exportedAt = '2026-10-14T09:00:00Z';
         json.children[0][field] = text;
         Object.assign(json.children[1], {
           name: '\u200dSanduni',
@@ -119,7 +176,9 @@ describe('what version 1 accepted', () => {
       });
     expect(readDocument(withValue(value))).toEqual(readDocument(withValue(repaired)));
     expect(readDocument(withValue(value)).value.records.children[0][field]).toBe(repaired);
-    expect((await asBackup(withValue(value))).error).toEqual({ cause });
+    expect((await asBackup(withValue(value))).value.records).toEqual(
+      readDocument(withValue(repaired)).value.records,
+    );
   });
 });
 
@@ -129,13 +188,14 @@ it('names the cause of damage that it cannot repair', () => {
 });
 
 describe('a setting that cannot be read', () => {
-  const { settings, records } = readDocument(fixture('document-v2')).value;
+  const { settings, records } = readDocument(fixture('document-v3')).value;
 
   it.each([
     ['language', 'fr'],
     ['isPremium', 'yes'],
     ['premiumCheckedAt', 'Monday'],
     ['lastBackupAt', 7],
+    ['backupPutOffAt', 'later'],
     ['childViewChildId', {}],
     ['childViewQuestion', { a: 1, b: 1 }],
     ['childViewMisses', -1],
@@ -143,7 +203,7 @@ describe('a setting that cannot be read', () => {
     ['childViewLockUntil', []],
   ])('takes its default and costs nothing else: %s of %j', (name, damaged) => {
     for (const value of [damaged, null, undefined]) {
-      expect(readDocument(changed(2, (json) => (json.settings[name] = value))).value).toEqual({
+      expect(readDocument(changed(3, (json) => (json.settings[name] = value))).value).toEqual({
         records,
         settings: { ...settings, [name]: EMPTY_STATE.settings[name] },
       });
@@ -151,7 +211,7 @@ describe('a setting that cannot be read', () => {
   });
 
   it.each([undefined, null, 'none'])('costs no record when all settings are %j', (value) =>
-    expect(readDocument(changed(2, (json) => (json.settings = value))).value).toEqual({
+    expect(readDocument(changed(3, (json) => (json.settings = value))).value).toEqual({
       records,
       settings: { isPremium: false, language: 'system', childViewMisses: 0 },
     }),
