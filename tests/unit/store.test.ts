@@ -1,44 +1,46 @@
-import { describe, expect, it } from 'vitest';
-import { readDocument, writeDocument } from '#/application/formats/document';
+import { describe, expect, it, vi } from 'vitest';
+import { writeDocument } from '#/application/formats/document';
 import { SCHEMA_VERSION } from '#/application/formats/migrate';
 import { MAX_FILE_BYTES } from '#/application/ranges';
 import { EMPTY_STATE } from '#/application/records';
-import { gateQuestion } from '#/application/rules/gate';
 import { createStore, DOCUMENT_KEY } from '#/services/storage/store';
-import { Family, showcase } from '../support/family';
+import { Family, term } from '../support/family';
 import { countingIds, memoryStorage } from '../support/memoryStorage';
+import {
+  addChild,
+  answerGate,
+  deleteNimal,
+  names,
+  openStore,
+  restoreKavi,
+  sharedWithTabs,
+  startAfresh,
+  stored,
+} from '../support/storedFamily';
 
 const saved = writeDocument(new Family().premium().child('Nimal').state);
-const add = (name) => ({ type: 'child/save', id: name, name, avatarId: 'avatar-01' });
-const replace = (records) => ({ type: 'records/replace', records });
-const restoreKavi = replace(new Family().child('Kavi').state.records);
-const names = ({ records }) => records.children.map((child) => child.name);
-const stored = (storage) => readDocument(storage.values.get(DOCUMENT_KEY)).value;
-
-async function open(storage) {
-  const store = createStore(storage, countingIds);
-  await store.load();
-  return store;
-}
+const holding = (text) => memoryStorage({ [DOCUMENT_KEY]: text });
+const openNimal = { type: 'childView/open', id: 'Nimal' };
+const choose = (language) => ({ type: 'language/choose', language });
 
 it('writes nothing on a fresh install, and loads before an early save', async () => {
   const fresh = memoryStorage();
-  await open(fresh);
+  await (await openStore(fresh)).writeSettings();
   expect(fresh.values.size).toBe(0);
 
-  const storage = memoryStorage({ [DOCUMENT_KEY]: saved });
-  await createStore(storage, countingIds).dispatch(add('Sanduni'));
+  const storage = holding(saved);
+  await createStore(storage, countingIds).dispatch(addChild('Sanduni'));
   expect(names(stored(storage))).toEqual(['Nimal', 'Sanduni']);
 });
 
 it('stores two quick saves in order, and shows each only once it is stored', async () => {
   const storage = memoryStorage();
   const writes = [];
-  const store = await open({
+  const store = await openStore({
     ...storage,
     set: (...args) => new Promise((done) => writes.push(() => done(storage.set(...args)))),
   });
-  const saves = [store.dispatch(add('Nimal')), store.dispatch(add('Sanduni'))];
+  const saves = [store.dispatch(addChild('Nimal')), store.dispatch(addChild('Sanduni'))];
   for (const shown of [[], ['Nimal']]) {
     await expect.poll(() => writes.length).toBe(1);
     expect(names(store.getSnapshot())).toEqual(shown);
@@ -49,29 +51,45 @@ it('stores two quick saves in order, and shows each only once it is stored', asy
 });
 
 it('reports a failed write, still shows what is stored, and saves later', async () => {
-  const storage = memoryStorage({ [DOCUMENT_KEY]: saved });
-  const store = await open(storage);
+  const storage = holding(saved);
+  const store = await openStore(storage);
+  const onSaved = vi.fn(() => names(store.getSnapshot()));
   storage.failing.add('set');
-  expect((await store.dispatch(add('Sanduni'))).error.kind).toBe('writeFailed');
+  expect((await store.dispatch(addChild('Sanduni'), onSaved)).error.kind).toBe('writeFailed');
   expect(names(store.getSnapshot())).toEqual(['Nimal']);
   storage.failing.clear();
-  await store.dispatch(add('Kavi'));
+  await store.dispatch(addChild('Kavi'), onSaved);
   expect(names(stored(storage))).toEqual(['Nimal', 'Kavi']);
+  expect(onSaved.mock.results.map(({ value }) => value)).toEqual([['Nimal', 'Kavi']]);
+});
+
+it('tells a full browser from a full phone', async () => {
+  const set = () => Promise.reject(new DOMException('over quota', 'QuotaExceededError'));
+  const store = await openStore({ ...holding(saved), set });
+  expect((await store.dispatch(addChild('Kavi'))).error.kind).toBe('browserFull');
 });
 
 it('refuses a document past the size limit', async () => {
-  const storage = memoryStorage({ [DOCUMENT_KEY]: saved });
-  const result = await (
-    await open(storage)
-  ).dispatch({ ...add('Sanduni'), id: 'ක'.repeat(MAX_FILE_BYTES / 3) });
+  const storage = holding(saved);
+  const store = await openStore(storage);
+  const result = await store.dispatch({ ...addChild('Kavi'), id: 'ක'.repeat(MAX_FILE_BYTES / 3) });
   expect([result.error.kind, storage.values.get(DOCUMENT_KEY)]).toEqual(['tooLarge', saved]);
 });
 
 it('builds on another tab’s save, even one that it was not told of', async () => {
-  const storage = { ...memoryStorage(), watch: () => undefined };
-  const [first, second] = [await open(storage), await open(storage)];
-  await first.dispatch(add('Nimal'));
-  await second.dispatch(add('Sanduni'));
+  const storage = sharedWithTabs(memoryStorage());
+  const [first, second] = [await openStore(storage), await openStore(storage)];
+  await first.dispatch(addChild('Nimal'));
+  await second.dispatch(addChild('Sanduni'));
+  expect(names(stored(storage))).toEqual(['Nimal', 'Sanduni']);
+});
+
+it('does not lose another tab’s save to settings that are written late', async () => {
+  const storage = sharedWithTabs(holding(saved));
+  const [first, second] = [await openStore(storage), await openStore(storage)];
+  await first.dispatch({ type: 'plan/record', active: true });
+  await second.dispatch(addChild('Sanduni'));
+  await first.writeSettings();
   expect(names(stored(storage))).toEqual(['Nimal', 'Sanduni']);
 });
 
@@ -81,192 +99,190 @@ describe.each([
   ['newer', JSON.stringify({ ...JSON.parse(saved), schemaVersion: SCHEMA_VERSION + 1 })],
 ])('an unreadable value (%s)', (cause, text) => {
   it('shows no records, and nothing writes over it', async () => {
-    const storage = memoryStorage({ [DOCUMENT_KEY]: text });
-    const store = await open(storage);
-    expect(store.getSnapshot()).toMatchObject({
-      ...EMPTY_STATE,
-      loadError: { cause },
-      unreadableText: text,
-    });
+    const set = vi.fn();
+    const store = await openStore({ ...holding(text), set });
+    const { isPremium } = store.getSnapshot().settings;
     for (const action of [
-      add('Kavi'),
-      { type: 'plan/record', active: true },
-      { type: 'language/choose', language: 'si' },
+      addChild('Kavi'),
+      { type: 'plan/record', active: !isPremium },
+      { type: 'backup/putOff' },
     ]) {
       expect((await store.dispatch(action)).error.kind).toBe('unreadable');
     }
-    expect([...storage.values.values()]).toEqual([text]);
+    await store.dispatch({ type: 'plan/record', active: isPremium });
+    await store.dispatch(choose('si'));
+    await store.writeSettings();
+    expect(set).not.toHaveBeenCalled();
+    expect(store.getSnapshot()).toMatchObject({
+      records: EMPTY_STATE.records,
+      loadError: { cause },
+      unreadableText: text,
+    });
+  });
+
+  it('lets the language change, which outlasts Try again and is stored by a fresh start', async () => {
+    const storage = holding(text);
+    const store = await openStore(storage);
+    expect((await store.dispatch(choose('ta'))).ok).toBe(true);
+    await store.load();
+    expect(store.getSnapshot().settings.language).toBe('ta');
+    await store.dispatch(startAfresh);
+    expect(stored(storage).settings.language).toBe('ta');
   });
 
   it('is replaced with no hidden copy, and Undo puts it back as it was', async () => {
-    const storage = memoryStorage({ [DOCUMENT_KEY]: text });
-    const store = await open(storage);
-    await store.dispatch(replace(EMPTY_STATE.records));
-    expect([...storage.values.values()]).toEqual([writeDocument(EMPTY_STATE)]);
-    expect(store.getSnapshot()).toEqual(EMPTY_STATE);
+    const storage = holding(text);
+    const store = await openStore(storage);
+    const afresh = { records: EMPTY_STATE.records, settings: store.getSnapshot().settings };
+    await store.dispatch(startAfresh);
+    expect([...storage.values.values()]).toEqual([writeDocument(afresh)]);
+    expect(store.getSnapshot()).toEqual(afresh);
 
     await store.undo();
     expect([...storage.values.values()]).toEqual([text]);
-    expect((await store.dispatch(add('Kavi'))).error.kind).toBe('unreadable');
+    expect((await store.dispatch(addChild('Kavi'))).error.kind).toBe('unreadable');
   });
 });
 
-it('does not take the null after a failed read for a fresh install', async () => {
-  const reads = [() => Promise.reject(new Error('locked')), async () => null, async () => saved];
-  const store = await open({ ...memoryStorage(), get: () => reads.shift()() });
-  await store.load();
-  expect(store.getSnapshot().loadError).toEqual({ cause: 'unreadable' });
-  await store.load();
-  expect([store.getSnapshot().loadError, names(store.getSnapshot())]).toEqual([
-    undefined,
-    ['Nimal'],
-  ]);
+describe('one bad mark in a Sinhala member’s document', () => {
+  const { state } = term().marks('Term 1', { Maths: 40 }).do(choose('si')).do(openNimal);
+  const damaged = writeDocument(state).replace('"mark":40', '"mark":"forty"');
+  const theirs = { language: 'si', isPremium: true };
+
+  it('leaves the app Sinhala and Premium, also after a fresh start', async () => {
+    const storage = holding(damaged);
+    const store = await openStore(storage);
+    expect(store.getSnapshot()).toMatchObject({
+      loadError: { cause: 'badMark' },
+      settings: theirs,
+    });
+    await store.dispatch(startAfresh);
+    expect(stored(storage).settings).toMatchObject(theirs);
+  });
+
+  it('does not put the parent who restores into the Child View that was open', async () => {
+    const store = await openStore(holding(damaged));
+    await store.dispatch({ ...restoreKavi, records: state.records });
+    const snapshot = store.getSnapshot();
+    expect([names(snapshot), snapshot.settings.childViewChildId]).toEqual([['Nimal'], undefined]);
+  });
 });
 
-it('does not replace records that were said to be unreadable, once they can be read', async () => {
-  const storage = memoryStorage({ [DOCUMENT_KEY]: saved });
-  storage.failing.add('get');
-  const store = await open(storage);
-  storage.failing.clear();
-  expect((await store.dispatch(restoreKavi)).error.kind).toBe('readableAgain');
-  expect([names(store.getSnapshot()), ...storage.values.values()]).toEqual([['Nimal'], saved]);
-});
+describe('a value that cannot be read at all', () => {
+  async function afterFailedRead() {
+    const storage = holding(saved);
+    storage.failing.add('get');
+    return { storage, store: await openStore(storage) };
+  }
 
-it('restores over a value that cannot be read at all, with nothing to undo', async () => {
-  const storage = memoryStorage({ [DOCUMENT_KEY]: saved });
-  storage.failing.add('get');
-  const store = await open(storage);
-  await store.dispatch(restoreKavi);
-  expect([names(stored(storage)), store.canUndo()]).toEqual([['Kavi'], false]);
+  it('is not taken for a fresh install when the next read gives null', async () => {
+    const reads = [() => Promise.reject(new Error('locked')), async () => null, async () => saved];
+    const store = createStore({ ...memoryStorage(), get: () => reads.shift()() }, countingIds);
+    await store.load();
+    await store.load();
+    expect(store.getSnapshot().loadError).toEqual({ cause: 'unreadable' });
+    await store.load();
+    const snapshot = store.getSnapshot();
+    expect([snapshot.loadError, names(snapshot)]).toEqual([undefined, ['Nimal']]);
+  });
+
+  it('lets the language change, and keeps the records when they open after all', async () => {
+    const { storage, store } = await afterFailedRead();
+    await store.dispatch(choose('si'));
+    await store.load();
+    expect(store.getSnapshot().settings.language).toBe('si');
+    storage.failing.clear();
+    await store.writeSettings();
+    expect([...storage.values.values()]).toEqual([saved]);
+  });
+
+  it('is not replaced once it can be read', async () => {
+    const { storage, store } = await afterFailedRead();
+    storage.failing.clear();
+    expect((await store.dispatch(restoreKavi)).error.kind).toBe('readableAgain');
+    expect([names(store.getSnapshot()), ...storage.values.values()]).toEqual([['Nimal'], saved]);
+  });
+
+  it('is restored over, with nothing to undo', async () => {
+    const { storage, store } = await afterFailedRead();
+    await store.dispatch(restoreKavi);
+    expect([names(stored(storage)), store.canUndo()]).toEqual([['Kavi'], false]);
+  });
 });
 
 it.each([
   [{ [DOCUMENT_KEY]: saved }, ['Nimal']],
   [{}, []],
 ])('keeps showing the records when one read fails during a save (%#)', async (entries, before) => {
-  const storage = { ...memoryStorage(entries), watch: () => undefined };
-  const store = await open(storage);
+  const storage = sharedWithTabs(memoryStorage(entries));
+  const store = await openStore(storage);
   const shown = store.getSnapshot();
   storage.failing.add('get');
-  expect((await store.dispatch(add('Kavi'))).error.kind).toBe('readFailed');
+  expect((await store.dispatch(addChild('Kavi'))).error.kind).toBe('readFailed');
   expect(store.getSnapshot()).toBe(shown);
   expect(Object.fromEntries(storage.values)).toEqual(entries);
   storage.failing.clear();
-  await store.dispatch(add('Kavi'));
+  await store.dispatch(addChild('Kavi'));
   expect(names(stored(storage))).toEqual([...before, 'Kavi']);
 });
 
-describe.each(['set', 'get'])('the gate, when every %s fails', (call) => {
-  async function inChildView() {
-    const storage = { ...memoryStorage({ [DOCUMENT_KEY]: saved }), watch: () => undefined };
-    const store = await open(storage);
-    await store.dispatch({ type: 'childView/open', id: 'Nimal' });
+describe('the gate', () => {
+  it('stores its child and its lock without being asked, for the next launch', async () => {
+    const storage = holding(saved);
+    const store = await openStore(storage);
+    await store.dispatch(openNimal);
+    await expect.poll(() => stored(storage).settings.childViewChildId).toBe('Nimal');
+    for (const offBy of [1, 2, 3]) await answerGate(store, offBy);
+    await expect.poll(() => stored(storage).settings.childViewLockUntil).toBeDefined();
+    expect((await answerGate(await openStore(storage))).error.kind).toBe('locked');
+  });
+
+  it.each([deleteNimal, restoreKavi])('is not removed by a $type behind it', async (action) => {
+    const storage = holding(saved);
+    const store = await openStore(storage);
+    void store.dispatch(openNimal);
+    expect((await store.dispatch(action)).error.kind).toBe('childViewing');
+    await store.writeSettings();
+    const state = stored(storage);
+    expect([names(state), state.settings.childViewChildId]).toEqual([['Nimal'], 'Nimal']);
+  });
+});
+
+describe.each(['set', 'get'])('Child View, when every %s fails', (call) => {
+  async function failing() {
+    const storage = sharedWithTabs(holding(saved));
+    const store = await openStore(storage);
     storage.failing.add(call);
-    const answer = (offBy) => {
-      const { a, b } = gateQuestion(store.getSnapshot().settings);
-      return store.dispatch({ type: 'childView/answer', answer: String(a * b + offBy) });
-    };
-    return { storage, store, answer };
+    return { storage, store };
   }
 
+  it('opens, and is stored as open once that is possible', async () => {
+    const { storage, store } = await failing();
+    await store.dispatch(openNimal);
+    await store.writeSettings();
+    expect(store.getSnapshot().settings.childViewChildId).toBe('Nimal');
+    storage.failing.clear();
+    await store.writeSettings();
+    expect(stored(storage).settings.childViewChildId).toBe('Nimal');
+  });
+
   it('lets a right answer out, and stores that with the next save', async () => {
-    const { storage, store, answer } = await inChildView();
-    await answer(0);
+    const storage = sharedWithTabs(holding(writeDocument(term().do(openNimal).state)));
+    const store = await openStore(storage);
+    storage.failing.add(call);
+    await answerGate(store);
     expect(store.getSnapshot().settings.childViewChildId).toBeUndefined();
     storage.failing.clear();
-    await store.dispatch(add('Kavi'));
+    await store.dispatch(addChild('Kavi'));
     expect(stored(storage).settings.childViewChildId).toBeUndefined();
   });
 
   it('locks after three misses, and unlocks', async () => {
-    const { store, answer } = await inChildView();
-    for (const offBy of [1, 2, 3]) await answer(offBy);
-    expect((await answer(0)).error.kind).toBe('locked');
+    const { store } = await failing();
+    await store.dispatch(openNimal);
+    for (const offBy of [1, 2, 3]) await answerGate(store, offBy);
+    expect((await answerGate(store)).error.kind).toBe('locked');
     await store.dispatch({ type: 'childView/unlock' });
-    expect((await answer(0)).ok).toBe(true);
-  });
-});
-
-describe('Undo', () => {
-  // Past the free limits, with three children and four running challenges.
-  const lapsed = writeDocument(
-    showcase().premium().child('Third').challenge('Fourth').premium(false).state,
-  );
-  const deleteNimal = { type: 'child/delete', id: 'Nimal' };
-
-  async function after(action) {
-    const storage = { ...memoryStorage({ [DOCUMENT_KEY]: lapsed }), watch: () => undefined };
-    const store = await open(storage);
-    const { records } = stored(storage);
-    await store.dispatch(action);
-    return { storage, store, records };
-  }
-
-  it.each([deleteNimal, { type: 'challenge/delete', id: 'Year-end test' }, restoreKavi])(
-    'takes back $type once, past the free limits, and keeps newer settings',
-    async (action) => {
-      const { storage, store, records } = await after(action);
-      expect(stored(storage).records).not.toEqual(records);
-      await store.dispatch({ type: 'language/choose', language: 'ta' });
-      await store.undo();
-      expect(stored(storage).records).toEqual(records);
-      expect([stored(storage).settings.language, store.canUndo()]).toEqual(['ta', false]);
-    },
-  );
-
-  it('ends when records next change, here or in another tab', async () => {
-    for (const elsewhere of [false, true]) {
-      const { storage, store } = await after(deleteNimal);
-      await (elsewhere ? await open(storage) : store).dispatch({ ...add('Third'), name: 'Kavi' });
-      expect((await store.undo()).error.kind).toBe('cannotUndo');
-      expect(names(stored(storage))).toEqual(['Sanduni', 'Kavi']);
-    }
-  });
-
-  it.each([
-    ['set', 'writeFailed'],
-    ['get', 'readFailed'],
-  ])('can be tried again after a failed %s', async (call, kind) => {
-    const { storage, store, records } = await after(deleteNimal);
-    storage.failing.add(call);
-    expect((await store.undo()).error.kind).toBe(kind);
-    storage.failing.clear();
-    await store.undo();
-    expect(stored(storage).records).toEqual(records);
-  });
-});
-
-describe('copies that version 1 kept aside', () => {
-  const withCopies = () =>
-    memoryStorage({
-      [DOCUMENT_KEY]: saved,
-      other: 'kept',
-      'study-rewards-unreadable-1': '{"Nimal',
-      'study-rewards-unreadable-2': '{"Kavi',
-    });
-
-  it('can still be read after a launch and an ordinary save', async () => {
-    const store = await open(withCopies());
-    await store.dispatch(add('Sanduni'));
-    expect(await store.readOldCopies()).toBe('{"Nimal\n{"Kavi');
-  });
-
-  it.each([{ type: 'child/delete', id: 'Nimal' }, restoreKavi])(
-    'make room before $type is written',
-    async (action) => {
-      const storage = withCopies();
-      const set = (...args) =>
-        storage.values.size > 2 ? Promise.reject(new Error('full')) : storage.set(...args);
-      const store = await open({ ...storage, set });
-      expect((await store.dispatch(action)).ok).toBe(true);
-      expect([...storage.values.keys()]).toEqual([DOCUMENT_KEY, 'other']);
-    },
-  );
-
-  it('do not stop a restore when they cannot be removed', async () => {
-    const storage = withCopies();
-    storage.failing.add('remove');
-    await (await open(storage)).dispatch(restoreKavi);
-    expect(names(stored(storage))).toEqual(['Kavi']);
+    expect((await answerGate(store)).ok).toBe(true);
   });
 });
