@@ -1,19 +1,28 @@
-import { describe, expect, it } from 'vitest';
-import { withFileCopy } from '#/services/storage/fileCopy';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { ON_DISK_AFTER_MS, withFileCopy } from '#/services/storage/fileCopy';
 
 const MB = 1024 * 1024;
 const VALUES = {
-  small: 'a'.repeat(1000),
-  tiny: 'c'.repeat(200),
-  large: 'b'.repeat(3 * MB),
-  sinhala: 'ක'.repeat(0.8 * MB),
+  small: `${'a'.repeat(1000)}.`,
+  tiny: `${'c'.repeat(200)}.`,
+  large: `${'b'.repeat(3 * MB)}.`,
+  larger: `${'d'.repeat(3 * MB + 1)}.`,
+  sinhala: `${'ක'.repeat(0.8 * MB)}.`,
 };
+const isWhole = (text) => text.endsWith('.');
 const nameOf = (value) => Object.keys(VALUES).find((name) => VALUES[name] === value);
 const VERSION_1_FILE = 'key_9b1deb4d-3b7d-4bad-9bdd-2b0d7b3dcb6d';
+
+/** How long Linux may keep a new file in memory only. */
+const WRITE_BACK_MS = 35_000;
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
 
 /** Like Android, it accepts a value over 2 MB and then cannot read it. `fails` picks the steps that throw. */
 function phone() {
   const device = { values: new Map(), files: new Map(), log: [], fails: () => false };
+  const writtenAt = new Map();
   const step =
     (name, act, halfDone) =>
     async (...args) => {
@@ -45,17 +54,31 @@ function phone() {
       (name, text) => void device.files.set(name, text),
       (name, text) => device.files.set(name, text.slice(0, 99)),
     ),
-    rename: step(
-      'rename',
-      (name, newName) => void device.files.set(newName, existing(name)).delete(name),
-    ),
+    rename: step('rename', (name, newName) => {
+      device.files.set(newName, existing(name)).delete(name);
+      writtenAt.set(newName, Date.now());
+    }),
     remove: step('remove', (name) => void (existing(name), device.files.delete(name))),
   };
-  const launch = () => withFileCopy(inline, files);
+  let running;
+  function launch() {
+    // The last run's timers end with it, and the clock goes on.
+    const now = Date.now();
+    vi.clearAllTimers().setSystemTime(now);
+    return (running = withFileCopy(inline, files, isWhole));
+  }
+  launch();
   return Object.assign(device, {
     inline,
     launch,
-    save: (name) => launch().set('key', VALUES[name]),
+    save: (name) => running.set('key', VALUES[name]),
+    held: () => [...device.files.values()].map(nameOf),
+    /** The database is synced, but the new files keep only their first characters. */
+    cutPower(length = 0) {
+      for (const [name, text] of device.files)
+        if (Date.now() - writtenAt.get(name) < WRITE_BACK_MS)
+          device.files.set(name, text.slice(0, length));
+    },
     open: async () => nameOf(await launch().get('key')),
     openAfterWipe() {
       device.values.clear();
@@ -91,7 +114,8 @@ describe.each([
   ['large', 'sinhala'],
   ['sinhala', 'small'],
 ])('from %s to %s', (older, newer) => {
-  const STEPS = ['list', 'write', 'rename', 'set', 'remove'];
+  const isLarge = VALUES[newer].length > 0.5 * MB;
+  const STEPS = ['list', 'write', 'rename', 'set', ...(isLarge ? [] : ['remove'])];
 
   async function saveWith(fails) {
     const device = phone();
@@ -104,7 +128,8 @@ describe.each([
 
   it('a write takes these steps, and outlasts an emptied database', async () => {
     const { device, saved } = await saveWith(() => false);
-    expect([saved, device.log, device.files.size]).toEqual([true, STEPS, 1]);
+    expect([saved, device.log]).toEqual([true, STEPS]);
+    expect(device.held()).toEqual(isLarge ? [older, newer] : [newer]);
     expect([await device.open(), await device.openAfterWipe()]).toEqual([newer, newer]);
   });
 
@@ -116,18 +141,106 @@ describe.each([
     expect([await device.open(), await device.openAfterWipe()]).toEqual([kept, kept]);
 
     await device.save('tiny');
-    expect([...device.files.values()]).toEqual([VALUES.tiny]);
+    expect(device.held()).toEqual(['tiny']);
+  });
+
+  it.each(
+    [
+      ['list', older, older],
+      ['write', older, older],
+      ['rename', older, older],
+      ['set', older, newer],
+      ['remove', newer, newer],
+    ].slice(0, STEPS.length),
+  )('a phone that dies at %s keeps a whole value', async (failing, opened, afterWipe) => {
+    const { device } = await saveWith((_, log) => log.includes(failing));
+    expect([await device.open(), await device.openAfterWipe()]).toEqual([opened, afterWipe]);
+  });
+});
+
+describe('a failed read of the key', () => {
+  it.each(['small', 'large'])('opens the file of a %s value', async (name) => {
+    const device = phone();
+    await device.save('tiny');
+    await device.save(name);
+    device.fails = (step) => step === 'get';
+    expect(await device.open()).toBe(name);
+  });
+
+  it('is no fresh install when there is no file, and nor is a pointer to none', async () => {
+    const device = phone();
+    device.values.set('key', 'file:key_1');
+    await expect(device.open()).rejects.toThrow('cannot be read');
+    device.fails = (step) => step === 'get';
+    await expect(device.open()).rejects.toThrow('cannot be read');
+  });
+
+  it('does not let a refused save turn up later', async () => {
+    const device = phone();
+    await device.save('small');
+    device.fails = (step) => step === 'get' || step === 'set';
+    await expect(device.save('tiny')).rejects.toThrow('set failed');
+    expect(await device.open()).toBe('small');
+  });
+});
+
+describe('past 1.5 MB', () => {
+  async function settled() {
+    const device = phone();
+    await device.save('large');
+    await vi.advanceTimersByTimeAsync(ON_DISK_AFTER_MS);
+    return device;
+  }
+
+  it.each([0, 4096])(
+    'a power cut that leaves %d characters costs only the newest save',
+    async (length) => {
+      const device = await settled();
+      await device.save('sinhala');
+      await vi.advanceTimersByTimeAsync(WRITE_BACK_MS - 1);
+      device.cutPower(length);
+      expect([await device.open(), await device.openAfterWipe()]).toEqual(['large', 'large']);
+    },
+  );
+
+  it('three minutes of quick saves keep three files, and a power cut costs only the last few', async () => {
+    const device = await settled();
+    const storage = device.launch();
+    for (let second = 10; second <= 180; second += 10) {
+      await vi.advanceTimersByTimeAsync(10_000);
+      await storage.set('key', second + VALUES.large);
+      expect(device.files.size).toBeLessThanOrEqual(3);
+    }
+    device.cutPower();
+    const secondsLost = 180 - parseInt(`0${await device.launch().get('key')}`, 10);
+    expect(secondsLost).toBeLessThanOrEqual((2 * ON_DISK_AFTER_MS) / 1000);
+  });
+
+  it('a second power cut does not lose the file that the first one left', async () => {
+    const device = await settled();
+    for (const name of ['sinhala', 'larger']) {
+      await device.save(name);
+      device.cutPower();
+      expect(await device.open()).toBe('large');
+    }
+  });
+
+  it('a damaged file with none behind it shows as damaged, not as a fresh install', async () => {
+    const device = phone();
+    await device.save('large');
+    device.cutPower(3);
+    expect(await device.launch().get('key')).toBe('bbb');
   });
 
   it.each([
-    ['list', older, older],
-    ['write', older, older],
-    ['rename', older, older],
-    ['set', older, newer],
-    ['remove', newer, newer],
-  ])('a phone that dies at %s keeps a whole value', async (failing, opened, afterWipe) => {
-    const { device } = await saveWith((_, log) => log.includes(failing));
-    expect([await device.open(), await device.openAfterWipe()]).toEqual([opened, afterWipe]);
+    ['once the new one is on the disk', () => vi.advanceTimersByTimeAsync(ON_DISK_AFTER_MS)],
+    ['at the next launch, if the app was closed before that', (device) => device.open()],
+  ])('the file that holds a deleted child goes %s', async (_, next) => {
+    const device = await settled();
+    await device.save('larger');
+    await device.save('sinhala');
+    await next(device);
+    expect(device.held()).toEqual(['sinhala']);
   });
 });
 
@@ -169,6 +282,17 @@ it('makes a file of version 1’s small value once, and opens it even if it cann
   expect(device.log.filter((step) => step === 'write')).toHaveLength(1);
   expect(await device.openAfterWipe()).toBe('small');
 });
+
+it.each(['remove', 'unset'])(
+  'a phone that dies at a removal’s %s leaves no file without its key',
+  async (failing) => {
+    const device = phone();
+    await device.save('small');
+    Object.assign(device, { log: [], fails: () => device.log.includes(failing) });
+    await expect(device.launch().remove('key')).rejects.toThrow('failed');
+    expect([device.values.size, device.files.size]).toEqual([1, failing === 'remove' ? 1 : 0]);
+  },
+);
 
 it('keeps each key’s file to itself, lists it, and removes it with the key', async () => {
   const device = phone();
