@@ -78,11 +78,13 @@ function manualStore() {
       if (call.turn > shop.newest.turn)
         shop.newest = { turn: call.turn, active: call.status.active };
       call.resolve(call.status);
-    } else if (outcome === 'no') call.resolve(call.name === 'purchase' ? 'cancelled' : 'none');
+    } else if (outcome === 'no' && call.name === 'purchase') call.resolve('cancelled');
+    // A Restore that finds nothing ends Premium, unless a newer answer has overtaken it.
+    else if (outcome === 'no' && call.turn < shop.newest.turn) call.resolve('none');
     else {
-      shop.active = call.name !== 'cancel';
+      shop.active = outcome === 'yes' && call.name !== 'cancel';
       shop.newest = { turn: ++turn, active: shop.active };
-      call.resolve('active');
+      call.resolve(shop.active ? 'active' : 'none');
       return true;
     }
     return false;
@@ -121,6 +123,11 @@ it('through any mix of calls, failures and clock changes, the newest answer wins
     const shop = manualStore();
     const store = createStore(slowStorage(), countingIds);
     const subscription = createSubscription(shop.billing, store);
+    const contradictions = [];
+    subscription.addListener((notice) => {
+      const deniesPremium = ['nothingToRestore', 'ended'].includes(notice?.error);
+      if (deniesPremium && store.getSnapshot().settings.isPremium) contradictions.push(notice);
+    });
     await store.load();
     subscription.watch();
 
@@ -146,7 +153,7 @@ it('through any mix of calls, failures and clock changes, the newest answer wins
     const age = Date.now() - Date.parse(store.getSnapshot().settings.premiumCheckedAt);
     const member = age >= 0 && age <= 7 * DAY ? 'active' : 'unconfirmed';
     expect(subscription.getMembership()).toBe(shop.newest.active ? member : 'none');
-    expect([shop.overlaps, subscription.getState().pending]).toEqual([0, undefined]);
+    expect([shop.overlaps, subscription.getPending(), contradictions]).toEqual([0, [], []]);
   });
   await fc.assert(property, { seed: 11, numRuns: 400 });
 });
