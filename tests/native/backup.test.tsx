@@ -4,8 +4,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { writeBackup } from '#/application/formats/backup';
+import { writeDocument } from '#/application/formats/document';
 import { Family, showcase } from '../support/family';
-import { control, launch, pass, tap, type } from './phone';
+import { memoryStorage } from '../support/memoryStorage';
+import { control, launch, launchOn, pass, tap, tapLast, type } from './phone';
 
 const picks = (file) =>
   getDocumentAsync.mockResolvedValueOnce({
@@ -57,6 +59,31 @@ it('shares one dated file from the cache, and restores it on another phone', asy
   expect(stored()).toMatchObject(JSON.parse(JSON.stringify(family.state.records)));
 });
 
+it('restores the old data that Settings saves as a file', async () => {
+  const copy = writeDocument(showcase().state);
+  const { stored } = await launchOn(memoryStorage({ 'study-rewards-unreadable-1': copy }));
+  await tap('Settings', 'tab');
+  await tap(/^Save old data as a file/);
+  picks({ uri: shareAsync.mock.lastCall[0] });
+  await tap('Restore backup');
+  await tap('Replace all data');
+  expect(stored().markEntries).toEqual(JSON.parse(copy).markEntries);
+  expect(screen.queryByText('Save old data as a file')).not.toBeOnTheScreen();
+});
+
+it('says what a restore would lose, and saves a backup first without closing the question', async () => {
+  await launch(showcase().marks('Year-end test', { History: 30 }).give('Term 1 test/Story book'));
+  await tap('Settings', 'tab');
+  await picksCopyOf(writeBackup(showcase().state.records, new Date()).text);
+  await tap('Restore backup');
+  expect(screen.getByText(/^1 mark on this phone is not in the backup/)).toBeOnTheScreen();
+  expect(screen.getByText(/^1 Given tick on this phone is not in the backup/)).toBeOnTheScreen();
+  await tap('Save a backup first');
+  const safety = JSON.parse(await new File(shareAsync.mock.lastCall[0]).text());
+  expect(safety.markEntries).toHaveLength(23);
+  expect(control('Replace all data')).toBeOnTheScreen();
+});
+
 it('takes a closed picker as no error, and a picture as no backup', async () => {
   await launch(new Family());
   getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
@@ -100,8 +127,7 @@ it('clears the saved backup from the cache when a child is deleted', async () =>
   await tap('Edit Nimal');
   await tap('Delete');
   expect(cached('backups')).toHaveLength(1);
-  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
-  await pass();
+  await tapLast('Delete');
   expect(screen.getByText('Nimal deleted')).toBeOnTheScreen();
   expect(cached('backups')).toEqual([]);
 });

@@ -1,8 +1,8 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal, Platform, StyleSheet } from 'react-native';
 import { FitText } from '#/components/common/Text';
 import { Family, term } from '../support/family';
-import { announcements, control, launch, pass, TAB_ROLE, tap, type } from './phone';
+import { announcements, control, launch, pass, slowWrites, TAB_ROLE, tap, type } from './phone';
 
 let timestamp = 0;
 
@@ -37,20 +37,18 @@ describe('a double tap', () => {
 
   it('by a screen reader saves once, however slow the write', async () => {
     const { storage } = await launch(term());
-    const { set } = storage;
-    storage.set = jest.fn(async (...entry) => {
-      await new Promise((done) => setTimeout(done, 500));
-      return set(...entry);
-    });
+    slowWrites(storage, 500);
     await tap('Challenges', 'tab');
     await tap(/^Term 1,/);
     await tap('Edit rewards');
     type('Reward 1 title', 'Kite');
     announcements();
-    await tap('Save');
-    await tap('Save');
+    const save = control('Save');
+    // Both presses come before the button is drawn as busy.
+    act(() => [save, save].forEach((button) => fireEvent.press(button)));
     await pass(2000);
     expect(announcements()).toEqual(['Rewards saved']);
+    expect(storage.set).toHaveBeenCalledTimes(1);
     expect(control('Edit rewards')).toBeOnTheScreen();
   });
 });

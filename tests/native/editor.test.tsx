@@ -1,7 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { term } from '../support/family';
 import { launch, pass, tap } from './phone';
 
@@ -29,14 +28,13 @@ async function drag(from, to, endState) {
     const y = (index + 0.5) * ROW_HEIGHT;
     return { y, absoluteY: LIST_TOP + y };
   };
-  act(() =>
-    fireGestureHandler(getByGestureTestId('row-drag'), [
-      { state: State.BEGAN, ...at(from) },
-      { state: State.ACTIVE, ...at(from) },
-      at(to),
-      { state: endState, ...at(to) },
-    ]),
-  );
+  // The library's `fireGestureHandler` misses a `PanGestureHandler` that has been drawn only once.
+  const send = (name, nativeEvent) =>
+    fireEvent(screen.getByTestId('row-drag'), name, { nativeEvent });
+  send('handlerStateChange', { state: State.BEGAN, ...at(from) });
+  send('handlerStateChange', { state: State.ACTIVE, ...at(from) });
+  send('gestureEvent', at(to));
+  send('handlerStateChange', { state: endState, ...at(to) });
   await pass();
 }
 
@@ -44,6 +42,7 @@ it('moves a subject by a drag, but not by one that the phone cancels', async () 
   const { stored } = await launch(term());
   await tap('Challenges', 'tab');
   await tap(/^Term 1,/);
+  await tap('More');
   await tap('Edit challenge');
   await drag(2, 0, State.END);
   await drag(1, 2, State.CANCELLED);

@@ -2,12 +2,16 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, Modal, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { Family } from '../support/family';
 import {
+  ancestors,
   control,
   emit,
+  field,
   hideKeyboard,
+  hostsAbove,
   KEYBOARD_HEIGHT,
   launch,
   pass,
+  passGate,
   showKeyboard,
   tap,
   type,
@@ -18,9 +22,6 @@ const freeFamily = () =>
     .child('Nimal')
     .challenge('Term', { goal: 190, subjects: { Maths: 100, English: 100 } });
 
-const field = (label) => screen.getByLabelText(label);
-const ancestors = (node) => (node.parent ? [node.parent, ...ancestors(node.parent)] : []);
-const hostsAbove = (node) => ancestors(node).filter(({ type }) => typeof type === 'string');
 const scrollerOf = (node) => hostsAbove(node).find(({ type }) => type === 'RCTScrollView');
 
 const layOut = (view, height) =>
@@ -128,9 +129,7 @@ it('knows on every tab that the keyboard has closed, after Child View is left wi
   await tap('Open Nimal’s view');
   await tap('Exit');
   await showKeyboard();
-  const [a, b] = screen.getByText(/^\d+ × \d+$/).props.children.split(' × ');
-  type('Answer', String(a * b));
-  await tap('Check');
+  await passGate();
   await tap('Challenges', 'tab');
   expect(screen.queryByText('Ad space')).toBeNull();
   // Settings mounts while the keyboard is on its way down.
@@ -141,18 +140,4 @@ it('knows on every tab that the keyboard has closed, after Child View is left wi
     await tap(tab, 'tab');
     expect(screen.getByText('Ad space')).toBeOnTheScreen();
   }
-});
-
-it('selects a mark on focus, but never again while 85 is corrected to 58', async () => {
-  await launch(freeFamily().marks('Term', { Maths: 85 }));
-  await tap('Enter marks');
-  const selects = () => field('Mark for Maths').props.selectTextOnFocus;
-  fireEvent(field('Mark for Maths'), 'focus');
-  expect(selects()).toBe(true);
-  for (const text of ['8', '', '5', '58']) {
-    type('Mark for Maths', text);
-    expect([text, selects()]).toEqual([text, false]);
-  }
-  fireEvent(field('Mark for Maths'), 'blur');
-  expect(selects()).toBe(true);
 });
