@@ -5,7 +5,7 @@ import { createSubscription } from './billing/subscription';
 import { createFormKeeper } from './storage/formKeeper';
 import type { KeyValueStore } from './storage/keyValueStore';
 import { readOldCopies, removeOldCopies } from './storage/oldCopies';
-import { createStore, type Store } from './storage/store';
+import { createStore, type Snapshot, type Store } from './storage/store';
 
 /** The world outside the app. `App.tsx` chooses each part, and tests put stand-ins in their place. */
 interface Adapters {
@@ -16,10 +16,15 @@ interface Adapters {
   newId: () => string;
 }
 
+const SHARING_MS = 60 * 60_000;
+
+/** A file saved just before a restore or a fresh start may still be on its way to another app. */
+const mayHaveJustSavedFile = ({ loadError, settings: { lastBackupAt = '' } }: Snapshot) =>
+  loadError !== undefined || Date.now() - Date.parse(lastBackupAt) < SHARING_MS;
+
 export function createServices({ storage, createBilling, backupFiles, ads, newId }: Adapters) {
-  const store: Store = createStore(storage, newId, async (before) => {
-    // Old data that was saved just before a fresh start may still be on its way to another app.
-    if (!before.loadError) backupFiles.clearCache('offered');
+  const store: Store = createStore(storage, newId, async (before, { type }) => {
+    if (type === 'child/delete' || !mayHaveJustSavedFile(before)) backupFiles.clearCache('offered');
     backupFiles.clearCache('picked');
     void store.enqueue(formKeeper.prune);
     await removeOldCopies(storage);

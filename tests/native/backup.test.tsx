@@ -132,10 +132,11 @@ it('clears the saved backup from the cache when a child is deleted', async () =>
   expect(cached('backups')).toEqual([]);
 });
 
-it('clears a picked copy once it is read, and the saved backup once it is restored over', async () => {
+it('clears a picked copy once it is read, and an earlier backup once it is restored over', async () => {
   await launch(showcase());
   await tap('Settings', 'tab');
   await tap('Save backup');
+  jest.setSystemTime(Date.now() + 61 * 60_000);
   await picksCopyOf(writeBackup(new Family().child('Kavi').state.records, new Date()).text);
   await tap('Restore backup');
   expect([cached('DocumentPicker').length, cached('backups').length]).toEqual([0, 1]);

@@ -61,3 +61,13 @@ it('a fresh start leaves the old data that was just shared, which may still be o
   await store.dispatch(startAfresh);
   expect([await readOldCopies(), ...cached]).toEqual(['', 'offered']);
 });
+
+it('spares the backup that was saved just before a restore, but not before a child is deleted', async () => {
+  const { store, cached } = await withCopies();
+  const { records } = store.getSnapshot();
+  await store.dispatch({ type: 'backup/record' });
+  await store.dispatch({ type: 'records/replace', records, exportedAt: new Date().toISOString() });
+  expect([...cached]).toEqual(['offered']);
+  await store.dispatch({ type: 'child/delete', id: 'Nimal' });
+  expect([...cached]).toEqual([]);
+});

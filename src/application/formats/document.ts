@@ -12,7 +12,8 @@ import { fail, ok, type Result } from '../result';
 import { normalizeTimestamp } from '../rules/dates';
 import { repairText } from '../rules/text';
 import { findIntegrityError } from './integrity';
-import { migrate, SCHEMA_VERSION } from './migrate';
+import { isRow } from './listSchema';
+import { migrate, rowsOf, SCHEMA_VERSION } from './migrate';
 import { isLargerThan } from './size';
 
 /** Why a stored document or a backup file cannot be used. */
@@ -42,13 +43,11 @@ function causeForField(field: string) {
   return ['mark', 'maxMark'].includes(field) ? 'badMark' : 'badValue';
 }
 
-type Reviver = (field: string, value: unknown) => unknown;
-
 const versionSchema = v.object({ schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)) });
 
-function parseJson(text: string, reviver?: Reviver): unknown {
+function parseJson(text: string): unknown {
   try {
-    return JSON.parse(text, reviver);
+    return JSON.parse(text);
   } catch {
     return undefined;
   }
@@ -69,10 +68,17 @@ const REPAIRS: Partial<Record<LoadError['cause'], (value: string) => string>> = 
   badDate: normalizeTimestamp,
 };
 
-const repairField: Reviver = (field, value) => {
-  const repair = REPAIRS[causeForField(field)];
-  return repair && typeof value === 'string' ? repair(value) : value;
-};
+/** Repairs the rows of freshly parsed JSON in place. */
+function repairRows(json: Record<string, unknown>) {
+  for (const list of Object.keys(EMPTY_STATE.records)) {
+    for (const row of rowsOf(json[list]).filter(isRow)) {
+      for (const [field, value] of Object.entries(row)) {
+        const repair = REPAIRS[causeForField(field)];
+        if (repair && typeof value === 'string') row[field] = repair(value);
+      }
+    }
+  }
+}
 
 /** The stored document and a backup are both a version, a header of their own, and the five lists. */
 export const writeEnvelope = (header: object, records: Records) =>
@@ -96,9 +102,11 @@ function validate<Header>(
 }
 
 export function readEnvelope<Header>(text: string, headerSchema: v.GenericSchema<unknown, Header>) {
-  const read = validate(parseJson(text), headerSchema);
-  const repairable = !read.ok && read.error.cause in REPAIRS;
-  return repairable ? validate(parseJson(text, repairField), headerSchema) : read;
+  const json = parseJson(text);
+  const read = validate(json, headerSchema);
+  if (read.ok || !(read.error.cause in REPAIRS) || !isRow(json)) return read;
+  repairRows(json);
+  return validate(json, headerSchema);
 }
 
 const documentHeader = v.object({ settings: settingsSchema });

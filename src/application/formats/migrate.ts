@@ -5,7 +5,7 @@ import { isRow } from './listSchema';
 /** A parsed document or backup that has not been validated, so any part of it may be damaged. */
 type Json = Record<string, unknown>;
 
-const rowsOf = (list: unknown): unknown[] => (Array.isArray(list) ? list : []);
+export const rowsOf = (list: unknown): unknown[] => (Array.isArray(list) ? list : []);
 
 const reopenedSchema = v.object({
   status: v.picklist(['active', 'goal_reached']),

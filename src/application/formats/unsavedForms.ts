@@ -43,7 +43,7 @@ const unsavedFormsSchema = v.object({
 /** What was typed in Enter Marks and the editor, kept in case the phone ends the app. */
 export type UnsavedForms = v.InferOutput<typeof unsavedFormsSchema>;
 
-/** Changes when a form's Save is stored, so that a form is not brought back to be saved twice. */
+/** Changes when marks or a new challenge are stored, so that neither is brought back to be saved twice. */
 export const revisionOf = (group: ChallengeRecords | undefined) =>
   group
     ? `${group.challenge.status}/${group.markEntries.length}/${group.markEntries.at(-1)?.id}`

@@ -14,6 +14,7 @@ import {
   entriesInOrder,
   isFutureDated,
   isRunning,
+  isSchool,
   isStillCounting,
   isWhole,
   summarize,
@@ -62,8 +63,8 @@ export function editRow(
 export const markText = ({ entry }: SubjectLine, edit: MarkEdit | undefined) =>
   edit?.text ?? (entry ? String(entry.mark) : '');
 
-function readLine({ challenge }: ChallengeSummary, line: SubjectLine, edit: MarkEdit) {
-  if (!isHabit(challenge.category)) return readMark(markText(line, edit), line.subject.maxMark);
+function readLine(summary: ChallengeSummary, line: SubjectLine, edit: MarkEdit) {
+  if (isSchool(summary)) return readMark(markText(line, edit), line.subject.maxMark);
   const read = readCount(edit, line);
   return read.ok ? ok(read.value.count) : read;
 }

@@ -52,7 +52,7 @@ function toSnapshot(text: string): Snapshot {
 export function createStore(
   storage: KeyValueStore,
   newId: () => string,
-  removeCopies?: (before: Snapshot) => Promise<void>,
+  removeCopies?: (before: Snapshot, action: Action) => Promise<void>,
 ) {
   let snapshot: Snapshot = EMPTY_STATE;
   /** The stored text behind the snapshot. Undefined until a read succeeds. */
@@ -141,7 +141,7 @@ export function createStore(
     const next = { records: outcome.value.records, settings: outcome.value.settings };
     const failure = await write(next);
     if (failure) return fail({ kind: failure });
-    if (removesChildren(action)) await removeCopies?.(before).catch(() => undefined);
+    if (removesChildren(action)) await removeCopies?.(before, action).catch(() => undefined);
 
     if (action.type === 'childView/celebrate') {
       // Confetti does not end Undo, and does not play again after it.
