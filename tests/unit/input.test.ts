@@ -123,7 +123,7 @@ describe('a name never turns the figures beside it around', () => {
     const english = translatorFor('en');
     expect(joinWithDots(name, '63%')).toBe(`${fenced} · 63%`);
     for (const t of [english.t, withStringCache(english.t, english)])
-      expect(t('detail.lastTime', { title: name, value: 63 })).toBe(`${fenced} 63%`);
+      expect(t('detail.lastTime', { title: name, value: 63 })).toBe(`${fenced}: 63%`);
   });
 
   it('and one in the app’s own scripts needs no fence', () => {

@@ -35,5 +35,3 @@ export function effectsOf(
     bestYet: isBestYet(after, earlier) && !isBestYet(before, earlier),
   };
 }
-
-export type Effects = ReturnType<typeof effectsOf>;

@@ -139,8 +139,6 @@ function standingOf(profile: Profile, { filter, today }: BoardScope) {
   };
 }
 
-export type Standing = ReturnType<typeof standingOf>;
-
 /** Each child against their own record. */
 export const selectStandings = (scope: BoardScope) =>
   scope.family.map((profile) => standingOf(profile, scope));

@@ -1,8 +1,11 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors } from '#/theme/colors';
 import { radius, space } from '#/theme/metrics';
 import { Gradient } from './Gradient';
 import { PressableBase, type PressableBaseProps } from './PressableBase';
+import { Row } from './Stacks';
+import { Text } from './Text';
 
 /** A gold card holds a prize, or something that needs a look. */
 export const Card = ({ gold, style, ...rest }: ViewProps & { gold?: boolean }) => (
@@ -15,6 +18,16 @@ export const CardButton = ({ style, ...rest }: PressableBaseProps) => (
 
 export const HeroCard = ({ style, ...rest }: ViewProps) => (
   <Gradient {...rest} tone="hero" style={[styles.hero, style]} />
+);
+
+/** A section's heading, with anything that belongs at its far end. */
+export const SectionHeading = ({ title, children }: { title: string; children?: ReactNode }) => (
+  <Row spread>
+    <Text variant="section" color="quiet" heading={2}>
+      {title}
+    </Text>
+    {children}
+  </Row>
 );
 
 const styles = StyleSheet.create({

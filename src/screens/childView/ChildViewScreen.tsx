@@ -9,9 +9,8 @@ import {
   selectViewingChild,
 } from '#/application/selectors/childView';
 import type { Profile } from '#/application/selectors/family';
-import { Card } from '#/components/common/Card';
+import { Card, SectionHeading } from '#/components/common/Card';
 import { IconButton } from '#/components/common/IconButton';
-import { SectionHeading } from '#/components/common/SectionHeading';
 import { pageColumn } from '#/components/common/Stacks';
 import { Caption, Text } from '#/components/common/Text';
 import { VirtualList } from '#/components/layout/VirtualList';

@@ -1,10 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { LANGUAGES } from '#/application/catalogue';
-import { Card } from '#/components/common/Card';
+import { Card, SectionHeading } from '#/components/common/Card';
 import { Icon } from '#/components/common/Icon';
 import { ListRow } from '#/components/common/ListRow';
-import { SectionHeading } from '#/components/common/SectionHeading';
 import { Column } from '#/components/common/Stacks';
 import { Caption } from '#/components/common/Text';
 import { Screen } from '#/components/layout/Screen';

@@ -8,9 +8,8 @@ import {
 } from 'react-native';
 import type { ChallengeSummary } from '#/application/rules/summary';
 import type { ResultValue, Trend } from '#/application/rules/trend';
-import { Card } from '#/components/common/Card';
+import { Card, SectionHeading } from '#/components/common/Card';
 import { ListRow } from '#/components/common/ListRow';
-import { SectionHeading } from '#/components/common/SectionHeading';
 import { Row } from '#/components/common/Stacks';
 import { Caption, Text } from '#/components/common/Text';
 import { useBreakpoints } from '#/hooks/useDisplay';

@@ -7,114 +7,24 @@ import {
   selectSubjectBoards,
   selectSubjectHeadlines,
   type SubjectBoardRow,
-  type SubjectRun,
 } from '#/application/selectors/subjectBoards';
-import { Avatar } from '#/components/Avatar';
-import { HeroCard } from '#/components/common/Card';
 import { FigureButton } from '#/components/common/PressableBase';
-import { Column, Row } from '#/components/common/Stacks';
 import { Caption, FitText, Text } from '#/components/common/Text';
 import { CHANGE_WIDTH, ChangeMark, FutureDateFlag } from '#/components/ResultMarks';
 import { useBreakpoints } from '#/hooks/useDisplay';
 import { useLanguage, useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
-import {
-  formatChangeInWords,
-  formatPercent,
-  isolateDirection,
-  joinWithCommas,
-  joinWithDots,
-} from '#/i18n/format';
+import { formatChangeInWords, formatPercent, joinWithCommas, joinWithDots } from '#/i18n/format';
 import { formatDate } from '#/i18n/formatDates';
-import { colors } from '#/theme/colors';
-import { radius, space } from '#/theme/metrics';
+import { space } from '#/theme/metrics';
 import { BoardSection, PlaceAndAvatar } from './BoardRow';
+import { Sparkline } from './Sparkline';
+import { SubjectHeadlines } from './SubjectHeadlines';
 
-const LINE = { width: 56, height: 28, dot: 3 };
-/** A line spans at least this many points, so that a small change looks small. */
-const MIN_LINE_RANGE = 30;
 /** Fits "100%". */
 const FIGURE_WIDTH = 44;
 /** With less room than this for a child's name, their best moves below it. */
 const NAME_WIDTH = 84;
-
-/** Each child's biggest fall and biggest rise, in words that the child may read too. */
-function Headlines({ headlines }: { headlines: ReturnType<typeof selectSubjectHeadlines> }) {
-  const t = useT();
-  const language = useLanguage();
-  const { width } = useBreakpoints();
-  const formatRuns = (runs: SubjectRun[]) => ({
-    subjects: joinWithCommas(
-      ...runs.map(
-        ({ name, values }) =>
-          `${isolateDirection(subjectNameIn(language, name))} ${values.join('\u00a0→\u00a0')}`,
-      ),
-    ),
-  });
-
-  if (headlines.length === 0) return <Caption>{t('boards.needsSecondMark')}</Caption>;
-  return (
-    <HeroCard style={styles.hero}>
-      {headlines.map(({ child, falls, rises }) => (
-        <Row key={child.id}>
-          {width === 'large' && <Avatar avatarId={child.avatarId} size={36} />}
-          <Column gap="none" grow>
-            <FitText variant="label" color="onBrown">
-              {child.name}
-            </FitText>
-            {falls.length > 0 && (
-              <FitText variant="caption" color="onBrown">
-                {t('boards.fall', formatRuns(falls))}
-              </FitText>
-            )}
-            {rises.length > 0 && (
-              <FitText variant="caption" color="gold">
-                {t('boards.rise', formatRuns(rises))}
-              </FitText>
-            )}
-            {falls.length + rises.length === 0 && (
-              <Caption color="onBrown">{t('boards.steady')}</Caption>
-            )}
-          </Column>
-        </Row>
-      ))}
-    </HeroCard>
-  );
-}
-
-/** A few turned views, as loading the SVG library would double the time that the board takes to open. */
-function Sparkline({ values, falling }: { values: number[]; falling: boolean }) {
-  const { width, height, dot } = LINE;
-  const [low, high] = [Math.min(...values), Math.max(...values)];
-  const range = Math.max(high - low, MIN_LINE_RANGE);
-  const points = values.map((value, index) => ({
-    x:
-      width -
-      dot -
-      ((width - 2 * dot) * (values.length - 1 - index)) / Math.max(values.length - 1, 1),
-    y: height / 2 - ((height - 2 * dot) * (value - (low + high) / 2)) / range,
-  }));
-  const backgroundColor = falling ? colors.error : colors.reached;
-  const shapes = points.map(({ x, y }, index) => {
-    const next = points[index + 1];
-    if (!next) return { left: x - dot, top: y - dot, width: 2 * dot, height: 2 * dot };
-    const length = Math.hypot(next.x - x, next.y - y) + 1;
-    return {
-      left: (x + next.x - length) / 2,
-      top: (y + next.y) / 2 - 1,
-      width: length,
-      height: 2,
-      transform: [{ rotate: `${Math.atan2(next.y - y, next.x - x)}rad` }],
-    };
-  });
-  return (
-    <View style={{ width, height }}>
-      {shapes.map((shape, index) => (
-        <View key={index} style={[styles.stroke, shape, { backgroundColor }]} />
-      ))}
-    </View>
-  );
-}
 
 /** The date of marks that are over a month old. */
 function OldDate({ date, today }: { date: number | undefined; today: number }) {
@@ -245,7 +155,7 @@ export function subjectBlocks(scope: BoardScope): ReactElement[] {
   );
   return [
     ...(headlines.length > 0 || !hasChanges
-      ? [<Headlines key="headlines" headlines={headlines} />]
+      ? [<SubjectHeadlines key="headlines" headlines={headlines} />]
       : []),
     ...shared.map((board) => (
       <RankedBoard key={`subject:${board.name}`} board={board} scope={scope} />
@@ -255,7 +165,6 @@ export function subjectBlocks(scope: BoardScope): ReactElement[] {
 }
 
 const styles = StyleSheet.create({
-  hero: { padding: 14, gap: 12 },
   button: { paddingVertical: space.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   words: {
@@ -275,7 +184,6 @@ const styles = StyleSheet.create({
   },
   nameOverLine: { flex: 1 },
   wholeLine: { flexBasis: '100%' },
-  stroke: { position: 'absolute', borderRadius: radius.pill },
   best: { marginLeft: 'auto' },
   figure: { textAlign: 'right' },
 });
