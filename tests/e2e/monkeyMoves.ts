@@ -1,4 +1,5 @@
 import { DAY } from '../support/family';
+import { readWording } from './invariants';
 import { reach, shiftClock, typeInto } from './monkeyPage';
 import { quickTaps } from './taps';
 
@@ -19,16 +20,20 @@ const ODD_TEXTS = [
 ];
 const TEXTS_BY_KEYPAD = { decimal: NUMBERS, numeric: NUMBERS, date: DATES };
 
-/** Whether a text is a string's wording for some name. */
-export function isWordedAs(text, t, key) {
-  const [before, after] = t(key, { name: '\0' }).split('\0');
-  return text.startsWith(before) && text.endsWith(after);
-}
+/** Each lies one tap deeper than most controls, so chance alone would seldom get there. */
+const DEEP_CONTROLS = [
+  'marks.newPaper',
+  'habit.yesterday',
+  'habit.startNext',
+  'detail.more',
+  'history.earlier',
+];
 
 /** Gives the moves that can be made on a surveyed screen. Each says what it did. */
-export function createMoves(page, chance) {
+export function createMoves(page, phone, chance) {
   const timesUsed = new Map();
-  let writesFail = false;
+  let writes = 'mend';
+  const setWrites = (fault) => phone[(writes = fault)]('writes');
 
   /** Favours what has been tried least. The 24 avatars, or a list's numbered rows, count as one. */
   function pickControl(screen, controls) {
@@ -62,16 +67,17 @@ export function createMoves(page, chance) {
     await page.mouse.up();
   }
 
-  return (screen, { controls, sheetText }, t, stepsHere) => {
+  return (screen, { controls, sheetText, isWriting, t }, stepsHere) => {
     const named = (key) => controls.find(({ name }) => name === t(key));
     const fields = controls.filter(({ keypad }) => keypad);
     const buttons = controls.filter(({ keypad }) => !keypad);
     const handles =
       screen === 'Editor' && !sheetText
-        ? buttons.filter(({ name }) => isWordedAs(name, t, 'editor.move'))
+        ? buttons.filter(({ name }) => readWording(name, t, 'editor.move'))
         : [];
     const question = named('gate.answer') && named('gate.check') && /(\d+) × (\d+)/.exec(sheetText);
 
+    const deep = DEEP_CONTROLS.map(named).filter(Boolean);
     const wayOut = named('leave.discard') ?? named('common.back');
 
     return [
@@ -80,6 +86,12 @@ export function createMoves(page, chance) {
         weight: 60,
         possible: buttons[0],
         make: () => tap(pickControl(screen, buttons)),
+      },
+      {
+        name: 'tap a deep control',
+        weight: 8,
+        possible: deep[0],
+        make: () => tap(chance.pick(deep)),
       },
       {
         name: 'double tap',
@@ -128,21 +140,39 @@ export function createMoves(page, chance) {
           return tap(named('gate.check'));
         },
       },
+      { name: 'reload', weight: 0.3, possible: true, make: async () => void (await page.reload()) },
       {
-        name: 'reload',
-        weight: 0.6,
-        possible: true,
-        async make() {
-          writesFail = false;
-          await page.reload();
-        },
+        name: 'kill',
+        // A form that asks before it is left surely has something to lose.
+        weight: named('leave.discard') ? 50 : screen === 'Child View' ? 8 : 0.5,
+        possible: !isWriting,
+        make: () => setWrites('mend').then(phone.kill),
       },
       {
-        name: writesFail ? 'mend writes' : 'fail writes',
-        weight: writesFail ? 8 : 1.2,
-        possible: true,
-        make: () =>
-          page.evaluate((fail) => void (window.writesFail = fail), (writesFail = !writesFail)),
+        name: 'kill, losing writes',
+        weight: isWriting ? 5 : 0.3,
+        possible: writes !== 'mend',
+        make: phone.kill,
+      },
+      {
+        name: 'fail writes',
+        weight: isWriting ? 6 : 1,
+        possible: writes !== 'fail',
+        make: () => setWrites('fail'),
+      },
+      {
+        name: 'slow writes',
+        weight: 10,
+        possible: writes === 'mend',
+        make: () => setWrites('hold'),
+      },
+      // A slow write lasts a few of the monkey's steps, and no real time.
+      { name: 'finish a write', weight: 50, possible: isWriting, make: phone.finishOne },
+      {
+        name: 'mend writes',
+        weight: writes === 'fail' ? 12 : 2,
+        possible: writes !== 'mend' && !isWriting,
+        make: () => setWrites('mend'),
       },
       {
         name: 'move the clock',

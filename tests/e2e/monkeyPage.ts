@@ -1,14 +1,8 @@
 // The monkey's eyes and levers. Each function runs inside the page.
 
-/** Makes writes fail and the clock jump on request, and keeps the store's page from opening. */
+/** Makes the clock jump on request, and keeps the store's page from opening. */
 export function installFaults() {
   window.open = () => null;
-
-  const { setItem } = Storage.prototype;
-  Storage.prototype.setItem = function (key, value) {
-    if (window.writesFail) throw new DOMException('Storage is full', 'QuotaExceededError');
-    setItem.call(this, key, value);
-  };
 
   // Playwright's own clock would replace the timers and the events' timestamps too.
   const RealDate = Date;
@@ -27,29 +21,40 @@ export function shiftClock(milliseconds) {
 export async function survey(documentKey) {
   const shown = (selector, root = document) =>
     [...root.querySelectorAll(selector)].filter((node) => node.checkVisibility());
-  const CONTROLS =
-    'input:not([type=file]), textarea, [role=button], [role=tab], [role=radio], [role=checkbox]';
+  const FIELDS = 'input:not([type=file]), textarea';
+  const CONTROLS = `${FIELDS}, [role=button], [role=tab], [role=radio], [role=checkbox]`;
   const deadline = performance.now() + 15_000;
   do await new Promise(requestAnimationFrame);
   while (shown(CONTROLS).length === 0 && performance.now() < deadline);
 
   const sheet = shown('[aria-modal=true]').at(-1);
   window.controls = shown(CONTROLS, sheet).filter((node) => node.ariaDisabled !== 'true');
-  const stored = localStorage.getItem(documentKey);
-  const changed = stored !== window.lastStored;
-  window.lastStored = stored;
+  const { lastStored, lastFields } = window;
+  const stored = (window.lastStored = localStorage[documentKey]);
+  const root = document.getElementById('root');
+  const fields = (window.lastFields = shown(FIELDS, root));
   return {
     language: document.documentElement.lang,
     title: shown('[role=heading]')[0]?.textContent,
-    names: shown(CONTROLS, document.getElementById('root')).map((node) => node.ariaLabel),
+    names: shown(CONTROLS).map((node) => node.ariaLabel),
+    pageText: root.innerText,
+    // An icon is a private-use character.
+    alerts: shown('[role=alert]', root).map((node) => node.textContent.replace(/\p{Co}/gu, '')),
+    sheets: shown('[aria-modal=true]').map((node) => node.ariaLabel),
     sheetText: sheet?.innerText,
+    fields: fields.map(({ ariaLabel, value }) => ({ name: ariaLabel, value })),
     controls: window.controls.map((node, index) => ({
       index,
       name: node.ariaLabel ?? node.textContent,
       role: node.role,
-      keypad: node.matches('input, textarea') ? node.inputMode || node.type : undefined,
+      value: node.value,
+      pressed: node.ariaPressed === 'true',
+      keypad: node.matches(FIELDS) ? node.inputMode || node.type : undefined,
     })),
-    stored: changed ? stored : undefined,
+    storedText: stored === lastStored ? undefined : stored,
+    isNewLaunch: !lastFields,
+    lastFieldsRemain: lastFields?.some((node) => node.isConnected),
+    isWriting: window.phone.inFlight.size > 0,
   };
 }
 

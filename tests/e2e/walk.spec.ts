@@ -1,11 +1,14 @@
 import { translatorFor } from '#/i18n/translator';
 import { showcase } from '../support/family';
-import { appOn, expect, test } from './app';
+import { appOn } from './app';
 import { createChance } from './chance';
+import { expect, test } from './cheapPhone';
+import { watchInvariants } from './invariants';
 import { walkSteps } from './walkSteps';
 
 const SEED = Number(process.env.WALK_SEED ?? 9);
 const STEPS = Number(process.env.WALK_STEPS ?? 14);
+const KILL_EVERY = 4;
 
 const OFTEN = { intervals: [20, 50, 100], timeout: 15_000 };
 const SELECTED = '[aria-selected=true], [aria-pressed=true], [aria-checked=true]';
@@ -65,15 +68,25 @@ const select = ({ page }, names) =>
     { names, choices: [TABS, BOARDS, CHIPS].join(), selected: SELECTED },
   );
 
-test('after every change, each tab, board and chip shows what a fresh load shows', async ({
+test('after every slow change, each tab, board and chip shows what a fresh load shows', async ({
   app,
   page,
+  phone,
   browser,
 }) => {
   test.setTimeout(STEPS * 20_000);
   const chance = createChance(SEED);
+  const look = watchInvariants(page, showcase().state.records);
   const fresh = appOn(await browser.newPage());
   const translator = async () => translatorFor((await app.stored()).settings.language).t;
+
+  const expectSameScreens = (t) =>
+    expect(async () => {
+      const [shown, expected] = await Promise.all(
+        [app, fresh].map((each) => readScreen(each, t('common.undo'))),
+      );
+      expect(shown).toEqual(expected);
+    }).toPass(OFTEN);
 
   async function compareWithFreshLoad() {
     const t = await translator();
@@ -83,12 +96,7 @@ test('after every change, each tab, board and chip shows what a fresh load shows
     async function visit(name, [choices, ...inner]) {
       await select(app, [name]);
       await select(fresh, await namesOf(app, SELECTED));
-      await expect(async () => {
-        const [shown, expected] = await Promise.all(
-          [app, fresh].map((each) => readScreen(each, t('common.undo'))),
-        );
-        expect(shown).toEqual(expected);
-      }).toPass(OFTEN);
+      await expectSameScreens(t);
       if (!choices) return;
       for (const choice of chance.shuffle(await namesOf(app, choices))) await visit(choice, inner);
     }
@@ -97,22 +105,61 @@ test('after every change, each tab, board and chip shows what a fresh load shows
       await visit(t(`tabs.${tab}`), choices);
   }
 
-  /** Takes any choice but the last, which cancels, until the change is stored. */
-  async function answerQuestions(before) {
+  /** Makes a change up to its write, which is held. Of a question it takes any choice but Cancel. */
+  async function begin(change) {
+    await phone.hold('writes');
+    await change();
     await expect(async () => {
       const choices = (await app.sheet.getByRole('button').all()).slice(0, -1);
-      if (choices.length > 0) await chance.pick(choices).click({ timeout: 2000 });
-      expect(await app.storedText()).not.toBe(before);
+      if (choices.length > 0 && !(await phone.isBusy()))
+        await chance.pick(choices).click({ timeout: 2000 });
+      expect(await phone.isBusy()).toBe(true);
     }).toPass(OFTEN);
+    return look();
+  }
+
+  /** Lets the held write end under a child's History, whose chart and report card must follow. */
+  async function finishUnderHistory(childId) {
+    async function openHistory(on) {
+      const [t, { children }] = [await translator(), await app.stored()];
+      const child = children.find(({ id }) => id === childId);
+      await select(on, [t('tabs.Family')]);
+      if (child) await on.tap(t('family.history', { name: child.name }));
+    }
+    await returnToTabs();
+    await openHistory(app);
+    await phone.mend('writes');
+    await fresh.open(await app.storedText());
+    await openHistory(fresh);
+    await expectSameScreens(await translator());
   }
 
   async function returnToTabs() {
-    const t = await translator();
+    const { t, inChildView } = await look();
+    if (inChildView) {
+      await phone.kill();
+      expect(await look()).toMatchObject({ inChildView });
+      await app.tap(t('childView.exit'));
+      await app.field(t('gate.answer')).fill(String((await app.question()).product));
+      await app.tap(t('gate.check'));
+      await expect.poll(app.storedText).not.toContain('childViewChildId');
+    }
     const back = app.button(t('common.back'));
     await expect(async () => {
       if (await back.isVisible()) await back.click({ timeout: 2000 });
       expect(await namesOf(app, TABS)).toHaveLength(4);
     }).toPass(OFTEN);
+  }
+
+  async function loseToAKill(change) {
+    const before = await phone.storage();
+    await begin(change);
+    await phone.kill();
+    await phone.mend('writes');
+    await returnToTabs();
+    expect(await phone.storage()).toEqual(before);
+    // Only a tab that is already mounted can go stale.
+    for (const tab of await namesOf(app, TABS)) await select(app, [tab]);
   }
 
   await page.addInitScript(() => (window.open = () => null));
@@ -121,8 +168,8 @@ test('after every change, each tab, board and chip shows what a fresh load shows
 
   const made = new Map();
   for (let step = 1; step <= STEPS; step += 1) {
-    const before = await app.storedText();
-    const changes = Object.entries(walkSteps(app, JSON.parse(before), chance, step));
+    const before = await app.stored();
+    const changes = Object.entries(walkSteps(app, before, chance, step));
     const timesMade = ([name]) => made.get(name) ?? 0;
     const [[name, change]] = chance
       .shuffle(changes.filter(([, possible]) => possible))
@@ -130,9 +177,14 @@ test('after every change, each tab, board and chip shows what a fresh load shows
     made.set(name, timesMade([name]) + 1);
 
     await test.step(`seed ${SEED}, step ${step}: ${name}`, async () => {
-      await change();
-      await answerQuestions(before);
+      if (step % KILL_EVERY === 0) await loseToAKill(change);
+      const { names, t, inChildView } = await begin(change);
+      const canMoveOn = !inChildView && !names.includes(t('common.saving'));
+      if (canMoveOn && before.children[0])
+        await finishUnderHistory(chance.pick(before.children).id);
+      else await phone.mend('writes');
       await returnToTabs();
+      expect(await app.stored()).not.toEqual(before);
       await compareWithFreshLoad();
     });
     if (step === STEPS) expect(changes.filter((entry) => timesMade(entry) === 0)).toEqual([]);

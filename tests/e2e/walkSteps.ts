@@ -1,6 +1,7 @@
-import { LANGUAGES } from '#/application/catalogue';
+import { isHabit, LANGUAGES } from '#/application/catalogue';
 import { writeBackup } from '#/application/formats/backup';
 import { FREE_LIMITS } from '#/application/rules/plan';
+import { rewardState } from '#/application/rules/settle';
 import { LANGUAGE_NAMES, translatorFor } from '#/i18n/translator';
 import { showcase } from '../support/family';
 
@@ -8,11 +9,14 @@ import { showcase } from '../support/family';
  * The changes that a parent can make to what is stored, each false where it cannot be made now.
  * A step stops at any last question, which the walk answers. `unique` is a number not yet typed.
  */
-export function walkSteps(app, { settings, children, challenges }, chance, unique) {
+export function walkSteps(app, stored, chance, unique) {
+  const { settings, children, challenges, rewards, markEntries } = stored;
   const { t } = translatorFor(settings.language);
   const tap = (key, values) => app.tap(t(key, values));
   const openTab = (name) => app.tab(t(`tabs.${name}`)).click();
   const running = challenges.filter(({ status }) => status !== 'finished');
+  const marked = running.filter(({ id }) => markEntries.some((entry) => entry.challengeId === id));
+  const owed = rewards.filter((reward) => rewardState(reward) === 'unlocked');
   const hasRoom = (limit, rows) => settings.isPremium || rows.length < FREE_LIMITS[limit];
 
   const onChild = (change) =>
@@ -23,13 +27,18 @@ export function walkSteps(app, { settings, children, challenges }, chance, uniqu
       await change();
     });
 
-  const onChallenge = (change) =>
-    running.length > 0 &&
+  /** Takes one of Detail's steps, from its footer or else from More. */
+  const onChallenge = (key, change, among = running) =>
+    among.length > 0 &&
     (async () => {
+      const challenge = chance.pick(among);
       await openTab('Challenges');
       await tap('challenges.active');
-      await app.row(chance.pick(running).title).first().click();
-      await change();
+      await app.row(challenge.title).first().click();
+      await app.button(t('detail.more')).waitFor();
+      if (!(await app.button(t(key)).isVisible())) await tap('detail.more');
+      await tap(key);
+      await change?.(challenge);
     });
 
   const inSettings = (change) => async () => {
@@ -42,29 +51,51 @@ export function walkSteps(app, { settings, children, challenges }, chance, uniqu
     await tap('common.save');
   }
 
+  async function saveMark() {
+    const field = app.page.getByRole('textbox').first();
+    const before = await field.inputValue();
+    await field.fill(chance.pick(['1', '4', '7', '10'].filter((mark) => mark !== before)));
+    await tap('common.save');
+  }
+
   return {
-    'save a mark': onChallenge(async () => {
-      await tap('marks.enter');
-      const field = app.page.getByRole('textbox').first();
-      const before = await field.inputValue();
-      await field.fill(chance.pick(['1', '4', '7', '10'].filter((mark) => mark !== before)));
-      await tap('common.save');
-    }),
-    'change a goal': onChallenge(async () => {
-      await tap('editor.editTitle');
-      await saveField('editor.goalPoint', String(chance.pick([20, 160]) + unique));
-    }),
+    'save a mark': onChallenge('detail.enterMarks', saveMark),
+    'start the next with a mark':
+      hasRoom('challenges', running.slice(1)) &&
+      onChallenge(
+        'detail.enterMarks',
+        async ({ category }) => {
+          await app.tab(t(isHabit(category) ? 'habit.startNext' : 'marks.newPaper')).click();
+          await saveMark();
+        },
+        marked,
+      ),
+    'change a goal': onChallenge('detail.edit', () =>
+      saveField('editor.goalPoint', String(chance.pick([20, 160]) + unique)),
+    ),
     'repeat a challenge':
       hasRoom('challenges', running) &&
-      onChallenge(async () => {
-        await tap('detail.repeat');
-        await saveField('editor.title', `Round ${unique}`);
-      }),
-    'finish a challenge': onChallenge(async () => {
-      await tap('detail.finish');
+      onChallenge('detail.repeat', () => saveField('editor.title', `Round ${unique}`)),
+    'finish a challenge': onChallenge('detail.finish', async () => {
       if (!hasRoom('challenges', running.slice(1))) await app.confirm(t('detail.finishConfirm'));
     }),
-    'delete a challenge': onChallenge(() => tap('common.delete')),
+    'delete a challenge': onChallenge('detail.remove'),
+    'give a reward':
+      owed.length > 0 &&
+      (async () => {
+        await openTab('Family');
+        await app.row(t('family.todo.give', { count: owed.length })).click();
+        await app
+          .button(t('giving.mark', { title: chance.pick(owed).title }))
+          .first()
+          .click();
+      }),
+    'open a child’s view':
+      children.length > 0 &&
+      (async () => {
+        await openTab('Family');
+        await tap('family.openView', { name: chance.pick(children).name });
+      }),
     'add a child':
       hasRoom('children', children) &&
       (async () => {
@@ -82,6 +113,7 @@ export function walkSteps(app, { settings, children, challenges }, chance, uniqu
       await (
         await chooser
       ).setFiles({ name, mimeType: 'application/json', buffer: Buffer.from(text) });
+      await app.confirm(t('backup.replace'));
     }),
     'change the plan': inSettings(async () => {
       if (settings.isPremium) {
