@@ -53,7 +53,11 @@ test('a tap that misses Undo by 5 px presses nothing', async ({ app, page }) => 
     { x: x + width / 2, y: y - 5 },
     { x: x + width / 2, y: y + height + 5 },
   ];
-  expect((await controlsAt(page, misses)).filter(Boolean)).toEqual([]);
+  const list = page.getByRole('main').locator('div[tabindex="0"]').first();
+  for (let top = 0; top <= 200; top += 20) {
+    await list.evaluate((node, value) => void (node.scrollTop = value), top);
+    expect((await controlsAt(page, misses)).filter(Boolean)).toEqual([]);
+  }
   await quickTaps(page, misses, 'mouse', 400);
   await app.tap('Undo');
   await expect(app.button('Edit Nimal')).toBeVisible();
