@@ -87,6 +87,7 @@ test('a monkey on a cheap phone meets no crash, loses nothing, and never slips p
   const { name, text } = writeBackup(family.state.records, new Date(family.now));
   let chooser;
   page.on('filechooser', (opened) => (chooser = opened));
+  page.on('load', () => (chooser = undefined));
   page.on('pageerror', (error) => (pageError = error));
   await page.addInitScript(installFaults);
   await app.open(family);

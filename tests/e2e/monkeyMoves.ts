@@ -67,7 +67,7 @@ export function createMoves(page, phone, chance) {
     await page.mouse.up();
   }
 
-  return (screen, { controls, sheetText, isWriting, t }, stepsHere) => {
+  return (screen, { controls, sheetText, alerts, isWriting, t }, stepsHere) => {
     const named = (key) => controls.find(({ name }) => name === t(key));
     const fields = controls.filter(({ keypad }) => keypad);
     const buttons = controls.filter(({ keypad }) => !keypad);
@@ -78,6 +78,9 @@ export function createMoves(page, phone, chance) {
     const question = named('gate.answer') && named('gate.check') && /(\d+) × (\d+)/.exec(sheetText);
 
     const deep = DEEP_CONTROLS.map(named).filter(Boolean);
+    const toChild =
+      named('detail.showToChild') ??
+      buttons.find(({ name }) => readWording(name, t, 'family.openView'));
     const wayOut = named('leave.discard') ?? named('common.back');
 
     return [
@@ -130,6 +133,13 @@ export function createMoves(page, phone, chance) {
         weight: 3 + stepsHere / 2,
         possible: sheetText ?? wayOut,
         make: () => (wayOut ? tap(wayOut) : page.keyboard.press('Escape')),
+      },
+      {
+        // A toast or a late answer is what could follow the phone into the child's hands.
+        name: 'hand over too soon',
+        weight: 25,
+        possible: toChild && (alerts[0] || isWriting),
+        make: () => tap(toChild),
       },
       {
         name: 'answer rightly',

@@ -24,7 +24,9 @@ export async function survey(documentKey) {
   const FIELDS = 'input:not([type=file]), textarea';
   const CONTROLS = `${FIELDS}, [role=button], [role=tab], [role=radio], [role=checkbox]`;
   const deadline = performance.now() + 15_000;
-  do await new Promise(requestAnimationFrame);
+  // A launch sets the page's language, and opens a kept form, only after its first frame.
+  const isNewLaunch = !window.controls;
+  do await new Promise((go) => (isNewLaunch ? requestIdleCallback : requestAnimationFrame)(go));
   while (shown(CONTROLS).length === 0 && performance.now() < deadline);
 
   const sheet = shown('[aria-modal=true]').at(-1);
@@ -52,7 +54,7 @@ export async function survey(documentKey) {
       keypad: node.matches(FIELDS) ? node.inputMode || node.type : undefined,
     })),
     storedText: stored === lastStored ? undefined : stored,
-    isNewLaunch: !lastFields,
+    isNewLaunch,
     lastFieldsRemain: lastFields?.some((node) => node.isConnected),
     isWriting: window.phone.inFlight.size > 0,
   };

@@ -92,7 +92,9 @@ export function walkSteps(app, stored, chance, unique) {
       }),
     'open a child’s view':
       children.length > 0 &&
-      (async () => {
+      inSettings(async () => {
+        // Its answer is a toast, which must not follow.
+        await tap('premium.restore');
         await openTab('Family');
         await tap('family.openView', { name: chance.pick(children).name });
       }),
