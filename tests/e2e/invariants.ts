@@ -7,6 +7,13 @@ import { survey } from './monkeyPage';
 
 const CHILD_CONTROLS = ['childView.exit', 'gate.answer', 'gate.check', 'common.cancel'];
 
+/** Throws on an unknown key, as a renamed string would otherwise turn its check off in silence. */
+const strictTranslator = (language) => (key, values) => {
+  const text = translatorFor(language).t(key, values);
+  if (text === key) throw new Error(`There is no string ${key}`);
+  return text;
+};
+
 /** The name or title in a text that is this string's wording. Otherwise undefined. */
 export function readWording(text, t, key) {
   const parts = t(key, { name: '\0', title: '\0' }).split('\0');
@@ -92,7 +99,7 @@ export function watchInvariants(page, backup) {
   /** Surveys the page and checks it. `checked` names the kinds of check that had something to judge. */
   return async function look() {
     const seen = await page.evaluate(survey, DOCUMENT_KEY);
-    const { t } = translatorFor(seen.language);
+    const t = strictTranslator(seen.language);
     const checked = [];
     const claim = (kind, text, holds) => {
       expect(holds, `${kind} “${text}” is stored`).toBe(true);

@@ -59,18 +59,18 @@ export function walkSteps(app, stored, chance, unique) {
   }
 
   return {
-    'save a mark': onChallenge('detail.enterMarks', saveMark),
+    'save a mark': onChallenge('marks.enter', saveMark),
     'start the next with a mark':
       hasRoom('challenges', running.slice(1)) &&
       onChallenge(
-        'detail.enterMarks',
+        'marks.enter',
         async ({ category }) => {
           await app.tab(t(isHabit(category) ? 'habit.startNext' : 'marks.newPaper')).click();
           await saveMark();
         },
         marked,
       ),
-    'change a goal': onChallenge('detail.edit', () =>
+    'change a goal': onChallenge('editor.editTitle', () =>
       saveField('editor.goalPoint', String(chance.pick([20, 160]) + unique)),
     ),
     'repeat a challenge':
@@ -79,7 +79,7 @@ export function walkSteps(app, stored, chance, unique) {
     'finish a challenge': onChallenge('detail.finish', async () => {
       if (!hasRoom('challenges', running.slice(1))) await app.confirm(t('detail.finishConfirm'));
     }),
-    'delete a challenge': onChallenge('detail.remove'),
+    'delete a challenge': onChallenge('common.delete'),
     'give a reward':
       owed.length > 0 &&
       (async () => {
