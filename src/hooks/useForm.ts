@@ -37,6 +37,9 @@ interface FirstProblem {
   label?: string;
 }
 
+/** Goes back from a screen whose record is gone, which no form may hold up. */
+export const LEAVE_DELETED = { type: 'GO_BACK', payload: { deleted: true } };
+
 const NO_ERRORS: FieldLookup = () => ({});
 
 interface Options<Values> {
@@ -67,7 +70,7 @@ export function useForm<Values>({ setValues, changed, fieldErrors, eager }: Opti
 
   usePreventRemove(changed || saving, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
-    if (phase.current === 'saved') leave();
+    if (phase.current === 'saved' || data.action.payload === LEAVE_DELETED.payload) return leave();
     if (phase.current !== 'editing') return;
     prompt({
       title: t('leave.title'),

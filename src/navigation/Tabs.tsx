@@ -3,7 +3,7 @@ import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
-import { useServices } from '#/hooks/useStore';
+import { useServices, useStore } from '#/hooks/useStore';
 import { FamilyScreen } from '#/screens/family/FamilyScreen';
 import { lazyScreen } from './lazyScreen';
 import type { TabRoutes } from './routes';
@@ -27,13 +27,15 @@ function HiddenUnlessSelected({ children }: { children: ReactNode }) {
 
 export function Tabs({ navigation }: ScreenProps<'Tabs'>) {
   const { formKeeper } = useServices();
+  const unreadable = useStore(({ loadError }) => loadError !== undefined);
 
   // The tabs mount at launch and after the grown-up question, so a kept form never opens past it.
   useEffect(() => {
+    if (unreadable) return;
     const { marks, editor } = formKeeper.prune();
     if (marks) navigation.navigate('EnterMarks', { id: marks.id, draft: marks.draft });
     if (editor) navigation.navigate('ChallengeEditor', { id: editor.id, draft: editor.draft });
-  }, [formKeeper, navigation]);
+  }, [formKeeper, navigation, unreadable]);
 
   return (
     <Tab.Navigator

@@ -16,12 +16,16 @@ import {
 
 const family = term().marks('Term 1', { Science: 70 }).child('Sanduni');
 const edits = family.edits('Term 1', { Maths: '41', English: '6o' });
-const onTerm = { id: 'Term 1', childId: 'Nimal', revision: revisionOf(family.summary('Term 1')) };
+const onTerm = (name) => ({
+  id: 'Term 1',
+  childId: 'Nimal',
+  revision: revisionOf(name, family.summary('Term 1')),
+});
 const draftFor = (params) => startDraft(family.state.records, params, new Date(), countingIds);
 
-const marks = { ...onTerm, draft: { target: 'current', edits, leftOut: [] } };
+const marks = { ...onTerm('marks'), draft: { target: 'current', edits, leftOut: [] } };
 const repeat = { ...draftFor({ repeatId: 'Term 1' }), childId: 'Sanduni' };
-const editor = { id: repeat.id, childId: 'Sanduni', revision: revisionOf(), draft: repeat };
+const editor = { id: repeat.id, childId: 'Sanduni', revision: revisionOf('editor'), draft: repeat };
 
 /** A phone that went to the background with these forms open. */
 async function leftWith(forms) {
@@ -47,7 +51,7 @@ it.each([
     'a next challenge’s counts, title and choice of rows',
     {
       marks: {
-        ...onTerm,
+        ...onTerm('marks'),
         draft: {
           target: 'next',
           edits: { a: { text: '40', amount: '15' }, b: { steps: -1 } },
@@ -57,7 +61,10 @@ it.each([
       },
     },
   ],
-  ['a stored challenge in the editor', { editor: { ...onTerm, draft: draftFor(onTerm) } }],
+  [
+    'a stored challenge in the editor',
+    { editor: { ...onTerm('editor'), draft: draftFor({ id: 'Term 1' }) } },
+  ],
   ['both forms at once', { marks, editor }],
 ])('brings back %s, still unsaved, at each launch', async (_, forms) => {
   const { storage } = await leftWith(forms);

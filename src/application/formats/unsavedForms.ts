@@ -2,8 +2,10 @@ import * as v from 'valibot';
 import { CATEGORIES } from '../catalogue';
 import { groupByChallenge, type ChallengeRecords } from '../challengeRecords';
 import type { ChallengeDraft } from '../forms/challengeDraft';
+import { formOf } from '../forms/challengeForm';
 import { MARKS_TARGETS, type MarksDraft } from '../forms/marksForm';
 import type { Records } from '../records';
+import { isRunning } from '../rules/summary';
 
 const text = v.optional(v.string());
 
@@ -43,21 +45,23 @@ const unsavedFormsSchema = v.object({
 /** What was typed in Enter Marks and the editor, kept in case the phone ends the app. */
 export type UnsavedForms = v.InferOutput<typeof unsavedFormsSchema>;
 
-/** Changes when marks or a new challenge are stored, so that neither is brought back to be saved twice. */
-export const revisionOf = (group: ChallengeRecords | undefined) =>
-  group
-    ? `${group.challenge.status}/${group.markEntries.length}/${group.markEntries.at(-1)?.id}`
-    : 'new';
+/** Changes when this form's Save is stored, and not the other's, so that none is saved twice or lost. */
+export function revisionOf(name: keyof UnsavedForms, group: ChallengeRecords | undefined) {
+  if (!group) return 'new';
+  if (name === 'editor') return JSON.stringify(formOf(group));
+  return `${isRunning(group.challenge)}/${group.markEntries.length}/${group.markEntries.at(-1)?.id}`;
+}
 
 /** The forms whose child is still there, and whose challenge is as it was. */
-export function withoutOutdatedForms(
-  { marks, editor }: UnsavedForms,
-  records: Records,
-): UnsavedForms {
-  const holds = (form: UnsavedForms[keyof UnsavedForms]) =>
-    records.children.some((child) => child.id === form?.childId) &&
-    form?.revision === revisionOf(form && groupByChallenge(records).get(form.id));
-  return { marks: holds(marks) ? marks : undefined, editor: holds(editor) ? editor : undefined };
+export function withoutOutdatedForms(forms: UnsavedForms, records: Records): UnsavedForms {
+  function ifCurrent<Name extends keyof UnsavedForms>(name: Name) {
+    const form = forms[name];
+    const holds =
+      records.children.some((child) => child.id === form?.childId) &&
+      form?.revision === revisionOf(name, form && groupByChallenge(records).get(form.id));
+    return holds ? form : undefined;
+  }
+  return { marks: ifCurrent('marks'), editor: ifCurrent('editor') };
 }
 
 export const readUnsavedForms = (stored: string): UnsavedForms =>

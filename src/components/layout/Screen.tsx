@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showsAds } from '#/application/rules/plan';
 import { useBreakpoints } from '#/hooks/useDisplay';
+import { LEAVE_DELETED } from '#/hooks/useForm';
 import { useKeyboardOpen } from '#/hooks/useKeyboard';
 import { useT } from '#/hooks/useLanguage';
 import { usePlan } from '#/hooks/usePlan';
@@ -115,7 +116,7 @@ export function Screen({
 /** Stands in for a screen whose record has been deleted, and leaves it. */
 export function GoBackIfDeleted() {
   const navigation = useStackNavigation();
-  useFocusEffect(() => navigation.goBack());
+  useFocusEffect(() => navigation.dispatch(LEAVE_DELETED));
   return null;
 }
 

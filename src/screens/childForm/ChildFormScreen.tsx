@@ -87,7 +87,12 @@ export function ChildFormScreen({ navigation, route }: ScreenProps<'ChildForm'>)
         />
       </Column>
       {profile && (
-        <Button kind="danger" label={t('common.delete')} onPress={() => askToDelete(profile)} />
+        <Button
+          kind="danger"
+          label={t('common.delete')}
+          disabled={form.saving}
+          onPress={() => askToDelete(profile)}
+        />
       )}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { rewardState } from '#/application/rules/settle';
 import { selectRewardsToGive, type RewardGroup } from '#/application/selectors/todos';
 import { ChildHeading } from '#/components/Avatar';
 import { Column, Row } from '#/components/common/Stacks';
@@ -8,7 +9,7 @@ import { VirtualList } from '#/components/layout/VirtualList';
 import { GivenButton, RewardCard } from '#/components/RewardCard';
 import { useDispatch } from '#/hooks/useDispatch';
 import { useT } from '#/hooks/useLanguage';
-import { useFamily } from '#/hooks/useStore';
+import { useFamily, useRecords } from '#/hooks/useStore';
 import { formatRepeated } from '#/i18n/format';
 
 function GroupRow({
@@ -71,7 +72,13 @@ export function RewardsToGiveScreen() {
   const t = useT();
   const current = selectRewardsToGive(useFamily());
   // A given row stays until the screen is left, so that no other slides under the parent's finger.
-  const [groups] = useState(current);
+  const [atFirst] = useState(current);
+  const wonIds = new Set(
+    useRecords().rewards.flatMap((reward) => (rewardState(reward) === 'locked' ? [] : reward.id)),
+  );
+  const groups = atFirst
+    .map((group) => ({ ...group, ids: group.ids.filter((id) => wonIds.has(id)) }))
+    .filter(({ ids }) => ids.length > 0);
   const owedIds = new Set(current.flatMap(({ ids }) => ids));
 
   return (

@@ -16,3 +16,16 @@ export async function readOldCopies(storage: KeyValueStore): Promise<string> {
 export async function removeOldCopies(storage: KeyValueStore) {
   for (const key of await findKeys(storage)) await storage.remove(key);
 }
+
+/** Writes in the room that the copies take. They are put back if that fails too. */
+export async function writeOverOldCopies<Failure>(
+  storage: KeyValueStore,
+  write: () => Promise<Failure | undefined>,
+) {
+  const copies = new Map<string, string | null>();
+  for (const key of await findKeys(storage)) copies.set(key, await storage.get(key));
+  await removeOldCopies(storage);
+  const failure = await write();
+  if (failure) for (const [key, text] of copies) await storage.set(key, text ?? '');
+  return failure;
+}

@@ -19,6 +19,7 @@ import { reduce } from '#/application/reducer';
 import { fail, ok, type Result } from '#/application/result';
 import { isChildViewing } from '#/application/rules/gate';
 import type { KeyValueStore } from './keyValueStore';
+import { writeOverOldCopies } from './oldCopies';
 
 export const DOCUMENT_KEY = 'study-rewards';
 
@@ -139,7 +140,9 @@ export function createStore(
     if (!refreshed && !before.loadError) return fail({ kind: 'readFailed' });
 
     const next = { records: outcome.value.records, settings: outcome.value.settings };
-    const failure = await write(next);
+    let failure = await write(next);
+    if (failure === 'browserFull' && replaces)
+      failure = await writeOverOldCopies(storage, () => write(next)).catch(() => failure);
     if (failure) return fail({ kind: failure });
     if (removesChildren(action)) await removeCopies?.(before, action).catch(() => undefined);
 

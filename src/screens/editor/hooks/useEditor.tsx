@@ -1,4 +1,5 @@
 import { createContext, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { fieldErrorsOf } from '#/application/fieldErrors';
 import { revisionOf } from '#/application/formats/unsavedForms';
 import { formOfDraft, proposeTitle, startDraft } from '#/application/forms/challengeDraft';
@@ -47,7 +48,8 @@ function useEditorState(params: EditorParams) {
     changed,
     fieldErrors: fieldErrorsOf(read),
   });
-  useKeptForm('editor', changed ? { id, childId, revision: revisionOf(stored), draft } : undefined);
+  const revision = revisionOf('editor', stored);
+  useKeptForm('editor', changed ? { id, childId, revision, draft } : undefined);
 
   function showStarted() {
     // Back from the new challenge leads to the tabs, and not to the one that it repeats.
@@ -90,7 +92,20 @@ export function EditorProvider({
   children: ReactNode;
 }) {
   const editor = useEditorState(params);
-  return editor ? <EditorContext value={editor}>{children}</EditorContext> : <GoBackIfDeleted />;
+  if (!editor) return <GoBackIfDeleted />;
+  return (
+    <EditorContext value={editor}>
+      <View collapsable={false} style={[styles.form, editor.saving && styles.saving]}>
+        {children}
+      </View>
+    </EditorContext>
+  );
 }
 
 export const useEditor = () => useRequiredContext(EditorContext);
+
+const styles = StyleSheet.create({
+  form: { flex: 1 },
+  // A tap could open a sheet or Premium, and the saved form would then stay open behind it.
+  saving: { pointerEvents: 'none' },
+});

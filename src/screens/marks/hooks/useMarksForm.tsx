@@ -43,7 +43,10 @@ function useMarksFormState(selection: ChallengeWithChild, params: MarksParams) {
     fieldErrors,
     eager: true,
   });
-  useKeptForm('marks', changed ? { id, childId, revision: revisionOf(summary), draft } : undefined);
+  useKeptForm(
+    'marks',
+    changed ? { id, childId, revision: revisionOf('marks', summary), draft } : undefined,
+  );
 
   /** A reached goal is its own message: the bar fills and the rewards turn to colour. */
   const showResult = (
