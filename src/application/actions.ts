@@ -65,11 +65,11 @@ export const removesChildren = ({ type }: Action) =>
 export const isUndoable = (action: Action) =>
   removesChildren(action) || action.type === 'challenge/delete' || action.type === 'rewards/give';
 
-export const isGateAction = ({ type }: Action) =>
+const isGateAction = ({ type }: Action) =>
   type === 'childView/open' || type === 'childView/answer' || type === 'childView/unlock';
 
 /**
- * Whether it shows before it is stored. Child View must open, lock and close even when nothing can
+ * Whether it counts even if it is not stored. Child View must open, lock and close even when nothing can
  * be written, and a check that only confirms the plan is not worth a write of its own.
  */
 export const appliesWithoutWrite = (action: Action, { settings }: State) =>

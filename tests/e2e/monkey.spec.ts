@@ -79,7 +79,7 @@ test('a monkey on a cheap phone meets no crash, loses nothing, and never slips p
   const counts = new Map();
   const count = (name) => counts.set(name, (counts.get(name) ?? 0) + 1);
   const trail = [];
-  let pageError, last, arrivedAt, answered;
+  let pageError, last, arrivedAt, answered, openedUnwritable;
 
   // A fourth result, so that the report card has an earlier one to step to.
   const family = showcase().newPaper('Year-end test', { Maths: 40, English: 68, Science: 23 });
@@ -104,9 +104,12 @@ test('a monkey on a cheap phone meets no crash, loses nothing, and never slips p
       count('back after a kill');
     }
     if (last.screen !== 'Child View' || screen === 'Child View') return;
-    // The view shows before it is stored, so a launch that follows a lost write knows nothing of it.
+    // The view opens even when nothing can be written, and the next launch then knows nothing of it.
     const neverStored =
-      seen.isNewLaunch && last.move !== 'kill' && !last.stored.settings.childViewChildId;
+      openedUnwritable &&
+      seen.isNewLaunch &&
+      last.move !== 'kill' &&
+      !last.stored.settings.childViewChildId;
     expect(answered || neverStored, 'Child View was left by a right answer').toBe(true);
     count(answered ? 'leave Child View' : 'Child View lost with its write');
     answered = false;
@@ -123,6 +126,10 @@ test('a monkey on a cheap phone meets no crash, loses nothing, and never slips p
     const moves = movesOn(screen, seen, trail.length - arrivedAt);
     const move = chance.weighted(moves, ({ weight }) => weight);
     answered ||= move.name === 'answer rightly' || isAnswered(seen);
+    if (screen !== 'Child View')
+      openedUnwritable =
+        move.name === 'fail writes' ||
+        (await page.evaluate(() => sessionStorage.writes === 'fail'));
     last = { ...seen, screen, move: move.name };
     [screen, move.name, ...seen.checked.map((kind) => `${kind} checked`)].forEach(count);
     trail.push(`${trail.length + 1}. ${screen}: ${move.name} ${(await move.make()) ?? ''}`);

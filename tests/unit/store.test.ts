@@ -177,7 +177,10 @@ describe('a value that cannot be read at all', () => {
 
   it('is not taken for a fresh install when the next read gives null', async () => {
     const reads = [() => Promise.reject(new Error('locked')), async () => null, async () => saved];
-    const store = createStore({ ...memoryStorage(), get: () => reads.shift()() }, countingIds);
+    const store = createStore(
+      { ...memoryStorage(), get: async (key) => (key === DOCUMENT_KEY ? reads.shift()() : null) },
+      countingIds,
+    );
     await store.load();
     await store.load();
     expect(store.getSnapshot().loadError).toEqual({ cause: 'unreadable' });
@@ -227,6 +230,23 @@ it.each([
 });
 
 describe('the gate', () => {
+  it('holds if the app is ended the moment that a view, a lock or the exit shows', async () => {
+    const storage = memoryStorage({ [DOCUMENT_KEY]: saved });
+    const store = await openStore(storage);
+    const relaunch = async () =>
+      (await openStore(memoryStorage(Object.fromEntries(storage.values)))).getSnapshot().settings;
+    await store.dispatch(openNimal);
+    expect(await relaunch()).toEqual(store.getSnapshot().settings);
+    for (const offBy of [1, 2, 3]) await answerGate(store, offBy);
+    expect(await relaunch()).toEqual(store.getSnapshot().settings);
+    await store.dispatch({ type: 'childView/unlock' });
+    await answerGate(store);
+    expect([(await relaunch()).childViewChildId, ...storage.values.keys()]).toEqual([
+      undefined,
+      DOCUMENT_KEY,
+    ]);
+  });
+
   it('stores its child and its lock without being asked, for the next launch', async () => {
     const storage = holding(saved);
     const store = await openStore(storage);

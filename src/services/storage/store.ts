@@ -1,6 +1,5 @@
 import {
   appliesWithoutWrite,
-  isGateAction,
   isUndoable,
   removesChildren,
   type Action,
@@ -18,6 +17,7 @@ import { EMPTY_STATE, type State } from '#/application/records';
 import { reduce } from '#/application/reducer';
 import { fail, ok, type Result } from '#/application/result';
 import { isChildViewing } from '#/application/rules/gate';
+import { createChildViewNote } from './childViewNote';
 import type { KeyValueStore } from './keyValueStore';
 import { writeOverOldCopies } from './oldCopies';
 
@@ -62,6 +62,7 @@ export function createStore(
   /** What Undo goes back to, until the parent saves another record. */
   let undoTarget: Snapshot | undefined;
   let queue: Promise<unknown> = Promise.resolve();
+  const childViewNote = createChildViewNote(storage);
   const listeners = new Set<() => void>();
 
   const isReadable = () => storedText !== undefined && !snapshot.loadError;
@@ -87,10 +88,12 @@ export function createStore(
       return false;
     }
     if (text === storedText) return true;
+    const stored = text === null ? EMPTY_STATE : toSnapshot(text);
+    const noted = text !== null && storedText === undefined ? await childViewNote.read() : {};
     storedText = text;
     hasUnwrittenSettings = false;
     undoTarget = undefined;
-    publish(text === null ? EMPTY_STATE : toSnapshot(text));
+    publish({ ...stored, settings: { ...stored.settings, ...noted } });
     return true;
   }
 
@@ -105,6 +108,7 @@ export function createStore(
     }
     storedText = text;
     hasUnwrittenSettings = false;
+    await childViewNote.remove();
     return undefined;
   }
 
@@ -128,7 +132,12 @@ export function createStore(
     const forNotice = before.loadError && action.type === 'language/choose';
     if (outcome.ok && (forNotice || appliesWithoutWrite(action, before))) {
       hasUnwrittenSettings ||= outcome.value !== before;
-      if (isGateAction(action)) setTimeout(writeSettings, AFTER_NEXT_FRAME_MS);
+      if (action.type === 'childView/answer' && refreshed && isReadable())
+        await write(outcome.value);
+      if (action.type === 'childView/open') {
+        await childViewNote.write(outcome.value.settings);
+        setTimeout(writeSettings, AFTER_NEXT_FRAME_MS);
+      }
       return outcome;
     }
 
