@@ -178,7 +178,13 @@ test('after every slow change, each tab, board and chip shows what a fresh load 
 
     await test.step(`seed ${SEED}, step ${step}: ${name}`, async () => {
       if (step % KILL_EVERY === 0) await loseToAKill(change);
-      const { names, t, inChildView } = await begin(change);
+      await begin(change);
+      if (name === 'open a child’s view') {
+        // The view shows once its small note is stored, with the document's write still held.
+        await phone.finishOne();
+        await expect.poll(async () => (await look()).inChildView).toBe(true);
+      }
+      const { names, t, inChildView } = await look();
       const canMoveOn = !inChildView && !names.includes(t('common.saving'));
       if (canMoveOn && before.children[0])
         await finishUnderHistory(chance.pick(before.children).id);
