@@ -6,9 +6,9 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { AppState, StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlays } from '#/components/layout/Overlays';
-import { DisplayProvider } from '#/hooks/useDisplay';
 import { LanguageProvider } from '#/hooks/useLanguage';
 import { PlanProvider } from '#/hooks/usePlan';
+import { ReducedMotionProvider } from '#/hooks/useReducedMotion';
 import { ServicesContext } from '#/hooks/useStore';
 import { Navigator } from '#/navigation/Navigator';
 import { CrashScreen } from '#/screens/crash/CrashScreen';
@@ -62,7 +62,7 @@ export default function App({ services = deviceServices }: { services?: Services
       {ready && (
         <ServicesContext value={services}>
           <LanguageProvider>
-            <DisplayProvider>
+            <ReducedMotionProvider>
               <ErrorBoundary FallbackComponent={CrashScreen}>
                 <Overlays>
                   <PlanProvider>
@@ -70,7 +70,7 @@ export default function App({ services = deviceServices }: { services?: Services
                   </PlanProvider>
                 </Overlays>
               </ErrorBoundary>
-            </DisplayProvider>
+            </ReducedMotionProvider>
           </LanguageProvider>
         </ServicesContext>
       )}

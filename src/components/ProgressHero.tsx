@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ChallengeSummary } from '#/application/rules/summary';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
 import { formatNumber, formatPoints, formatProgress, joinWithCommas } from '#/i18n/format';
 import { space } from '#/theme/metrics';
@@ -22,16 +22,19 @@ interface Props {
   caption?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
-}
-
-/** The card for `ProgressFigures`. It is apart from them, so that a keystroke does not redraw it. */
-export function ProgressHero({ children }: { children: ReactNode }) {
-  const { short } = useBreakpoints();
-  return <HeroCard style={[styles.hero, short && styles.short]}>{children}</HeroCard>;
+  children?: ReactNode;
 }
 
 /** A challenge's total and progress. Each has a line to itself, so no figure changes the height. */
-export function ProgressFigures({ summary, barPercent, live, caption, leading, trailing }: Props) {
+export function ProgressHero({
+  summary,
+  barPercent,
+  live,
+  caption,
+  leading,
+  trailing,
+  children,
+}: Props) {
   const t = useT();
   const { width, short, wordZoom } = useBreakpoints();
   const stacked = width === 'small';
@@ -42,7 +45,7 @@ export function ProgressFigures({ summary, barPercent, live, caption, leading, t
   });
 
   return (
-    <>
+    <HeroCard style={[styles.hero, short && styles.short]}>
       <View style={styles.row}>
         {width === 'large' && leading}
         <View style={styles.fill}>
@@ -84,7 +87,8 @@ export function ProgressFigures({ summary, barPercent, live, caption, leading, t
           {progress}
         </Text>
       </View>
-    </>
+      {children}
+    </HeroCard>
   );
 }
 

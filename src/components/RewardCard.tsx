@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RewardState } from '#/application/rules/settle';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { colors } from '#/theme/colors';
 import { radius, space } from '#/theme/metrics';
 import { Card } from './common/Card';

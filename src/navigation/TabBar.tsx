@@ -5,7 +5,7 @@ import { Icon } from '#/components/common/Icon';
 import { PressableBase } from '#/components/common/PressableBase';
 import { Text } from '#/components/common/Text';
 import { TAB_ICONS, type TabId } from '#/components/layout/Header';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
 import { colors } from '#/theme/colors';
 import { MAX_CONTENT_WIDTH, radius, shadow, space } from '#/theme/metrics';

@@ -47,7 +47,7 @@ const isParsable = (text: string) =>
 
 function dayExists(text: string): boolean {
   const day = text.slice(0, 'YYYY-MM-DD'.length);
-  return day.slice(-2) <= '28' || new Date(day).toISOString().startsWith(day);
+  return new Date(day).toISOString().startsWith(day);
 }
 
 export const isTimestamp = (text: string) => isParsable(text) && dayExists(text);

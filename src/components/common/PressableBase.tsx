@@ -9,7 +9,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useReducedMotion } from '#/hooks/useDisplay';
+import { useReducedMotion } from '#/hooks/useReducedMotion';
 import { colors } from '#/theme/colors';
 import { MIN_TOUCH_SIZE, motion, radius } from '#/theme/metrics';
 

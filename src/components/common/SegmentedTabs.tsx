@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { colors } from '#/theme/colors';
 import { motion, radius, space } from '#/theme/metrics';
 import { AnimatedView, useAnimatedTransform } from './animation';

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { Animated, Easing } from 'react-native';
-import { useReducedMotion } from '#/hooks/useDisplay';
+import { useReducedMotion } from '#/hooks/useReducedMotion';
 
 /** `shift` moves a view along by a percentage of its own width, and `rise` by points. */
 export type AnimatedProperty = 'scale' | 'shift' | 'rise';

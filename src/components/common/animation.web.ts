@@ -1,4 +1,4 @@
-import { useReducedMotion } from '#/hooks/useDisplay';
+import { useReducedMotion } from '#/hooks/useReducedMotion';
 import type { AnimatedProperty } from './animation';
 
 export { View as AnimatedView } from 'react-native';

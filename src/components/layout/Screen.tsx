@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showsAds } from '#/application/rules/plan';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { LEAVE_DELETED } from '#/hooks/useForm';
 import { useKeyboardOpen } from '#/hooks/useKeyboard';
 import { useT } from '#/hooks/useLanguage';

@@ -7,7 +7,7 @@ import {
   type CellRendererProps,
   type FlatListProps,
 } from 'react-native';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { CARD_GAP } from '#/theme/metrics';
 import { createRowLayout } from './rowLayout';
 

@@ -16,7 +16,7 @@ import { Caption } from '#/components/common/Text';
 import { Screen } from '#/components/layout/Screen';
 import { VirtualList } from '#/components/layout/VirtualList';
 import { NoChildrenView } from '#/components/NoChildrenView';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
 import { useUsage } from '#/hooks/usePlan';
 import { useNewChallenge } from '#/hooks/useRecordActions';

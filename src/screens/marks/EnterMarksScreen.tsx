@@ -4,7 +4,6 @@ import { marksTargets } from '#/application/forms/marksForm';
 import { isRunning } from '#/application/rules/summary';
 import { Column } from '#/components/common/Stacks';
 import { GoBackIfDeleted, SaveFooter, Screen } from '#/components/layout/Screen';
-import { ProgressHero } from '#/components/ProgressHero';
 import { useT } from '#/hooks/useLanguage';
 import type { ScreenProps } from '#/hooks/useStackNavigation';
 import { useChallenge } from '#/hooks/useStore';
@@ -60,9 +59,7 @@ export function EnterMarksScreen({ route: { params } }: ScreenProps<'EnterMarks'
   );
   const preview = (
     <View onLayout={(event) => onPartLayout('preview', event)}>
-      <ProgressHero>
-        <SavePreview />
-      </ProgressHero>
+      <SavePreview />
     </View>
   );
   const outcome = (

@@ -6,7 +6,7 @@ import { ProgressBar } from '#/components/common/ProgressBar';
 import { Column, pageColumn, Row } from '#/components/common/Stacks';
 import { FitText, Text } from '#/components/common/Text';
 import { LevelBadge } from '#/components/LevelBadge';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
 import { colors, levelColors } from '#/theme/colors';
 import { MIN_TOUCH_SIZE, radius, space } from '#/theme/metrics';

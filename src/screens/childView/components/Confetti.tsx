@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { useReducedMotion } from '#/hooks/useDisplay';
+import { useReducedMotion } from '#/hooks/useReducedMotion';
 import { confettiColors } from '#/theme/colors';
 
 const PIECES = 36;

@@ -4,7 +4,7 @@ import type { GalleryItem } from '#/application/selectors/childView';
 import { Card } from '#/components/common/Card';
 import { FitText, longestWord } from '#/components/common/Text';
 import { REWARD_STATE_COLORS, RewardPicture } from '#/components/RewardCard';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
 import { formatRepeated } from '#/i18n/format';
 import { space } from '#/theme/metrics';

@@ -6,7 +6,7 @@ import { Emoji, Icon } from '#/components/common/Icon';
 import { ProgressBar } from '#/components/common/ProgressBar';
 import { Column, Row } from '#/components/common/Stacks';
 import { FitText, Text } from '#/components/common/Text';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
 import { formatNumber, formatSigned, joinWithCommas } from '#/i18n/format';
 import { formatActivity } from '#/i18n/formatDates';

@@ -8,7 +8,7 @@ import {
 import type { ChallengeWithChild } from '#/application/selectors/family';
 import { Avatar } from '#/components/Avatar';
 import { Caption, FitText, Text } from '#/components/common/Text';
-import { ProgressFigures, ProgressHero } from '#/components/ProgressHero';
+import { ProgressHero } from '#/components/ProgressHero';
 import { useT } from '#/hooks/useLanguage';
 import { formatAverage, joinWithDots } from '#/i18n/format';
 import { formatDate } from '#/i18n/formatDates';
@@ -42,13 +42,12 @@ export function DetailHero({
   );
 
   return (
-    <ProgressHero>
-      <ProgressFigures
-        summary={summary}
-        barPercent={barPercent}
-        caption={caption}
-        leading={<Avatar avatarId={avatarId} size={40} />}
-      />
+    <ProgressHero
+      summary={summary}
+      barPercent={barPercent}
+      caption={caption}
+      leading={<Avatar avatarId={avatarId} size={40} />}
+    >
       {summary.marked > 0 && (
         <FitText variant="tag" color="onBrown">
           {joinWithDots(

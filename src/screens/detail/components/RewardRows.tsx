@@ -6,8 +6,8 @@ import { IconButton } from '#/components/common/IconButton';
 import { Column, Row } from '#/components/common/Stacks';
 import { Caption } from '#/components/common/Text';
 import { GivenButton, RewardCard } from '#/components/RewardCard';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useDispatch } from '#/hooks/useDispatch';
-import { useBreakpoints } from '#/hooks/useDisplay';
 import { useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 

@@ -16,7 +16,7 @@ import { FigureButton } from '#/components/common/PressableBase';
 import { ProgressBar } from '#/components/common/ProgressBar';
 import { Caption, FitText, Text } from '#/components/common/Text';
 import { CHANGE_WIDTH, ChangeMark } from '#/components/ResultMarks';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { formatChangeInWords, formatNumber, joinWithCommas } from '#/i18n/format';

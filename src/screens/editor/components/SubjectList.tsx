@@ -5,7 +5,7 @@ import { rowField } from '#/application/fieldErrors';
 import { subjectRowsOf } from '#/application/forms/challengeDraft';
 import { moveSubject, removeSubject } from '#/application/forms/draftEdits';
 import { useScrollArea } from '#/components/common/ScrollArea';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
 import { useOverlays } from '#/hooks/useOverlays';
 import { listWordingFor } from '#/i18n/format';

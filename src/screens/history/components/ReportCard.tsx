@@ -10,7 +10,7 @@ import { IconButton } from '#/components/common/IconButton';
 import { Row } from '#/components/common/Stacks';
 import { Caption, FitText, longestWord, Text } from '#/components/common/Text';
 import { CHANGE_WIDTH, ChangeMark, LockedValue } from '#/components/ResultMarks';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
 import { usePlan } from '#/hooks/usePlan';
 import { useStackNavigation } from '#/hooks/useStackNavigation';

@@ -12,7 +12,7 @@ import { Card, SectionHeading } from '#/components/common/Card';
 import { ListRow } from '#/components/common/ListRow';
 import { Row } from '#/components/common/Stacks';
 import { Caption, Text } from '#/components/common/Text';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { formatChange, formatPercent, joinWithDots } from '#/i18n/format';

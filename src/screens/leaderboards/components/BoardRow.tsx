@@ -9,7 +9,7 @@ import { PressableBase } from '#/components/common/PressableBase';
 import { Column, Row } from '#/components/common/Stacks';
 import { FitText, Text } from '#/components/common/Text';
 import { FutureDateFlag } from '#/components/ResultMarks';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { joinWithCommas } from '#/i18n/format';

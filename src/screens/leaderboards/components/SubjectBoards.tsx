@@ -11,7 +11,7 @@ import {
 import { FigureButton } from '#/components/common/PressableBase';
 import { Caption, FitText, Text } from '#/components/common/Text';
 import { CHANGE_WIDTH, ChangeMark, FutureDateFlag } from '#/components/ResultMarks';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useLanguage, useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { formatChangeInWords, formatPercent, joinWithCommas, joinWithDots } from '#/i18n/format';

@@ -5,7 +5,7 @@ import { Avatar } from '#/components/Avatar';
 import { HeroCard } from '#/components/common/Card';
 import { Column, Row } from '#/components/common/Stacks';
 import { Caption, FitText } from '#/components/common/Text';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useLanguage, useT } from '#/hooks/useLanguage';
 import { isolateDirection, joinWithCommas } from '#/i18n/format';
 

@@ -16,7 +16,7 @@ import { IconButton } from '#/components/common/IconButton';
 import { Column, Row } from '#/components/common/Stacks';
 import { Caption, FitText, longestWord } from '#/components/common/Text';
 import { useAnnouncement } from '#/hooks/useAnnouncement';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
 import { joinWithDots } from '#/i18n/format';
 import { formatActivity } from '#/i18n/formatDates';

@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { useRef } from 'react';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { rowField } from '#/application/fieldErrors';
 import { editRow, markText } from '#/application/forms/marksForm';
@@ -8,7 +8,7 @@ import { isSchool, type SubjectLine } from '#/application/rules/summary';
 import { Card } from '#/components/common/Card';
 import { FieldGroup, NumberInput, type Focusable } from '#/components/common/Field';
 import { Caption, FitText, longestWord, Text } from '#/components/common/Text';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import type { FieldState } from '#/hooks/useForm';
 import { useT } from '#/hooks/useLanguage';
 import { joinWithDots } from '#/i18n/format';
@@ -38,8 +38,8 @@ interface RowProps extends FieldState, Pick<ViewProps, 'onLayout'> {
   onNext: (index: number) => void;
 }
 
-/** A subject's name, box and points. React Compiler does not skip a list's rows, so `memo` does. */
-const MarkRow = memo(function MarkRow(props: RowProps) {
+/** A subject's name, box and points. */
+function MarkRow(props: RowProps) {
   const { subject, text, points, lastLine, index, last, stacked, error, register, onEdit, onNext } =
     props;
   const t = useT();
@@ -109,7 +109,7 @@ const MarkRow = memo(function MarkRow(props: RowProps) {
       </View>
     </FieldGroup>
   );
-});
+}
 
 interface Props {
   onRowLayout: ViewProps['onLayout'];

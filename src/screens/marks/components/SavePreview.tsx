@@ -9,10 +9,10 @@ import { Button } from '#/components/common/Button';
 import { IconButton } from '#/components/common/IconButton';
 import { Row } from '#/components/common/Stacks';
 import { Caption, FitText, Text } from '#/components/common/Text';
-import { ProgressFigures } from '#/components/ProgressHero';
+import { ProgressHero } from '#/components/ProgressHero';
 import { useAnnouncement } from '#/hooks/useAnnouncement';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useDispatch } from '#/hooks/useDispatch';
-import { useBreakpoints } from '#/hooks/useDisplay';
 import { useT } from '#/hooks/useLanguage';
 import { useStackNavigation } from '#/hooks/useStackNavigation';
 import { joinSentences, joinWithDots, wordingFor } from '#/i18n/format';
@@ -70,9 +70,9 @@ export function ChallengeName() {
 export function SavePreview() {
   const { preview, child } = useMarksForm();
   const name = useChallengeName();
-  if (useBreakpoints().short) return <ProgressFigures summary={preview.after} live />;
+  if (useBreakpoints().short) return <ProgressHero summary={preview.after} live />;
   return (
-    <ProgressFigures
+    <ProgressHero
       summary={preview.after}
       live
       caption={name}

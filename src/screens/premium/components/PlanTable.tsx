@@ -3,7 +3,7 @@ import { FREE_LIMITS } from '#/application/rules/plan';
 import { Card } from '#/components/common/Card';
 import { Row } from '#/components/common/Stacks';
 import { Caption, Text } from '#/components/common/Text';
-import { useBreakpoints } from '#/hooks/useDisplay';
+import { useBreakpoints } from '#/hooks/useBreakpoints';
 import { useT } from '#/hooks/useLanguage';
 import { THREE_COLUMNS_WIDTH } from '#/theme/metrics';
 
