@@ -61,6 +61,10 @@ export function VirtualList<Item>({
       <FlatList
         initialNumToRender={Math.ceil(textHeight / (estimatedRowHeight + CARD_GAP))}
         windowSize={3}
+        // By default rows are added every 50 ms, which fast scrolling outruns.
+        scrollEventThrottle={16}
+        maxToRenderPerBatch={20}
+        updateCellsBatchingPeriod={16}
         {...rest}
         data={data}
         keyExtractor={keyExtractor}
