@@ -180,7 +180,7 @@ test('after every slow change, each tab, board and chip shows what a fresh load 
       if (step % KILL_EVERY === 0) await loseToAKill(change);
       await begin(change);
       if (name === 'open a child’s view') {
-        // The view shows once its small note is stored, with the document's write still held.
+        // The view shows once its small note is stored.
         await phone.finishOne();
         await expect.poll(async () => (await look()).inChildView).toBe(true);
       }

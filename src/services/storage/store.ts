@@ -23,9 +23,6 @@ import { writeOverOldCopies } from './oldCopies';
 
 export const DOCUMENT_KEY = 'study-rewards';
 
-/** Lets a change be drawn before the whole document is serialised. */
-const AFTER_NEXT_FRAME_MS = 50;
-
 export interface Snapshot extends State {
   /** Set while the stored value cannot be used; the records are empty then. */
   loadError?: LoadError;
@@ -134,10 +131,7 @@ export function createStore(
       hasUnwrittenSettings ||= outcome.value !== before;
       if (action.type === 'childView/answer' && refreshed && isReadable())
         await write(outcome.value);
-      if (action.type === 'childView/open') {
-        await childViewNote.write(outcome.value.settings);
-        setTimeout(writeSettings, AFTER_NEXT_FRAME_MS);
-      }
+      if (action.type === 'childView/open') await childViewNote.write(outcome.value.settings);
       return outcome;
     }
 
