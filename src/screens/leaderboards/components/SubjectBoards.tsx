@@ -9,6 +9,7 @@ import {
   type SubjectBoardRow,
 } from '#/application/selectors/subjectBoards';
 import { FigureButton } from '#/components/common/PressableBase';
+import { Row } from '#/components/common/Stacks';
 import { Caption, FitText, Text } from '#/components/common/Text';
 import { CHANGE_WIDTH, ChangeMark, FutureDateFlag } from '#/components/ResultMarks';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
@@ -89,8 +90,10 @@ function RankedBoard({ board, scope }: { board: Boards['shared'][number]; scope:
           <PlaceAndAvatar child={row.child} place={row} />
           <View style={[styles.words, { minWidth: NAME_WIDTH * wordZoom }]}>
             <FitText variant="label">{row.child.name}</FitText>
-            {row.latest && <Caption>{t('boards.latestOf', { value: row.latest.value })}</Caption>}
-            <ChangeMark change={row.change} />
+            <Row wrap gap="xs" style={styles.latest}>
+              {row.latest && <Caption>{t('boards.latestOf', { value: row.latest.value })}</Caption>}
+              <ChangeMark change={row.change} />
+            </Row>
           </View>
           <Text variant="title" style={styles.best}>
             {formatPercent(t, row.value)}
@@ -184,6 +187,7 @@ const styles = StyleSheet.create({
   },
   nameOverLine: { flex: 1 },
   wholeLine: { flexBasis: '100%' },
+  latest: { flexShrink: 1 },
   best: { marginLeft: 'auto' },
   figure: { textAlign: 'right' },
 });
