@@ -73,6 +73,15 @@ test('the Family board crowns only against a rival, and forgets no finished resu
   await expect(app.heading('Jobs')).toBeVisible();
 });
 
+test('an old improvement and old subjects have their date, given once on a card', async ({
+  app,
+}) => {
+  await openBoard(app, weeklyPapers([60, 70, 94, 79]).later(31), 'Family board');
+  await app.sees(/^Practice 3 · 15 Apr 2026, up from 70%/);
+  await app.tab('Subject boards').click();
+  await expect(app.text('Last marked 22 Apr 2026')).toHaveCount(1);
+});
+
 test('an old lead has its date, and a child with only chores is shown unranked', async ({
   app,
 }) => {
