@@ -7,8 +7,8 @@ const YEAR = /\b(?:19|20)\d\d(?:[/–-](?:20)?\d\d)?\b/g;
 
 /** Numbers that never count challenges. */
 const NOT_COUNTERS = [
-  // A date, a time, a decimal or a percentage.
-  /\d+(?:[.:-]\d+)+|\d+\/\d+\/\d+|\d+%/g,
+  // A date, a time, a decimal or a percentage. "3-2027" is a counter and a year.
+  /(?!\d-20\d\d)\d+(?:[.:-]\d+)+|\d+\/\d+\/\d+|\d+%/g,
   YEAR,
   // A school grade, in any of the three languages.
   /(?:\b(?:grade|gr|g|year|yr)|தரம்)[\s.:–-]*\d+/gi,
@@ -30,11 +30,16 @@ const OTHER = anyOf(
 );
 const ORDINAL = '(?:(?:st|nd|rd|th)\\b|\\s*(?:වන|වෙනි|ஆ?ம்|ஆ?வது)(?!\\S))?';
 
+/** The 20 of "Test: 20 words" belongs to the word that follows it. */
+const startsPhrase = ({ before, after }: Counter) =>
+  /(?::|\s[–-])\s*$/.test(before) && /^\s+(?!of \d)[^\d\s(]/i.test(after);
+
 /** Tests whether a number stands right after, or right before, this word. */
 function besideWord(word: string) {
   const endsInWord = new RegExp(`${word}[\\s#:–-]*(?:no\\.?\\s*)?$`, 'i');
   const startsWithWord = new RegExp(`^${ORDINAL}\\s*${word}`, 'i');
-  return ({ before, after }: Counter) => endsInWord.test(before) || startsWithWord.test(after);
+  return (number: Counter) =>
+    (endsInWord.test(number.before) && !startsPhrase(number)) || startsWithWord.test(number.after);
 }
 
 const isBesideCounterWord = besideWord(`(?:${TERM}|${TEST}|${OTHER})`);
