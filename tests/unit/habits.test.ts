@@ -135,6 +135,14 @@ describe('last counted', () => {
     family.later(10).do({ type: 'challenge/reopen', id: WEEK }).marks(WEEK, TICK);
     expect([stage(family), family.summary(WEEK).date]).toEqual(['Last counted today', today]);
   });
+
+  it('does not tell a reopened habit’s whole count as one day’s', () => {
+    const family = reading().marks(WEEK, { Days: 4 }).later(1).marks(WEEK, TICK).finish(WEEK);
+    family.do({ type: 'challenge/reopen', id: WEEK });
+    expect(caption(family)).toBe('Last counted today');
+    expect(caption(family.marks(WEEK, TICK, YESTERDAY))).toBe('Last counted today');
+    expect(caption(family.later(1).marks(WEEK, TICK))).toBe('+1 today');
+  });
 });
 
 describe('Yesterday', () => {

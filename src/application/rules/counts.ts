@@ -73,8 +73,14 @@ function dailyChanges(group: ChallengeRecords, subject: Subject): ReadonlyMap<nu
   return changes;
 }
 
-export const changeOnDay = (group: ChallengeRecords, subject: Subject, day: number) =>
-  dailyChanges(group, subject).get(day) ?? 0;
+/** How far a task's count is known to have moved on that day. */
+export function changeOnDay(group: ChallengeRecords, subject: Subject, day: number): number {
+  // A reopened habit starts from the one count that finishing kept, which may hold many days.
+  const kept =
+    group.challenge.finishedAt && group.markEntries.find((entry) => entry.subjectId === subject.id);
+  if (kept && startOfDay(kept.enteredAt) === day) return 0;
+  return dailyChanges(group, subject).get(day) ?? 0;
+}
 
 /** The days on which any of these tasks ended higher than it began. */
 export const countedDays = (group: ChallengeRecords, subjects = group.subjects) =>
