@@ -47,7 +47,7 @@ export default function App({ services = deviceServices }: { services?: Services
     const listener = AppState.addEventListener('change', (state) => {
       if (state === 'active') return;
       void services.formKeeper.write();
-      void services.store.writeSettings();
+      void services.store.flush();
     });
     return () => listener.remove();
   }, [services]);

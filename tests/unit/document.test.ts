@@ -6,7 +6,10 @@ import { SCHEMA_VERSION } from '#/application/formats/migrate';
 import { EMPTY_STATE } from '#/application/records';
 import { toIsoDay } from '#/application/rules/dates';
 import { selectChallenge, selectFamily } from '#/application/selectors/family';
+import { DOCUMENT_KEY } from '#/services/storage/store';
 import { Family } from '../support/family';
+import { memoryStorage } from '../support/memoryStorage';
+import { openStore } from '../support/storedFamily';
 
 const fixture = (name) =>
   readFileSync(new URL(`../fixtures/${name}.json`, import.meta.url), 'utf8');
@@ -216,4 +219,16 @@ describe('a setting that cannot be read', () => {
       settings: { isPremium: false, language: 'system', childViewMisses: 0 },
     }),
   );
+});
+
+it.each([1, 2])('stores version %d’s days as the app is left, with no save', async (version) => {
+  const text = changed(version, (json) => (json.challenges[0].finishedAt = '2026-11-30T20:00:00Z'));
+  const storage = memoryStorage({ [DOCUMENT_KEY]: text });
+  const store = await openStore(storage);
+  expect(storage.values.get(DOCUMENT_KEY)).toBe(text);
+  await store.flush();
+
+  moveTo('America/Toronto');
+  const { records } = (await openStore(storage)).getSnapshot();
+  expect(toIsoDay(selectChallenge(records, 'Term 3 test').summary.date)).toBe('2026-12-01');
 });

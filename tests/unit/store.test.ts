@@ -25,7 +25,7 @@ const choose = (language) => ({ type: 'language/choose', language });
 
 it('writes nothing on a fresh install, and loads before an early save', async () => {
   const fresh = memoryStorage();
-  await (await openStore(fresh)).writeSettings();
+  await (await openStore(fresh)).flush();
   expect(fresh.values.size).toBe(0);
 
   const storage = holding(saved);
@@ -89,7 +89,7 @@ it('does not lose another tab’s save to settings that are written late', async
   const [first, second] = [await openStore(storage), await openStore(storage)];
   await first.dispatch({ type: 'plan/record', active: true });
   await second.dispatch(addChild('Sanduni'));
-  await first.writeSettings();
+  await first.flush();
   expect(names(stored(storage))).toEqual(['Nimal', 'Sanduni']);
 });
 
@@ -111,7 +111,7 @@ describe.each([
     }
     await store.dispatch({ type: 'plan/record', active: isPremium });
     await store.dispatch(choose('si'));
-    await store.writeSettings();
+    await store.flush();
     expect(set).not.toHaveBeenCalled();
     expect(store.getSnapshot()).toMatchObject({
       records: EMPTY_STATE.records,
@@ -195,7 +195,7 @@ describe('a value that cannot be read at all', () => {
     await store.load();
     expect(store.getSnapshot().settings.language).toBe('si');
     storage.failing.clear();
-    await store.writeSettings();
+    await store.flush();
     expect([...storage.values.values()]).toEqual([saved]);
   });
 
@@ -252,7 +252,7 @@ describe('the gate', () => {
     const store = await openStore(storage);
     void store.dispatch(openNimal);
     expect((await store.dispatch(action)).error.kind).toBe('childViewing');
-    await store.writeSettings();
+    await store.flush();
     const state = stored(storage);
     expect([names(state), state.settings.childViewChildId]).toEqual([['Nimal'], 'Nimal']);
   });
@@ -269,10 +269,10 @@ describe.each(['set', 'get'])('Child View, when every %s fails', (call) => {
   it('opens, and is stored as open once that is possible', async () => {
     const { storage, store } = await failing();
     await store.dispatch(openNimal);
-    await store.writeSettings();
+    await store.flush();
     expect(store.getSnapshot().settings.childViewChildId).toBe('Nimal');
     storage.failing.clear();
-    await store.writeSettings();
+    await store.flush();
     expect(stored(storage).settings.childViewChildId).toBe('Nimal');
   });
 

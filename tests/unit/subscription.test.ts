@@ -95,7 +95,7 @@ it('changes nothing for a cancelled purchase, nothing to restore, or a free user
   await subscription.subscribe();
   await subscription.restore();
   await subscription.refresh();
-  await store.writeSettings();
+  await store.flush();
   expect(told).toEqual(['cancelled', 'nothingToRestore']);
   expect(storage.values.size).toBe(0);
 });
@@ -159,8 +159,8 @@ describe('a member who was checked yesterday', () => {
     subscription.watch();
     await pass(5 * 60_000);
     expect([set.mock.calls, told, settings().premiumCheckedAt]).toEqual([[], [], launchedAt]);
-    await store.writeSettings();
-    await store.writeSettings();
+    await store.flush();
+    await store.flush();
     expect(set).toHaveBeenCalledTimes(1);
     expect(stored(storage).settings.premiumCheckedAt).toBe(launchedAt);
   });

@@ -99,7 +99,7 @@ describe('and Child View', () => {
     await store.dispatch(openSanduni);
     await store.dispatch(confetti(challengeId));
     await answerGate(store);
-    await store.writeSettings();
+    await store.flush();
   }
 
   it('takes back the wrong file after its child was opened to check, confetti and all', async () => {

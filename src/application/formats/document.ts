@@ -124,5 +124,9 @@ export function readSettings(text: string): Settings {
   return header.ok ? header.value.settings : EMPTY_STATE.settings;
 }
 
+/** Whether a written document needs no migration, found without parsing it. */
+export const isCurrentVersion = (text: string) =>
+  text.startsWith(`{"schemaVersion":${SCHEMA_VERSION},`);
+
 /** Whether a written document is all there, found without parsing it: it ends with its last list. */
 export const endsAsDocument = (text: string) => text.endsWith(']}');

@@ -6,6 +6,7 @@ import {
   type ActionError,
 } from '#/application/actions';
 import {
+  isCurrentVersion,
   readDocument,
   readSettings,
   writeDocument,
@@ -55,7 +56,7 @@ export function createStore(
   let snapshot: Snapshot = EMPTY_STATE;
   /** The stored text behind the snapshot. Undefined until a read succeeds. */
   let storedText: string | null | undefined;
-  let hasUnwrittenSettings = false;
+  let hasUnwrittenChanges = false;
   /** What Undo goes back to, until the parent saves another record. */
   let undoTarget: Snapshot | undefined;
   let queue: Promise<unknown> = Promise.resolve();
@@ -88,7 +89,8 @@ export function createStore(
     const stored = text === null ? EMPTY_STATE : toSnapshot(text);
     const noted = text !== null && storedText === undefined ? await childViewNote.read() : {};
     storedText = text;
-    hasUnwrittenSettings = false;
+    // A migration goes by the phone's time zone, so it must be stored before the phone moves.
+    hasUnwrittenChanges = text !== null && !isCurrentVersion(text);
     undoTarget = undefined;
     publish({ ...stored, settings: { ...stored.settings, ...noted } });
     return true;
@@ -104,7 +106,7 @@ export function createStore(
       return overQuota ? 'browserFull' : 'writeFailed';
     }
     storedText = text;
-    hasUnwrittenSettings = false;
+    hasUnwrittenChanges = false;
     await childViewNote.remove();
     return undefined;
   }
@@ -112,10 +114,10 @@ export function createStore(
   /** A change must build on what another tab stored, or on a value that can be read by now. */
   const refresh = async () => (isReadable() && !storage.watch) || read();
 
-  const writeSettings = () =>
+  const flush = () =>
     enqueue(async () => {
-      const refreshed = hasUnwrittenSettings && (await refresh());
-      if (refreshed && hasUnwrittenSettings && isReadable()) await write(snapshot);
+      const refreshed = hasUnwrittenChanges && (await refresh());
+      if (refreshed && hasUnwrittenChanges && isReadable()) await write(snapshot);
     });
 
   async function save(action: Action): Promise<SaveResult> {
@@ -128,7 +130,7 @@ export function createStore(
     // The notice of unreadable records must be readable in the parent's own language.
     const forNotice = before.loadError && action.type === 'language/choose';
     if (outcome.ok && (forNotice || appliesWithoutWrite(action, before))) {
-      hasUnwrittenSettings ||= outcome.value !== before;
+      hasUnwrittenChanges ||= outcome.value !== before;
       if (action.type === 'childView/answer' && refreshed && isReadable())
         await write(outcome.value);
       if (action.type === 'childView/open') await childViewNote.write(outcome.value.settings);
@@ -192,8 +194,8 @@ export function createStore(
       }),
     canUndo: () => undoTarget !== undefined,
     undo: () => enqueue(undo),
-    /** Stores the settings that were applied without a write, if there are any. */
-    writeSettings,
+    /** Stores a migration, and the settings that were applied without a write, if there are any. */
+    flush,
     /** Runs a task after all that was asked for before it. Any other use of storage goes here too. */
     enqueue,
   };
