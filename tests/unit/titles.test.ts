@@ -57,6 +57,7 @@ it.each([
   ['Term 1 test 75%', 'Term 2 test 75%'],
   ['Term 1 test: 9 As', 'Term 2 test: 9 As'],
   ['Week 1 test - 20 words', 'Week 2 test - 20 words'],
+  ['Term 1 test 7B', 'Term 2 test 7B'],
   ['Term 1-2027', 'Term 2-2027'],
   ['Paper 3 March', 'Paper 4 March'],
   ['Practice 7 (12 Jan)', 'Practice 8 (12 Jan)'],

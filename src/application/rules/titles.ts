@@ -10,7 +10,8 @@ const NOT_COUNTERS = [
   // A date, a time, a decimal or a percentage. "3-2027" is a counter and a year.
   /(?!\d-20\d\d)\d+(?:[.:-]\d+)+|\d+\/\d+\/\d+|\d+%/g,
   YEAR,
-  // A school grade, in any of the three languages.
+  // A school grade, in any of the three languages, or with its class as in 7B.
+  /\b\d+[A-Z]\b/g,
   /(?:\b(?:grade|gr|g|year|yr)|தரம்)[\s.:–-]*\d+/gi,
   /\d+\s*(?:(?:st|nd|rd|th) grade|(?:වන|ஆம்)?\s*(?:ශ්\u200d?රේණි|වසර|தரம்))/gi,
   /ශ්\u200d?රේණිය[\s:–-]*\d+/g,
