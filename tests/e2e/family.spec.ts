@@ -17,20 +17,19 @@ test('what needs doing is in view on a small phone, and each line leads to its j
   await openOnItsDay(app, family.later(1).premium(false));
   const count = app.button('Count Kavi’s chores, Last counted yesterday');
   const finish = app.button('Finish “Practice 5”, Nimal · left open since 29 Apr');
-  for (const line of [count, app.button('5 rewards to give, Rs. 200 ×5'), finish])
+  for (const line of [count, app.button('5 rewards to give, Rs. 200 ×5'), app.row('Save a backup')])
     await expect(line).toBeInViewport({ ratio: 1 });
-  await expect(app.row('Save a backup')).toHaveCount(0);
+  await expect(finish).toHaveCount(0);
 
-  await finish.click();
-  await expect(app.button('Mark as finished')).toBeInViewport();
-  await app.tap('Back');
   await count.click();
   await app.tap('+1 for Sweep');
   await app.tap('Save');
   await expect(app.heading('Jobs')).toBeVisible();
   await app.tap('Back');
-  await expect(app.row('Save a backup')).toBeInViewport();
+  await expect(finish).toBeInViewport({ ratio: 1 });
   await expect(app.row('Count Kavi’s chores')).toHaveCount(0);
+  await finish.click();
+  await expect(app.button('Mark as finished')).toBeInViewport();
 });
 
 test('rewards are grouped by child and prize, and given one at a time or all at once', async ({

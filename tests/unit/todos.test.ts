@@ -110,10 +110,11 @@ describe('the card', () => {
     const family = ['A', 'B', 'C'].reduce((built, title) => withJobs(built, title), owed());
     expect(todos(family)).toEqual(['count C', 'count B', 'give Kite,Cake']);
     expect(todos(family.later(31))).toEqual(['count C', 'give Kite,Cake', 'backUp 1']);
-    expect(todos(withJobs(family.later(31), 'D'))).toEqual([
-      'count D',
-      'give Kite,Cake',
-      'finish C',
-    ]);
+  });
+
+  it('never drops the backup to make room', () => {
+    const family = withJobs(withJobs(owed(), 'Old').later(62), 'New');
+    expect(todos(family)).toEqual(['count New', 'give Kite,Cake', 'backUp 1']);
+    expect(todos(backedUp(family))).toEqual(['count New', 'give Kite,Cake', 'finish Old']);
   });
 });

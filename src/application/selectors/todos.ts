@@ -52,7 +52,7 @@ const needsCount = ({ summary }: ChallengeWithChild, today: number) =>
   summary.lines.some(({ subject, entry }) => entry?.mark !== subject.maxMark) &&
   !countedDays(summary).includes(today);
 
-/** What needs doing. Each kind gets a line before any gets a second. */
+/** What needs doing, most pressing first. Each kind gets a line before any gets a second. */
 export function selectTodos(family: Profile[], backups: BackupDates, today: number): Todo[] {
   const running = selectRunning(family);
   const unfinished = running.filter((selection) => isLeftUnfinished(selection, today));
@@ -64,8 +64,8 @@ export function selectTodos(family: Profile[], backups: BackupDates, today: numb
   const all: Todo[] = [
     ...uncounted.map((selection) => ({ kind: 'count', selection }) as const),
     ...(groups.length > 0 ? [{ kind: 'give', groups } as const] : []),
-    ...unfinished.map((selection) => ({ kind: 'finish', selection }) as const),
     ...(results > 0 ? [{ kind: 'backUp', results } as const] : []),
+    ...unfinished.map((selection) => ({ kind: 'finish', selection }) as const),
   ];
   const shown = [...new Set([...uniqueBy(all, ({ kind }) => kind), ...all])].slice(0, MAX_TODOS);
   return all.filter((todo) => shown.includes(todo));
