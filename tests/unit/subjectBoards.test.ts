@@ -228,6 +228,14 @@ describe('the headline', () => {
     expect(headlines(family)).toEqual([{ falls: ['Maths 78 → 58'], rises: [] }]);
   });
 
+  it('follows the marks that are back of a term, as the rows below it do', () => {
+    const family = terms({ Science: [76, 64, 53], ICT: [63, 73, 82], Art: [80, 70, 60] });
+    paper(family, 'Term 4', { Science: 90, ICT: 80, Art: '' });
+    expect(headlines(family)).toEqual([
+      { falls: ['Art 80 → 70 → 60'], rises: ['Science 53 → 90'] },
+    ]);
+  });
+
   it('takes an absence for no mark, not for a fall to 0', () => {
     const family = terms({ Maths: [60, '', 65], English: [70, 70, ''] });
     expect(headlines(family)).toEqual([{ falls: [], rises: ['Maths 60 → 65'] }]);

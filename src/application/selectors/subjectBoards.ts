@@ -4,7 +4,14 @@ import type { Child } from '../records';
 import { daysBetween } from '../rules/dates';
 import { allSeries, lineIn, resultsOf, seriesOf } from '../rules/series';
 import { subjectKey } from '../rules/subjectNames';
-import { isFutureDated, isSchool, isStillCounting, type ChallengeSummary } from '../rules/summary';
+import {
+  hasResult,
+  isFutureDated,
+  isSchool,
+  isStillCounting,
+  isWhole,
+  type ChallengeSummary,
+} from '../rules/summary';
 import { trendOf, type ResultValue, type Trend } from '../rules/trend';
 import { categoryOf, rank, resultsIn, type BoardScope } from './boards';
 import type { Profile } from './family';
@@ -148,12 +155,17 @@ export const selectSubjectHeadlines = ({ family, filter, today }: BoardScope) =>
       )
       .filter((series) => resultsOf(series, today).slice(-1).some(isRecent))
       .sort((a, b) => b.subjectKeys.size - a.subjectKeys.size);
-    const results = resultsOf(main, today).slice(-HEADLINE_RESULTS);
+    const results =
+      main?.challenges.filter((summary) => hasResult(summary) && !isFutureDated(summary, today)) ??
+      [];
     if (!main || results.length < 2) return [];
 
+    // A mark counts as soon as it is back, or the headline would contradict the subject's row.
     const subjects = main.newest.subjects.map(({ name }) => ({
       name,
       values: results
+        .filter((result) => isWhole(result) || lineIn(result, name)?.entry)
+        .slice(-HEADLINE_RESULTS)
         .map((result) => lineIn(result, name))
         .flatMap((line) => (line?.entry ? line.points : [])),
     }));
