@@ -128,6 +128,11 @@ describe('a usual set', () => {
     ]);
   });
 
+  it('is still offered after a much smaller one that it holds', () => {
+    const draft = edited(blank(), chooseCategory('ol'), addSet(rows(['Maths'])));
+    expect(offered(draft).map((set) => set.length)).toEqual([9]);
+  });
+
   it('is offered for an empty list or a newly chosen category', () => {
     const added = edited(scholarship(), addSet(rows(['Paper I'])));
     expect(offered(added)).toEqual([]);

@@ -74,8 +74,11 @@ export function offeredSets(draft: ChallengeDraft, sets: SubjectSet[]): SubjectS
   if (!categoryIsNew && kept.length > 0) return [];
   const isIn = (rows: { name: string }[]) => (row: { name: string }) =>
     withoutTaken([row.name], rows).length === 0;
+  // The parent, or the free plan, may have left a few of its rows out.
+  const isChosen = ({ rows }: SubjectSet) =>
+    subjects.length >= rows.length / 2 && subjects.every(isIn(rows));
   return sets
-    .filter(({ rows }) => categoryIsNew || subjects.length === 0 || !subjects.every(isIn(rows)))
+    .filter((set) => categoryIsNew || !isChosen(set))
     .map((set) => ({ ...set, rows: set.rows.filter((row) => !isIn(kept)(row)) }))
     .filter(({ rows }) => rows.length > 0);
 }
