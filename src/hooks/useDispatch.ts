@@ -45,9 +45,9 @@ export function useDispatch() {
     if (!result.ok && result.error.kind === 'limit' && (await subscription.confirm()) === 'active')
       result = await send();
     if (!result.ok && result.error.kind === 'limit' && navigation.isFocused()) {
-      const { limit: reason, category, excess } = result.error;
+      const { limit: reason, category, toFinish, excess } = result.error;
       const afterFinish = action.type === 'challenge/finish';
-      const params = { reason, category, excess, afterFinish };
+      const params = { reason, category, toFinish, excess, afterFinish };
       if (!(await offerPremium(navigation, subscription, params))) return;
       result = await send();
     }

@@ -1,12 +1,18 @@
 import type { Category } from '#/application/catalogue';
-import { familyUsage, hasRoom, type Limit, type LimitError } from '#/application/rules/plan';
+import {
+  challengesToFinish,
+  familyUsage,
+  hasRoom,
+  type Limit,
+  type LimitError,
+} from '#/application/rules/plan';
 import type { Subscription } from '#/services/billing/subscription';
 import { usePlan } from './usePlan';
 import { useStackNavigation, type StackNavigation } from './useStackNavigation';
 import { useServices } from './useStore';
 
 /** What led to the Premium screen. It is empty when the parent only came to look. */
-export interface PremiumParams extends Pick<LimitError, 'category' | 'excess'> {
+export interface PremiumParams extends Pick<LimitError, 'category' | 'toFinish' | 'excess'> {
   reason?: Limit | 'boards' | 'reportCard';
   /** The refused challenge is the copy that follows a finish, so there is no form to shorten. */
   afterFinish?: boolean;
@@ -31,8 +37,9 @@ export function offerPremium(
 export function useWithinLimit(reason: Limit, category?: Category) {
   const navigation = useStackNavigation();
   const { subscription } = useServices();
-  return async (fits: boolean, add: () => void) => {
-    if (fits || (await offerPremium(navigation, subscription, { reason, category }))) add();
+  return async (fits: boolean, add: () => void, toFinish?: number) => {
+    const params = { reason, category, toFinish };
+    if (fits || (await offerPremium(navigation, subscription, params))) add();
   };
 }
 
@@ -41,6 +48,9 @@ export function useWithinFamilyLimit(limit: 'children' | 'challenges') {
   const plan = usePlan();
   const { store } = useServices();
   const withinLimit = useWithinLimit(limit);
-  return (add: () => void) =>
-    withinLimit(hasRoom(plan, limit, familyUsage(store.getSnapshot().records)[limit]), add);
+  return (add: () => void) => {
+    const usage = familyUsage(store.getSnapshot().records);
+    const toFinish = challengesToFinish(plan, usage.challenges);
+    return withinLimit(hasRoom(plan, limit, usage[limit]), add, toFinish);
+  };
 }

@@ -30,6 +30,7 @@ test('a forgotten evening goes to Yesterday, and leaves today to be counted', as
   await app.sees('of 7 · +1 today');
   await app.tab('Yesterday').click();
   await app.sees('Kavi · Chores week 21 · day 4');
+  await expect(app.heading('Yesterday’s count')).toBeVisible();
   await app.sees('of 7 · +1 yesterday');
   await app.tap('Save');
 

@@ -119,6 +119,10 @@ export async function tour(app, language, names, look) {
   await sheet('new-paper-question', 'marks.newPaper');
   await tab('marks.newPaper');
   await stop('new-paper', button('common.save'));
+  await tap('marks.editTitle');
+  await stop('new-paper-title', button('common.save'));
+  await tap('marks.changeMax');
+  await stop('new-paper-max', button('common.save'));
   await tap('common.save');
   await expect(app.heading('Scholarship mock 2')).toBeVisible();
   await back();

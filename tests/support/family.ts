@@ -137,7 +137,7 @@ export class Family {
   }
 
   preview(title, marks, target = 'current') {
-    const base = marksBase(this.select(title), target, [], this.today);
+    const base = marksBase(this.select(title), target, {}, this.today);
     return previewMarks(base, target, this.edits(title, marks), this.today);
   }
 

@@ -20,7 +20,7 @@ export function enterMarks(family, title, ...steps) {
       for (const [id, edit] of Object.entries(family.edits(title, step)))
         draft = editRow(draft, id, () => edit);
   }
-  const base = marksBase(family.select(title), draft.target, draft.leftOut, family.today);
+  const base = marksBase(family.select(title), draft.target, draft, family.today);
   return { draft, base, preview: previewMarks(base, draft.target, draft.edits, family.today) };
 }
 

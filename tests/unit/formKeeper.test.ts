@@ -57,6 +57,7 @@ it.each([
           edits: { a: { text: '40', amount: '15' }, b: { steps: -1 } },
           title: '',
           leftOut: ['c'],
+          maxMarks: { a: '5o' },
         },
       },
     },

@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { challengesToFinish } from '#/application/rules/plan';
 import { formatUsage } from '#/i18n/format';
 import { translatorFor } from '#/i18n/translator';
 import { formatOffer } from '#/screens/premium/formatOffer';
@@ -18,8 +17,8 @@ const lapsedWith = (titles, options) =>
 
 const repeat = (family) => family.try({ type: 'challenge/save', form: repeatForm(family, 'A') });
 
-const offerFor = (family, { error }, afterFinish) =>
-  formatOffer(t, { ...error, reason: error.limit, afterFinish }, family.state.records);
+const offerFor = ({ error }, afterFinish) =>
+  formatOffer(t, { ...error, reason: error.limit, afterFinish });
 
 it.each([
   ['children', 2, '2 of 2'],
@@ -36,19 +35,26 @@ it.each([
 describe('the Premium screen', () => {
   it('asks for as many finished challenges as it takes', () => {
     const family = lapsedWith(['A', 'B', 'C', 'D']);
-    expect(offerFor(family, repeat(family))).toEqual({
+    expect(offerFor(repeat(family))).toEqual({
       title: 'Run another challenge',
       body: 'The free plan allows 3 active challenges for the whole family. Finish 2 challenges to make room for another.',
     });
-    expect(offerFor(family.finish('D'), repeat(family)).body).toContain('Finish 1 challenge to');
-    expect(challengesToFinish(family.finish('C').state.records)).toBe(0);
-    expect(repeat(family).ok).toBe(true);
-    expect(challengesToFinish(new Family().state.records)).toBe(0);
+    expect(offerFor(repeat(family.finish('D'))).body).toContain('Finish 1 challenge to');
+    expect(repeat(family.finish('C')).ok).toBe(true);
+  });
+
+  it('does not count the challenge that a new paper finishes itself', () => {
+    const family = lapsedWith(['A', 'B', 'C', 'D']).marks('A', { Maths: 50 });
+    const [edits, next] = [family.edits('A', { Maths: 60 }), { id: 'next', title: 'Next' }];
+    const newPaper = () => family.try({ type: 'marks/saveAsNext', id: 'A', edits, next });
+    expect(offerFor(newPaper()).body).toContain('Finish 1 challenge to');
+    family.finish('D');
+    expect(newPaper().ok).toBe(true);
   });
 
   it('says that two of a repeat’s ten subjects must go', () => {
     const family = lapsedWith(['A'], { subjects: subjectsNamed(10), rewards: ['Kite'] });
-    expect(offerFor(family, repeat(family))).toEqual({
+    expect(offerFor(repeat(family))).toEqual({
       title: 'Keep all 10 subjects',
       body: 'The free plan allows 8 subjects in each challenge. Remove 2 subjects to save this one. What you typed is kept.',
     });
@@ -60,7 +66,7 @@ describe('the Premium screen', () => {
       subjects: subjectsNamed(9),
       rewards: ['1', '2', '3', '4', '5'],
     });
-    expect(offerFor(family, repeat(family)).body).toMatch(
+    expect(offerFor(repeat(family)).body).toMatch(
       /Finish 1 challenge .* allows 8 tasks .* Remove 1 task .* allows 3 rewards .* Remove 2 rewards/,
     );
   });
@@ -72,7 +78,7 @@ describe('the Premium screen', () => {
       id: 'A',
       next: { id: 'B', title: 'B' },
     });
-    expect(offerFor(family, refused, true)).toEqual({
+    expect(offerFor(refused, true)).toEqual({
       title: 'Keep all 9 subjects',
       body: 'The free plan allows 8 subjects in each challenge. The next one would have to leave out 1 subject. Nothing has changed yet. To choose what goes, finish this one and then tap Repeat.',
     });
@@ -83,7 +89,7 @@ describe('the Premium screen', () => {
     ['chores', 'tasks'],
     ['term_test', 'subjects'],
   ])('calls one more row under %s %s', (category, rows) => {
-    expect(formatOffer(t, { reason: 'subjects', category }, new Family().state.records)).toEqual({
+    expect(formatOffer(t, { reason: 'subjects', category })).toEqual({
       title: `Add more ${rows}`,
       body: `The free plan allows 8 ${rows} in each challenge. What you typed is kept.`,
     });

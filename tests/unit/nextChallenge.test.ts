@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { readDocument } from '#/application/formats/document';
-import { marksBase } from '#/application/forms/marksForm';
+import { marksBase, previewMarks } from '#/application/forms/marksForm';
 import { hasSuccessor, lineIn } from '#/application/rules/series';
 import { selectFamily } from '#/application/selectors/family';
 import { Family, subjectsNamed, weeklyFamily } from '../support/family';
@@ -88,6 +88,44 @@ it('Finish and start next takes an edited title, and finishes nothing without on
   expect(family.summary('next').challenge.title).toBe('Model paper');
 });
 
+describe('a new paper with a max mark of its own', () => {
+  const save = (family, mark, max) =>
+    family.try({
+      type: 'marks/saveAsNext',
+      id: FIRST,
+      edits: family.edits(FIRST, { I: mark }),
+      next: { id: 'next', title: 'Next', maxMarks: { 'Practice 7/I': max } },
+    });
+
+  it('is marked out of that, and the last one keeps its points', () => {
+    const family = practice().marks(FIRST, { I: 35 });
+    save(family, 60, '80');
+    expect([FIRST, 'next'].map((id) => family.select(id)?.summary.total)).toEqual([70, 75]);
+    expect(family.summary('next').subjects.map(({ maxMark }) => maxMark)).toEqual([80, 100]);
+  });
+
+  it('is left out of the preview while that is refused, and no unlock is promised', () => {
+    const family = practice().marks(FIRST, { I: 35 });
+    const maxMarks = { 'Practice 7/I': '' };
+    const base = marksBase(family.select(FIRST), 'next', { maxMarks }, family.today);
+    const edits = family.edits(FIRST, { I: 50, II: 90 });
+    expect(previewMarks(base, 'next', edits, family.today)).toMatchObject({
+      after: { total: 90 },
+      effects: undefined,
+    });
+  });
+
+  it.each([
+    ['', { 'maxMark:Practice 7/I': 'required' }],
+    ['0', { 'maxMark:Practice 7/I': 'outOfRange' }],
+    ['20', { 'mark:Practice 7/I': 'aboveMax' }],
+  ])('finishes nothing with 30 out of "%s"', (max, errors) => {
+    const family = practice().marks(FIRST, { I: 35 });
+    expect(errorCodes(save(family, 30, max))).toEqual(errors);
+    expect(family.state.records.challenges).toMatchObject([{ status: 'active' }]);
+  });
+});
+
 describe('after a lapse', () => {
   const nine = subjectsNamed(9);
   const marks = Object.fromEntries(Object.keys(nine).map((name, index) => [name, 61 + index]));
@@ -107,11 +145,20 @@ describe('after a lapse', () => {
   it('a new nine-subject paper leaves one out, and keeps the other typed marks', () => {
     const family = practice({ subjects: nine, rewards: ['A', 'B', 'C', 'D'] }).marks(FIRST, nine);
     const leftOut = ['Practice 7/Paper 3', 'Practice 7/B'];
-    const { before } = marksBase(family.select(FIRST), 'next', leftOut, family.today);
+    const { before } = marksBase(family.select(FIRST), 'next', { leftOut }, family.today);
     const next = family.newPaper(FIRST, marks, { leftOut }).summary('Practice 8');
     expect([before.lines.length, marksOf(next)]).toEqual([8, '61 62 64 65 66 67 68 69']);
     expect(next.rewards.map(({ title }) => title)).toEqual(['A', 'C', 'D']);
     expect(family.summary(FIRST).total).toBe(900);
+  });
+
+  it('the goal asks the same of each subject that is kept', () => {
+    const family = practice({ subjects: nine, goal: 675 }).marks(FIRST, nine);
+    family.newPaper(FIRST, subjectsNamed(9, 75), { leftOut: ['Practice 7/Paper 3'] });
+    expect(family.summary('Practice 8').challenge).toMatchObject({
+      goalPoint: 600,
+      status: 'goal_reached',
+    });
   });
 });
 

@@ -63,6 +63,7 @@ it('tells a limit from a mistake in the form, and how many rows must go', () => 
     kind: 'limit',
     limit: 'rewards',
     category: 'chores',
+    toFinish: 0,
     excess: { subjects: 0, rewards: 1 },
   });
 });

@@ -141,7 +141,7 @@ function totalOf({ subjects, markEntries }, challengeId) {
 }
 
 const previewOf = (family, id, edits, target = 'current') =>
-  previewMarks(marksBase(family.select(id), target, [], family.today), target, edits, family.today);
+  previewMarks(marksBase(family.select(id), target, {}, family.today), target, edits, family.today);
 
 it('a refused action changes nothing', () =>
   afterEachAction(

@@ -17,6 +17,7 @@ const marksDraftSchema: v.GenericSchema<MarksDraft> = v.object({
   ),
   title: text,
   leftOut: v.array(v.string()),
+  maxMarks: v.optional(v.record(v.string(), v.string())),
 });
 
 const row = { id: v.string(), name: v.string() };

@@ -22,7 +22,7 @@ import {
   type SubjectLine,
 } from '../rules/summary';
 import type { ChallengeWithChild } from '../selectors/family';
-import { blankCopyOf } from './nextChallenge';
+import { blankCopyOf, readMaxMarks, type RowChanges } from './nextChallenge';
 
 /** The rows that the parent touched, by subject id. The other subjects keep their marks. */
 export type MarkEdits = Partial<Record<string, MarkEdit>>;
@@ -32,7 +32,7 @@ export const MARKS_TARGETS = ['current', 'yesterday', 'next'] as const;
 export type MarksTarget = (typeof MARKS_TARGETS)[number];
 
 /** What the parent has typed or picked in Enter Marks. The edits follow a change of target. */
-export interface MarksDraft {
+export interface MarksDraft extends RowChanges {
   target: MarksTarget;
   edits: MarkEdits;
   /** The next challenge's title, once it is typed. */
@@ -59,6 +59,11 @@ export function editRow(
   const text = draft.target === 'next' && edit.text?.trim() === '' ? undefined : edit.text;
   return { ...draft, edits: { ...draft.edits, [subjectId]: { ...edit, text } } };
 }
+
+export const editMaxMark = (draft: MarksDraft, subjectId: string, typed: string): MarksDraft => ({
+  ...draft,
+  maxMarks: { ...draft.maxMarks, [subjectId]: typed },
+});
 
 export const markText = ({ entry }: SubjectLine, edit: MarkEdit | undefined) =>
   edit?.text ?? (entry ? String(entry.mark) : '');
@@ -145,7 +150,7 @@ export function applyMarks(
 export function marksBase(
   { profile, summary }: ChallengeWithChild,
   target: MarksTarget,
-  leftOut: string[],
+  changes: RowChanges,
   today: number,
 ) {
   const series = seriesOf(profile, summary);
@@ -161,21 +166,29 @@ export function marksBase(
   );
   return {
     xp: profile.xp,
-    before: summarize(blankCopyOf(summary, new Date(today), leftOut)),
+    before: summarize(blankCopyOf(summary, new Date(today), changes)),
     earlier: earlier ?? [],
+    maxErrors: readMaxMarks(changes).fieldErrors,
   };
 }
 
 /** What saving these edits would store. */
 export function previewMarks(
-  { xp, before, earlier }: ReturnType<typeof marksBase>,
+  { xp, before, earlier, maxErrors }: ReturnType<typeof marksBase>,
   target: MarksTarget,
   edits: MarkEdits,
   today: number,
 ) {
   const time = entryTime(target, new Date(endOfDay(today)));
+  const usable = Object.entries(edits).filter(([id]) => !maxErrors?.has(rowField('maxMark', id)));
   // No shown figure depends on a new entry's id.
-  const { group, fieldErrors, changed } = applyMarks(before, edits, time, () => '');
+  const { group, fieldErrors, changed } = applyMarks(
+    before,
+    Object.fromEntries(usable),
+    time,
+    () => '',
+  );
+  maxErrors?.forEach((error, field) => fieldErrors.set(field, error));
   const after = summarize(settle(group, time.toISOString()));
   const refused = fieldErrors.size > 0;
   const typesOver = typesOverSavedMark(before, edits);

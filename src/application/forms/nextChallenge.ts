@@ -1,7 +1,8 @@
 import type { ChallengeRecords } from '../challengeRecords';
-import type { FieldErrors } from '../fieldErrors';
-import { MAX_LENGTH } from '../ranges';
+import { collectFieldErrors, rowField, type FieldErrors } from '../fieldErrors';
+import { MAX_LENGTH, MAX_MARK_RANGE } from '../ranges';
 import { fail, type Result } from '../result';
+import { readWhole } from '../rules/numbers';
 import { isRunning, type ChallengeSummary } from '../rules/summary';
 import { readText } from '../rules/text';
 import { nextTitle } from '../rules/titles';
@@ -9,12 +10,18 @@ import type { Profile } from '../selectors/family';
 
 // New paper, Start next, Finish and start next, and Repeat all make the next challenge here.
 
-/** What the parent chose for the next challenge. */
-export interface NextChallenge {
-  id: string;
-  title: string;
+/** How the next challenge's rows differ from this one's. */
+export interface RowChanges {
   /** The ids of subjects and rewards that it does without, to fit the free plan. */
   leftOut?: string[];
+  /** Its own max marks as they were typed, by subject id. */
+  maxMarks?: Record<string, string>;
+}
+
+/** What the parent chose for the next challenge. */
+export interface NextChallenge extends RowChanges {
+  id: string;
+  title: string;
 }
 
 /** The title that follows a challenge's, for its own child or for a sibling. */
@@ -30,22 +37,36 @@ export function nextTitleFor({ challenges }: Profile, source: ChallengeSummary):
   );
 }
 
+export function readMaxMarks({ leftOut = [], maxMarks = {} }: RowChanges) {
+  const { fieldErrors, take } = collectFieldErrors();
+  const values = new Map<string, number | undefined>();
+  for (const [id, typed] of Object.entries(maxMarks)) {
+    if (leftOut.includes(id)) continue;
+    values.set(id, take(rowField('maxMark', id), readWhole(typed, MAX_MARK_RANGE), undefined));
+  }
+  return { values, fieldErrors };
+}
+
 /** The same subjects, goal and rewards with no mark, unlock or Given. Its rows keep their ids for now. */
 export function blankCopyOf(
   { challenge, subjects, rewards }: ChallengeRecords,
   now: Date,
-  leftOut: string[] = [],
+  changes: RowChanges = {},
 ): ChallengeRecords {
-  const isKept = ({ id }: { id: string }) => !leftOut.includes(id);
+  const isKept = ({ id }: { id: string }) => !changes.leftOut?.includes(id);
+  const kept = subjects.filter(isKept);
+  const maxMarks = readMaxMarks(changes).values;
   return {
     challenge: {
       ...challenge,
+      // With fewer subjects, the goal still asks the same of each.
+      goalPoint: Math.round((challenge.goalPoint * kept.length) / subjects.length) || 1,
       status: 'active',
       createdAt: now.toISOString(),
       finishedAt: undefined,
       confettiShown: false,
     },
-    subjects: subjects.filter(isKept),
+    subjects: kept.map((row) => ({ ...row, maxMark: maxMarks.get(row.id) ?? row.maxMark })),
     rewards: rewards
       .filter(isKept)
       .map((reward) => ({ ...reward, unlockedAt: undefined, givenAt: undefined })),

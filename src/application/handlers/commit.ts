@@ -3,9 +3,9 @@ import { groupByChallenge, recordsFrom, type ChallengeRecords } from '../challen
 import type { Settings, State } from '../records';
 import { fail, ok } from '../result';
 import {
+  challengesToFinish,
   excessRows,
   familyUsage,
-  hasRoom,
   LIMITED_LISTS,
   planAt,
   type LimitError,
@@ -31,11 +31,9 @@ function findLimitError(state: State, after: ChallengeRecords, now: Date): Limit
     subjects: excessRows(plan, 'subjects', before?.subjects ?? [], after.subjects),
     rewards: excessRows(plan, 'rewards', before?.rewards ?? [], after.rewards),
   };
-  const limit =
-    takesSlot && !hasRoom(plan, 'challenges', familyUsage(state.records).challenges)
-      ? 'challenges'
-      : LIMITED_LISTS.find((list) => excess[list] > 0);
-  return limit && { kind: 'limit', limit, category: after.challenge.category, excess };
+  const toFinish = takesSlot ? challengesToFinish(plan, familyUsage(state.records).challenges) : 0;
+  const limit = toFinish > 0 ? 'challenges' : LIMITED_LISTS.find((list) => excess[list] > 0);
+  return limit && { kind: 'limit', limit, category: after.challenge.category, toFinish, excess };
 }
 
 /** Every change that can add a challenge, a subject or a reward passes the plan's limits here. */

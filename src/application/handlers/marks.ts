@@ -2,7 +2,7 @@ import type { Handler } from '../actions';
 import { isHabit } from '../catalogue';
 import { groupByChallenge } from '../challengeRecords';
 import { applyMarks, entryTime, typesOverSavedMark } from '../forms/marksForm';
-import { blankCopyOf } from '../forms/nextChallenge';
+import { blankCopyOf, readMaxMarks } from '../forms/nextChallenge';
 import { fail, ok } from '../result';
 import { summarize } from '../rules/summary';
 import { commitChallenges, whileRunning } from './commit';
@@ -31,7 +31,9 @@ export const saveMarks: Handler<'marks/save'> = (state, action, { now, newId }) 
 export const saveMarksAsNext: Handler<'marks/saveAsNext'> = (state, { id, edits, next }, context) =>
   whileRunning(state, id, (summary) => {
     const { now, newId } = context;
-    const blank = summarize(blankCopyOf(summary, now, next.leftOut));
+    const maxErrors = readMaxMarks(next).fieldErrors;
+    if (maxErrors.size > 0) return fail({ kind: 'invalid', fieldErrors: maxErrors });
+    const blank = summarize(blankCopyOf(summary, now, next));
     const { group, fieldErrors, changed } = applyMarks(blank, edits, now, newId);
     if (fieldErrors.size > 0) return fail({ kind: 'invalid', fieldErrors });
     const mayStartBlank = isHabit(summary.challenge.category) && blank.subjects.length > 0;

@@ -15,6 +15,8 @@ export interface LimitError {
   limit: Limit;
   /** The refused challenge's category, as reading and chores call their subjects tasks. */
   category?: Category;
+  /** How many running challenges must be finished first. */
+  toFinish?: number;
   /** How many rows must go from each of its lists. */
   excess?: Record<(typeof LIMITED_LISTS)[number], number>;
 }
@@ -37,9 +39,9 @@ export const familyUsage = (records: Records) => ({
   challenges: records.challenges.filter(isRunning).length,
 });
 
-/** How many challenges must be finished before the free plan has room for another. */
-export const challengesToFinish = (records: Records) =>
-  Math.max(familyUsage(records).challenges + 1 - FREE_LIMITS.challenges, 0);
+/** How many of this many running challenges must be finished before there is room for another. */
+export const challengesToFinish = (plan: Plan, running: number) =>
+  hasRoom(plan, 'challenges', running) ? 0 : running + 1 - FREE_LIMITS.challenges;
 
 /** How many rows an edited list has past its limit. An edit that brings in no new row has none. */
 export function excessRows(

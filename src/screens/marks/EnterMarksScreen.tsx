@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { marksTargets } from '#/application/forms/marksForm';
 import { isRunning } from '#/application/rules/summary';
@@ -20,6 +20,19 @@ import { MarksFormProvider, useMarksForm } from './hooks/useMarksForm';
 import { usePinning } from './hooks/usePinning';
 
 const ROOM_FOR_AN_ERROR = 40;
+
+function TitledScreen(props: Omit<ComponentProps<typeof Screen>, 'title'>) {
+  const t = useT();
+  const { summary, draft } = useMarksForm();
+  const { challenge } = summary;
+  const whileRunning =
+    draft.target === 'yesterday'
+      ? 'habit.yesterdayTitle'
+      : (`${wordingFor(challenge.category)}.title` as const);
+  return (
+    <Screen {...props} title={t(isRunning(challenge) ? whileRunning : 'detail.correctMarks')} />
+  );
+}
 
 function Footer() {
   const { error, saving, save, asking } = useMarksForm();
@@ -45,12 +58,10 @@ function GrowOnlyView({ children }: { children: ReactNode }) {
 }
 
 export function EnterMarksScreen({ route: { params } }: ScreenProps<'EnterMarks'>) {
-  const t = useT();
   const selection = useChallenge(params.id);
   const { previewPinned, switchPinned, outcomePinned, onBodyLayout, onPartLayout } = usePinning();
   if (!selection) return <GoBackIfDeleted />;
 
-  const { challenge } = selection.summary;
   const targets = marksTargets(selection.summary);
   const targetSwitch = targets.length > 1 && (
     <View onLayout={(event) => onPartLayout('switch', event)}>
@@ -70,10 +81,7 @@ export function EnterMarksScreen({ route: { params } }: ScreenProps<'EnterMarks'
 
   return (
     <MarksFormProvider selection={selection} params={params}>
-      <Screen
-        title={t(
-          isRunning(challenge) ? `${wordingFor(challenge.category)}.title` : 'detail.correctMarks',
-        )}
+      <TitledScreen
         pinned={
           previewPinned && (
             <Column>
@@ -94,7 +102,7 @@ export function EnterMarksScreen({ route: { params } }: ScreenProps<'EnterMarks'
           {!outcomePinned && outcome}
           <GoalActions />
         </GrowOnlyView>
-      </Screen>
+      </TitledScreen>
     </MarksFormProvider>
   );
 }

@@ -1,17 +1,11 @@
 import type { TFunction } from 'i18next';
 import { isHabit } from '#/application/catalogue';
-import type { Records } from '#/application/records';
-import {
-  challengesToFinish,
-  FREE_LIMITS,
-  LIMITED_LISTS,
-  type Limit,
-} from '#/application/rules/plan';
+import { FREE_LIMITS, LIMITED_LISTS, type Limit } from '#/application/rules/plan';
 import type { PremiumParams } from '#/hooks/usePremiumOffer';
 
 /** Names each limit that led to the Premium screen, and what it takes to stay within it. */
-export function formatOffer(t: TFunction, params: PremiumParams, records: Records) {
-  const { reason, category, excess, afterFinish } = params;
+export function formatOffer(t: TFunction, params: PremiumParams) {
+  const { reason, category, toFinish = 0, excess, afterFinish } = params;
   if (!reason) return { title: t('premium.offerTitle'), body: t('premium.offerBody') };
   if (reason === 'boards' || reason === 'reportCard')
     return { title: t(`premium.reason.${reason}`), body: t('premium.why.boards') };
@@ -25,8 +19,7 @@ export function formatOffer(t: TFunction, params: PremiumParams, records: Record
   const list = LIMITED_LISTS.find((name) => name === reason);
 
   const lines: string[] = [why(reason)];
-  if (reason === 'challenges')
-    lines.push(t('premium.toFinish', { count: challengesToFinish(records) }));
+  if (reason === 'challenges') lines.push(t('premium.toFinish', { count: toFinish }));
   for (const name of LIMITED_LISTS) {
     if (!excess?.[name]) continue;
     if (name !== reason) lines.push(why(name));

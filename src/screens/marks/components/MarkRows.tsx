@@ -1,12 +1,13 @@
 import { useRef } from 'react';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { rowField } from '#/application/fieldErrors';
-import { editRow, markText } from '#/application/forms/marksForm';
+import { editMaxMark, editRow, markText } from '#/application/forms/marksForm';
 import type { Subject } from '#/application/records';
 import { lineIn } from '#/application/rules/series';
 import { isSchool, type SubjectLine } from '#/application/rules/summary';
 import { Card } from '#/components/common/Card';
 import { FieldGroup, NumberInput, type Focusable } from '#/components/common/Field';
+import { Row } from '#/components/common/Stacks';
 import { Caption, FitText, longestWord, Text } from '#/components/common/Text';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
 import type { FieldState } from '#/hooks/useForm';
@@ -22,12 +23,35 @@ const MAX_WORD_BESIDE_BOX = { small: 0, medium: 8, large: 14 };
 /** Fits "100 points". The width is fixed, so that the box stays put as the points change. */
 const POINTS_WIDTH = 70;
 
+/** What a new paper is out of, where that is not what the last one was. */
+function MaxMarkField({ subject: { id, name, maxMark } }: { subject: Subject }) {
+  const t = useT();
+  const { zoom } = useBreakpoints();
+  const { draft, field, edit } = useMarksForm();
+  const state = field(rowField('maxMark', id));
+  return (
+    <FieldGroup error={state.error}>
+      <Row wrap>
+        <Caption>{t('marks.newMax')}</Caption>
+        <NumberInput
+          {...state}
+          style={markBox(zoom).style}
+          label={t('subjectList.maxFor', { name })}
+          value={draft.maxMarks?.[id] ?? String(maxMark)}
+          onChangeText={(typed) => edit((current) => editMaxMark(current, id, typed))}
+        />
+      </Row>
+    </FieldGroup>
+  );
+}
+
 interface RowProps extends FieldState, Pick<ViewProps, 'onLayout'> {
   subject: Subject;
   text: string;
   points: number | undefined;
   /** The subject as it was last time, beside a new paper's blank field. */
   lastLine: SubjectLine | undefined;
+  showsMaxMark: boolean;
   index: number;
   last: boolean;
   /** Puts the name on a line of its own. */
@@ -107,6 +131,7 @@ function MarkRow(props: RowProps) {
         )}
         {!stacked && earned}
       </View>
+      {props.showsMaxMark && <MaxMarkField subject={subject} />}
     </FieldGroup>
   );
 }
@@ -128,6 +153,12 @@ function SubjectRows({ onRowLayout }: Props) {
   const firstToType =
     focusId && !isNext ? subjects.findIndex(({ id }) => id === focusId) : texts.indexOf('');
 
+  // A mark above the max may mean that the new paper is out of more.
+  const showsMaxMark = ({ id }: Subject) =>
+    isNext &&
+    (draft.maxMarks?.[id] !== undefined ||
+      preview.fieldErrors.get(rowField('mark', id))?.code === 'aboveMax');
+
   const register = (index: number, input: Focusable | null) => {
     inputs.current[index] = input;
   };
@@ -146,6 +177,7 @@ function SubjectRows({ onRowLayout }: Props) {
       text={texts[index] ?? ''}
       points={entry && points}
       lastLine={isNext ? lineIn(lastTime, subject.name) : undefined}
+      showsMaxMark={showsMaxMark(subject)}
       stacked={stacked}
       index={index}
       last={index === lines.length - 1}

@@ -1,7 +1,13 @@
 import { useEffect } from 'react';
-import type { MarksTarget } from '#/application/forms/marksForm';
+import { editMaxMark, type MarksDraft, type MarksTarget } from '#/application/forms/marksForm';
 import { toggled } from '#/application/lists';
-import { excessRows, FREE_LIMITS, LIMITED_LISTS } from '#/application/rules/plan';
+import {
+  challengesToFinish,
+  excessRows,
+  familyUsage,
+  FREE_LIMITS,
+  LIMITED_LISTS,
+} from '#/application/rules/plan';
 import { isSchool } from '#/application/rules/summary';
 import { BottomSheet } from '#/components/common/BottomSheet';
 import { Button } from '#/components/common/Button';
@@ -14,6 +20,7 @@ import { Row } from '#/components/common/Stacks';
 import { Caption, Text } from '#/components/common/Text';
 import { useT } from '#/hooks/useLanguage';
 import { usePlan } from '#/hooks/usePlan';
+import { useRecords } from '#/hooks/useStore';
 import { joinSentences, joinWithCommas, wordingFor } from '#/i18n/format';
 import { useMarksForm } from '../hooks/useMarksForm';
 
@@ -93,12 +100,41 @@ function LeaveOutChips({ list }: { list: (typeof LIMITED_LISTS)[number] }) {
   );
 }
 
+/** After a lapse, says before any mark is typed that Save will need a free slot. */
+function SlotsNotice() {
+  const t = useT();
+  // Saving finishes this challenge, which frees its own slot.
+  const count = challengesToFinish(usePlan(), familyUsage(useRecords()).challenges - 1);
+  if (count === 0) return null;
+  return (
+    <Card gold>
+      <Caption color="text">
+        {joinSentences(
+          t('premium.why.challenges', { limit: FREE_LIMITS.challenges }),
+          t('premium.toFinish', { count }),
+        )}
+      </Caption>
+    </Card>
+  );
+}
+
 export function NextChallengeFields() {
-  const { draft } = useMarksForm();
+  const t = useT();
+  const { summary, draft, edit } = useMarksForm();
   if (draft.target !== 'next') return null;
+  const editing = draft.title !== undefined;
+  const withoutField = summary.subjects.filter(({ id }) => draft.maxMarks?.[id] === undefined);
+  const showMaxMarks = (current: MarksDraft) =>
+    withoutField.reduce((next, { id, maxMark }) => editMaxMark(next, id, String(maxMark)), current);
   return (
     <>
-      {draft.title !== undefined && <TitleField autoFocus />}
+      <SlotsNotice />
+      {editing && <TitleField autoFocus />}
+      {editing && isSchool(summary) && withoutField.length > 0 && (
+        <Row>
+          <Chip label={t('marks.changeMax')} onPress={() => edit(showMaxMarks)} />
+        </Row>
+      )}
       {LIMITED_LISTS.map((list) => (
         <LeaveOutChips key={list} list={list} />
       ))}

@@ -26,17 +26,18 @@ function useMarksFormState(selection: ChallengeWithChild, params: MarksParams) {
 
   const [draft, setValues] = useState(params.draft ?? BLANK_MARKS_DRAFT);
   const [asking, setAsking] = useState(false);
-  const { target, edits, leftOut } = draft;
+  const { target, edits, leftOut, maxMarks } = draft;
+  const rowChanges = { leftOut, maxMarks };
   const needsTitle = target === 'next' || asking;
   const proposedTitle = needsTitle ? nextTitleFor(profile, summary) : '';
   const title = draft.title ?? proposedTitle;
-  const base = marksBase(selection, target, leftOut, today);
+  const base = marksBase(selection, target, rowChanges, today);
   const preview = previewMarks(base, target, edits, today);
   const fieldErrors = needsTitle
     ? new Map([...fieldErrorsOf(readNextTitle(title)), ...preview.fieldErrors])
     : preview.fieldErrors;
 
-  const changed = preview.changed || draft.title !== undefined;
+  const changed = preview.changed || draft.title !== undefined || maxMarks !== undefined;
   const { edit, field, submit, saving, error } = useForm({
     setValues,
     changed,
@@ -72,9 +73,9 @@ function useMarksFormState(selection: ChallengeWithChild, params: MarksParams) {
   }
 
   function saveAsNext() {
-    const next = { id: newId(), title, leftOut };
+    const next = { id: newId(), title, ...rowChanges };
     const { effects } = previewMarks(
-      marksBase(selection, 'next', leftOut, today),
+      marksBase(selection, 'next', rowChanges, today),
       'next',
       edits,
       today,

@@ -4,16 +4,14 @@ import { Row } from '#/components/common/Stacks';
 import { Caption, Text } from '#/components/common/Text';
 import { useT } from '#/hooks/useLanguage';
 import type { PremiumParams } from '#/hooks/usePremiumOffer';
-import { useRecords } from '#/hooks/useStore';
 import { formatOffer } from '../formatOffer';
 
 /** Names the limit that led here, or else what Premium is. */
 export function PremiumHeader({ member, params }: { member: boolean; params: PremiumParams }) {
   const t = useT();
-  const records = useRecords();
   const { title, body } = member
     ? { title: t('premium.memberTitle'), body: t('premium.memberBody') }
-    : formatOffer(t, params, records);
+    : formatOffer(t, params);
   return (
     <HeroCard>
       <Row>
