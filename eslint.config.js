@@ -84,6 +84,7 @@ module.exports = defineConfig([
       ],
       'import/namespace': ['error', { allowComputed: true }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-mutable-exports': 'error',
       'import/no-restricted-paths': ['error', { zones: [...layerZones, adFreeZone] }],
       'layers/no-relative-import': 'error',
       'no-restricted-properties': ['error', ...HERMES_LACKS],
