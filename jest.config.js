@@ -16,8 +16,6 @@ const project = (platform) => {
     testMatch: ['<rootDir>/tests/native/**/*.test.tsx'],
     moduleNameMapper: {
       '^#/(.*)$': '<rootDir>/src/$1',
-      // The preset follows tsconfig.json's paths, which point these at type declarations.
-      '^react-native-svg/src/(.*)$': '<rootDir>/node_modules/react-native-svg/src/$1',
     },
     modulePathIgnorePatterns: ['<rootDir>/build/'],
     transform: { [SOURCE_FILES]: ['babel-jest', { caller: { ...caller, supportsReactCompiler } }] },

@@ -6,6 +6,7 @@ import {
   View,
   type GestureResponderEvent,
 } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
 import type { ChallengeSummary } from '#/application/rules/summary';
 import type { ResultValue, Trend } from '#/application/rules/trend';
 import { Card, SectionHeading } from '#/components/common/Card';
@@ -20,7 +21,6 @@ import { formatDate } from '#/i18n/formatDates';
 import { colors } from '#/theme/colors';
 import { radius, space } from '#/theme/metrics';
 import { layOutChart } from '../chartLayout';
-import { Path, Svg } from '../svg';
 
 const PLOT_HEIGHT = 88;
 const LABEL = { width: 26, height: 19 };
