@@ -1,13 +1,12 @@
 import { useRef } from 'react';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { rowField } from '#/application/fieldErrors';
-import { editMaxMark, editRow, markText } from '#/application/forms/marksForm';
+import { editRow, markText } from '#/application/forms/marksForm';
 import type { Subject } from '#/application/records';
 import { lineIn } from '#/application/rules/series';
 import { isSchool, type SubjectLine } from '#/application/rules/summary';
 import { Card } from '#/components/common/Card';
 import { FieldGroup, NumberInput, type Focusable } from '#/components/common/Field';
-import { Row } from '#/components/common/Stacks';
 import { Caption, FitText, longestWord, Text } from '#/components/common/Text';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
 import type { FieldState } from '#/hooks/useForm';
@@ -16,34 +15,13 @@ import { joinWithDots } from '#/i18n/format';
 import { space, THREE_COLUMNS_WIDTH } from '#/theme/metrics';
 import { useMarksForm, type MarksForm } from '../hooks/useMarksForm';
 import { CountRow, markBox } from './CountRow';
+import { MaxMarkField } from './MaxMarkField';
 import { ChallengeName } from './SavePreview';
 
 const MAX_WORD_BESIDE_BOX = { small: 0, medium: 8, large: 14 };
 
 /** Fits "100 points". The width is fixed, so that the box stays put as the points change. */
 const POINTS_WIDTH = 70;
-
-/** What a new paper is out of, where that is not what the last one was. */
-function MaxMarkField({ subject: { id, name, maxMark } }: { subject: Subject }) {
-  const t = useT();
-  const { zoom } = useBreakpoints();
-  const { draft, field, edit } = useMarksForm();
-  const state = field(rowField('maxMark', id));
-  return (
-    <FieldGroup error={state.error}>
-      <Row wrap>
-        <Caption>{t('marks.newMax')}</Caption>
-        <NumberInput
-          {...state}
-          style={markBox(zoom).style}
-          label={t('subjectList.maxFor', { name })}
-          value={draft.maxMarks?.[id] ?? String(maxMark)}
-          onChangeText={(typed) => edit((current) => editMaxMark(current, id, typed))}
-        />
-      </Row>
-    </FieldGroup>
-  );
-}
 
 interface RowProps extends FieldState, Pick<ViewProps, 'onLayout'> {
   subject: Subject;
@@ -95,44 +73,51 @@ function MarkRow(props: RowProps) {
   );
 
   return (
-    <FieldGroup error={error} onLayout={props.onLayout}>
-      {stacked && title}
-      <View style={[styles.row, stacked && styles.stacked]}>
-        {!stacked && (
-          <View style={styles.fill}>
-            {title}
-            {outOf}
-          </View>
-        )}
-        <NumberInput
-          {...markBox(zoom)}
-          ref={(input) => register(index, input)}
-          label={t('school.fieldFor', { name })}
-          value={text}
-          error={error}
-          focusSignal={props.focusSignal}
-          onChangeText={(typed) => onEdit((draft) => editRow(draft, id, () => ({ text: typed })))}
-          // A 9 typed over a selected 9 fires no change, yet it may be a mark of the next paper.
-          onKeyPress={({ nativeEvent }) =>
-            nativeEvent.key === text &&
-            onEdit((draft) => editRow(draft, id, (edit) => ({ text: edit.text ?? text })))
-          }
-          onSubmitEditing={() => onNext(index)}
-          enterKeyHint={last ? 'done' : 'next'}
-          inputAccessoryViewButtonLabel={t(last ? 'common.done' : 'marks.next')}
-          blurOnSubmit={last}
-          autoFocus={props.autoFocus}
+    <>
+      <FieldGroup error={error} onLayout={props.onLayout}>
+        {stacked && title}
+        <View style={[styles.row, stacked && styles.stacked]}>
+          {!stacked && (
+            <View style={styles.fill}>
+              {title}
+              {outOf}
+            </View>
+          )}
+          <NumberInput
+            {...markBox(zoom)}
+            ref={(input) => register(index, input)}
+            label={t('school.fieldFor', { name })}
+            value={text}
+            error={error}
+            focusSignal={props.focusSignal}
+            onChangeText={(typed) => onEdit((draft) => editRow(draft, id, () => ({ text: typed })))}
+            // A 9 typed over a selected 9 fires no change, yet it may be a mark of the next paper.
+            onKeyPress={({ nativeEvent }) =>
+              nativeEvent.key === text &&
+              onEdit((draft) => editRow(draft, id, (edit) => ({ text: edit.text ?? text })))
+            }
+            onSubmitEditing={() => onNext(index)}
+            enterKeyHint={last ? 'done' : 'next'}
+            inputAccessoryViewButtonLabel={t(last ? 'common.done' : 'marks.next')}
+            blurOnSubmit={last}
+            autoFocus={props.autoFocus}
+          />
+          {stacked && (
+            <View style={[styles.fill, { minWidth: POINTS_WIDTH * wordZoom }]}>
+              {outOf}
+              {!error && earned}
+            </View>
+          )}
+          {!stacked && earned}
+        </View>
+      </FieldGroup>
+      {props.showsMaxMark && (
+        <MaxMarkField
+          subject={subject}
+          style={!stacked && [styles.row, { paddingRight: POINTS_WIDTH * wordZoom + space.sm }]}
         />
-        {stacked && (
-          <View style={[styles.fill, { minWidth: POINTS_WIDTH * wordZoom }]}>
-            {outOf}
-            {!error && earned}
-          </View>
-        )}
-        {!stacked && earned}
-      </View>
-      {props.showsMaxMark && <MaxMarkField subject={subject} />}
-    </FieldGroup>
+      )}
+    </>
   );
 }
 
