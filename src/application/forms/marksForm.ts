@@ -1,6 +1,7 @@
 import { isHabit } from '../catalogue';
 import type { ChallengeRecords } from '../challengeRecords';
 import { collectFieldErrors, rowField } from '../fieldErrors';
+import type { Subject } from '../records';
 import { ok } from '../result';
 import { readCount, type MarkEdit } from '../rules/counts';
 import { endOfDay, startOfDay } from '../rules/dates';
@@ -64,6 +65,15 @@ export const editMaxMark = (draft: MarksDraft, subjectId: string, typed: string)
   ...draft,
   maxMarks: { ...draft.maxMarks, [subjectId]: typed },
 });
+
+export const hasMaxMarkField = ({ maxMarks }: MarksDraft, { id }: Subject) =>
+  maxMarks?.[id] !== undefined;
+
+/** Gives every subject a field for its max mark, and keeps any that was typed. */
+export const withMaxMarkFields = (draft: MarksDraft, subjects: Subject[]) =>
+  subjects
+    .filter((subject) => !hasMaxMarkField(draft, subject))
+    .reduce((next, { id, maxMark }) => editMaxMark(next, id, String(maxMark)), draft);
 
 export const markText = ({ entry }: SubjectLine, edit: MarkEdit | undefined) =>
   edit?.text ?? (entry ? String(entry.mark) : '');

@@ -43,6 +43,10 @@ export const familyUsage = (records: Records) => ({
 export const challengesToFinish = (plan: Plan, running: number) =>
   hasRoom(plan, 'challenges', running) ? 0 : running + 1 - FREE_LIMITS.challenges;
 
+/** The same for a new paper, which finishes the last one and so frees that slot itself. */
+export const othersToFinish = (plan: Plan, records: Records) =>
+  challengesToFinish(plan, familyUsage(records).challenges - 1);
+
 /** How many rows an edited list has past its limit. An edit that brings in no new row has none. */
 export function excessRows(
   plan: Plan,

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { rowField } from '#/application/fieldErrors';
-import { editRow, markText } from '#/application/forms/marksForm';
+import { editRow, hasMaxMarkField, markText } from '#/application/forms/marksForm';
 import type { Subject } from '#/application/records';
 import { lineIn } from '#/application/rules/series';
 import { isSchool, type SubjectLine } from '#/application/rules/summary';
@@ -139,10 +139,10 @@ function SubjectRows({ onRowLayout }: Props) {
     focusId && !isNext ? subjects.findIndex(({ id }) => id === focusId) : texts.indexOf('');
 
   // A mark above the max may mean that the new paper is out of more.
-  const showsMaxMark = ({ id }: Subject) =>
+  const showsMaxMark = (subject: Subject) =>
     isNext &&
-    (draft.maxMarks?.[id] !== undefined ||
-      preview.fieldErrors.get(rowField('mark', id))?.code === 'aboveMax');
+    (hasMaxMarkField(draft, subject) ||
+      preview.fieldErrors.get(rowField('mark', subject.id))?.code === 'aboveMax');
 
   const register = (index: number, input: Focusable | null) => {
     inputs.current[index] = input;

@@ -1,13 +1,11 @@
 import { useEffect } from 'react';
-import { editMaxMark, type MarksDraft, type MarksTarget } from '#/application/forms/marksForm';
-import { toggled } from '#/application/lists';
 import {
-  challengesToFinish,
-  excessRows,
-  familyUsage,
-  FREE_LIMITS,
-  LIMITED_LISTS,
-} from '#/application/rules/plan';
+  hasMaxMarkField,
+  withMaxMarkFields,
+  type MarksTarget,
+} from '#/application/forms/marksForm';
+import { toggled } from '#/application/lists';
+import { excessRows, FREE_LIMITS, LIMITED_LISTS, othersToFinish } from '#/application/rules/plan';
 import { isSchool } from '#/application/rules/summary';
 import { BottomSheet } from '#/components/common/BottomSheet';
 import { Button } from '#/components/common/Button';
@@ -103,8 +101,7 @@ function LeaveOutChips({ list }: { list: (typeof LIMITED_LISTS)[number] }) {
 /** After a lapse, says before any mark is typed that Save will need a free slot. */
 function SlotsNotice() {
   const t = useT();
-  // Saving finishes this challenge, which frees its own slot.
-  const count = challengesToFinish(usePlan(), familyUsage(useRecords()).challenges - 1);
+  const count = othersToFinish(usePlan(), useRecords());
   if (count === 0) return null;
   return (
     <Card gold>
@@ -123,16 +120,18 @@ export function NextChallengeFields() {
   const { summary, draft, edit } = useMarksForm();
   if (draft.target !== 'next') return null;
   const editing = draft.title !== undefined;
-  const withoutField = summary.subjects.filter(({ id }) => draft.maxMarks?.[id] === undefined);
-  const showMaxMarks = (current: MarksDraft) =>
-    withoutField.reduce((next, { id, maxMark }) => editMaxMark(next, id, String(maxMark)), current);
+  const { subjects } = summary;
+  const offersMaxMarks = isSchool(summary) && !subjects.every((row) => hasMaxMarkField(draft, row));
   return (
     <>
       <SlotsNotice />
       {editing && <TitleField autoFocus />}
-      {editing && isSchool(summary) && withoutField.length > 0 && (
+      {editing && offersMaxMarks && (
         <Row>
-          <Chip label={t('marks.changeMax')} onPress={() => edit(showMaxMarks)} />
+          <Chip
+            label={t('marks.changeMax')}
+            onPress={() => edit((current) => withMaxMarkFields(current, subjects))}
+          />
         </Row>
       )}
       {LIMITED_LISTS.map((list) => (
