@@ -1,4 +1,5 @@
 import type { Category } from '../catalogue';
+import type { ChallengeRecords } from '../challengeRecords';
 import type { Records, Settings } from '../records';
 import { membershipAt, type Membership } from './membership';
 import { isRunning } from './summary';
@@ -58,6 +59,11 @@ export function excessRows(
   if (plan === 'premium' || after.every((row) => known.has(row.id))) return 0;
   return Math.max(after.length - FREE_LIMITS[limit], 0);
 }
+
+/** Whether a limit stands in the way of the challenge that follows this one. */
+export const limitsNext = (plan: Plan, records: Records, group: ChallengeRecords) =>
+  othersToFinish(plan, records) > 0 ||
+  LIMITED_LISTS.some((list) => excessRows(plan, list, [], group[list]) > 0);
 
 export const showsAds = (plan: Plan) => plan === 'free';
 

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { rowField } from '#/application/fieldErrors';
 import { editRow, hasMaxMarkField, markText } from '#/application/forms/marksForm';
 import type { Subject } from '#/application/records';
+import { limitsNext } from '#/application/rules/plan';
 import { lineIn } from '#/application/rules/series';
 import { isSchool, type SubjectLine } from '#/application/rules/summary';
 import { Card } from '#/components/common/Card';
@@ -11,6 +12,8 @@ import { Caption, FitText, longestWord, Text } from '#/components/common/Text';
 import { useBreakpoints } from '#/hooks/useBreakpoints';
 import type { FieldState } from '#/hooks/useForm';
 import { useT } from '#/hooks/useLanguage';
+import { usePlan } from '#/hooks/usePlan';
+import { useRecords } from '#/hooks/useStore';
 import { joinWithDots } from '#/i18n/format';
 import { space, THREE_COLUMNS_WIDTH } from '#/theme/metrics';
 import { useMarksForm, type MarksForm } from '../hooks/useMarksForm';
@@ -126,14 +129,18 @@ interface Props {
 }
 
 function SubjectRows({ onRowLayout }: Props) {
-  const { before, lastTime, preview, draft, focusId, field, edit } = useMarksForm();
+  const { summary, before, lastTime, preview, draft, focusId, field, edit } = useMarksForm();
   const { lines, subjects } = before;
+  const plan = usePlan();
+  const records = useRecords();
   const inputs = useRef<(Focusable | null)[]>([]);
   const { width, cardWidth, wordZoom } = useBreakpoints();
   const stacked =
     cardWidth / wordZoom < THREE_COLUMNS_WIDTH ||
     longestWord(subjects.map((subject) => subject.name)) > MAX_WORD_BESIDE_BOX[width];
   const isNext = draft.target === 'next';
+  // Focusing a field would scroll the limit's notice out of view.
+  const showsLimit = isNext && limitsNext(plan, records, summary);
   const texts = lines.map((line) => markText(line, draft.edits[line.subject.id]));
   const firstToType =
     focusId && !isNext ? subjects.findIndex(({ id }) => id === focusId) : texts.indexOf('');
@@ -166,7 +173,7 @@ function SubjectRows({ onRowLayout }: Props) {
       stacked={stacked}
       index={index}
       last={index === lines.length - 1}
-      autoFocus={index === firstToType}
+      autoFocus={index === firstToType && !showsLimit}
       register={register}
       onEdit={edit}
       onNext={focusNext}
